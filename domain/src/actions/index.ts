@@ -1,0 +1,3 @@
+export * from './assignment.ts';
+export * from './rules.ts';
+export * from './status.ts';

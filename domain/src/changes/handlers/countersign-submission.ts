@@ -1,0 +1,36 @@
+import { listAnswerMediaIds } from '../../forms/answers.ts';
+import { canCountersign, isAwaitingCountersignature } from '../../forms/permissions.ts';
+import type { ChangeOf } from '../change.ts';
+import type { HandlerContext } from '../handler-context.ts';
+import { ChangeRejection } from '../rejection.ts';
+import { insertSignature, rejectSignature } from './signature-writes.ts';
+import { addSubmissionEvent, saveSubmission, updateParentProgress } from './submission-writes.ts';
+
+export function countersignSubmission(
+  context: HandlerContext,
+  { entityId, payload }: ChangeOf<'submission.countersign'>,
+): void {
+  const { records } = context;
+  const submission = records.getSubmission(entityId);
+  if (submission.signatureId !== payload.signatureId) {
+    rejectSignature(context, submission, 'signature_changed');
+  }
+  if (!isAwaitingCountersignature(submission)) {
+    rejectSignature(context, submission, 'submission_locked');
+  }
+  if (!canCountersign(submission, context.actor)) {
+    throw new ChangeRejection('forbidden');
+  }
+  const storedMediaIds = new Set(records.snapshot.storedMediaIds);
+  const mediaIds = records
+    .listSubtree(submission)
+    .flatMap(({ answers }) => listAnswerMediaIds(answers));
+  if (!mediaIds.every(mediaId => storedMediaIds.has(mediaId))) {
+    rejectSignature(context, submission, 'media_pending');
+  }
+
+  saveSubmission(context, { ...submission, status: 'signed' });
+  insertSignature(context, submission, 'countersigner', payload);
+  addSubmissionEvent(context, submission, 'countersigned');
+  updateParentProgress(context, submission);
+}

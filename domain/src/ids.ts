@@ -1,0 +1,33 @@
+/** Returns the UUID v5 of `name` in `ID_NAMESPACE`. Each program supplies the implementation. */
+export type DeriveId = (name: string) => string;
+
+export const ID_NAMESPACE = '6f1d0c52-8a47-4b1e-9d35-c27e5b90a4f8';
+
+const CROCKFORD_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
+
+/** Encodes the last 40 bits of `submissionId` as eight characters, for example `7K3Q-9DXA`. */
+export function formatReference(submissionId: string): string {
+  const digits = parseInt(submissionId.slice(-10), 16).toString(32).padStart(8, '0');
+  const characters = [...digits].map(digit => CROCKFORD_ALPHABET[parseInt(digit, 32)]).join('');
+  return `${characters.slice(0, 4)}-${characters.slice(4)}`;
+}
+
+export function getTemplateVersionId(templateId: string, version: number): string {
+  return `${templateId}:${version}`;
+}
+
+export interface NestedPosition {
+  parentSubmissionId: string;
+  parentFieldId: string;
+  /** Distinguishes the items of a repeating field. Empty for a field that does not repeat. */
+  itemKey: string;
+}
+
+export function deriveNestedSubmissionId(deriveId: DeriveId, position: NestedPosition): string {
+  const { parentSubmissionId, parentFieldId, itemKey } = position;
+  return deriveId(`submission:${parentSubmissionId}:${parentFieldId}:${itemKey}`);
+}
+
+export function deriveActionId(deriveId: DeriveId, submissionId: string, ruleId: string): string {
+  return deriveId(`action:${submissionId}:${ruleId}`);
+}

@@ -1,0 +1,3 @@
+export * from './execution.ts';
+export * from './membership.ts';
+export * from './totals.ts';

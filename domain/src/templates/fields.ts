@@ -1,0 +1,16 @@
+import type { Field, TemplateContent } from '../records/template.ts';
+
+export function listFields(template: Pick<TemplateContent, 'sections'>): Field[] {
+  return template.sections.flatMap(section => section.fields);
+}
+
+export function findField(
+  template: Pick<TemplateContent, 'sections'>,
+  fieldId: string,
+): Field | undefined {
+  return listFields(template).find(field => field.id === fieldId);
+}
+
+export function indexFields(template: Pick<TemplateContent, 'sections'>): Map<string, Field> {
+  return new Map(listFields(template).map(field => [field.id, field]));
+}

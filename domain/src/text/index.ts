@@ -1,0 +1,2 @@
+export * from './numbers.ts';
+export * from './search.ts';
