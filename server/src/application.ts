@@ -1,0 +1,62 @@
+import compress from '@fastify/compress';
+import cookie from '@fastify/cookie';
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import { StandardSchemaSerializerInterceptor } from '@nestjs/common';
+import { NestFactory, Reflector } from '@nestjs/core';
+import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
+import { Logger } from 'nestjs-pino';
+import { AppModule } from './app.module.js';
+import { loadServerConfig, type ServerConfig } from './config/server-config.js';
+import { migrateDatabase } from './database/migrate.js';
+import { ProblemFilter } from './http/problem.filter.js';
+import { validationPipe } from './http/validation.pipe.js';
+import { JobQueue } from './jobs/job-queue.js';
+import { StreamNotifier } from './streams/stream-notifier.js';
+
+const MAX_JSON_BODY_BYTES = 8 * 1024 * 1024;
+
+async function registerPlugins(app: NestFastifyApplication, config: ServerConfig): Promise<void> {
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      directives: {
+        'font-src': ["'self'", 'data:'],
+        'img-src': ["'self'", 'blob:', 'data:'],
+        'style-src': ["'self'", "'unsafe-inline'"],
+        'upgrade-insecure-requests': config.PUBLIC_URL.startsWith('https:') ? [] : null,
+      },
+    },
+  });
+  await app.register(compress, {
+    encodings: ['gzip'],
+    zlibOptions: { level: 3 },
+    globalDecompression: false,
+  });
+  await app.register(cookie);
+  await app.register(multipart);
+}
+
+/** Migrates the database, starts the job worker and listens. Configuration comes from `process.env`. */
+export async function startApplication(): Promise<NestFastifyApplication> {
+  const config = loadServerConfig();
+  await migrateDatabase(config.DATABASE_URL);
+
+  const adapter = new FastifyAdapter({
+    bodyLimit: MAX_JSON_BODY_BYTES,
+    trustProxy: config.TRUSTED_PROXIES ?? false,
+  });
+  const app = await NestFactory.create<NestFastifyApplication>(AppModule, adapter, {
+    bufferLogs: true,
+  });
+  app.useLogger(app.get(Logger));
+  app.useGlobalPipes(validationPipe);
+  app.useGlobalFilters(new ProblemFilter());
+  app.useGlobalInterceptors(new StandardSchemaSerializerInterceptor(app.get(Reflector)));
+  await registerPlugins(app, config);
+
+  await app.init();
+  app.get(StreamNotifier).startListening();
+  await app.get(JobQueue).startWorker();
+  await app.listen(config.PORT, config.HOST);
+  return app;
+}

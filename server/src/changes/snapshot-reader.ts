@@ -1,0 +1,94 @@
+import type { Member, ProjectContext, SnapshotReader } from '@rondel/domain';
+import { and, eq, or, sql } from 'drizzle-orm';
+import { definePreparedQuery, inPlaceholder, requireRow } from '../database/queries.js';
+import { actions } from '../database/schema/actions.js';
+import { media } from '../database/schema/media.js';
+import { projects } from '../database/schema/projects.js';
+import { submissions } from '../database/schema/submissions.js';
+import { templateVersions } from '../database/schema/templates.js';
+import { recordColumns } from '../records/record-columns.js';
+import { readRecords } from '../records/record-reader.js';
+import type { Stream } from '../streams/stream.js';
+
+const getContextQuery = definePreparedQuery(db =>
+  db
+    .select({
+      project: recordColumns.projects,
+      members: sql<Member[]>`(
+        select coalesce(json_agg(json_build_object('id', users.id, 'role', users.role)), '[]')
+        from project_members join users on users.id = project_members.user_id
+        where project_members.project_id = projects.id and project_members.access_lost_at is null)`,
+      openActionCounts: sql<[string, number][]>`(
+        select coalesce(json_agg(json_build_array(assignee_id, open_count)), '[]')
+        from (
+          select assignee_id, count(*) as open_count from actions
+          where actions.project_id = projects.id and done_at is null and assignee_id is not null
+          group by assignee_id) as counts)`,
+    })
+    .from(projects)
+    .where(eq(projects.id, sql.placeholder('projectId')))
+    .prepare('read_project_context'),
+);
+
+const getTreesQuery = definePreparedQuery(db => {
+  const rootIds = db
+    .select({ id: submissions.rootSubmissionId })
+    .from(submissions)
+    .where(inPlaceholder(submissions.id, 'ids'));
+  return db
+    .select(recordColumns.submissions)
+    .from(submissions)
+    .where(sql`${submissions.rootSubmissionId} = any(array${rootIds})`)
+    .prepare('read_submission_trees');
+});
+
+const getActionsQuery = definePreparedQuery(db =>
+  db
+    .select(recordColumns.actions)
+    .from(actions)
+    .where(or(inPlaceholder(actions.id, 'ids'), inPlaceholder(actions.sourceSubmissionId, 'ids')))
+    .prepare('read_related_actions'),
+);
+
+const getTemplatesQuery = definePreparedQuery(db =>
+  db
+    .select(recordColumns.templates)
+    .from(templateVersions)
+    .where(
+      and(
+        inPlaceholder(templateVersions.id, 'ids'),
+        eq(templateVersions.orgId, sql.placeholder('orgId')),
+      ),
+    )
+    .prepare('read_organisation_templates'),
+);
+
+const getMediaIdsQuery = definePreparedQuery(db =>
+  db
+    .select({ id: media.id })
+    .from(media)
+    .where(and(inPlaceholder(media.id, 'ids'), eq(media.projectId, sql.placeholder('projectId'))))
+    .prepare('read_stored_media_ids'),
+);
+
+export async function readProjectContext({ db, id: projectId }: Stream): Promise<ProjectContext> {
+  const { project, members, openActionCounts } = requireRow(
+    await getContextQuery(db).execute({ projectId }),
+  );
+  return { project, members, openActionCounts: new Map(openActionCounts) };
+}
+
+export function createSnapshotReader({ db, orgId, id: projectId }: Stream): SnapshotReader {
+  const isInProject = (record: { projectId: string }): boolean => record.projectId === projectId;
+  return {
+    listSubmissionTrees: ids => getTreesQuery(db).execute({ ids }),
+    listActions: ids => getActionsQuery(db).execute({ ids }),
+    listTemplates: ids => getTemplatesQuery(db).execute({ ids, orgId }),
+    listNotifications: async ids =>
+      (await readRecords(db, 'notifications', ids)).filter(isInProject),
+    filterEquipmentIds: async ids =>
+      (await readRecords(db, 'equipment', ids)).filter(isInProject).map(({ id }) => id),
+    filterStoredMediaIds: async ids =>
+      (await getMediaIdsQuery(db).execute({ ids, projectId })).map(({ id }) => id),
+  };
+}

@@ -1,0 +1,22 @@
+import { Logger } from '@nestjs/common';
+import { userInfo } from 'node:os';
+import pg from 'pg';
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+export function createPool(databaseUrl: string, size: number): pg.Pool {
+  // Matches libpq: `pg` reads only $USER, which services and containers often lack.
+  pg.defaults.user ??= userInfo().username;
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: size,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+
+  // Without both listeners, a connection that PostgreSQL closes ends the process.
+  const logConnectionError = (error: Error): void =>
+    new Logger('Database').warn(`Connection lost: ${error.message}`);
+  pool.on('error', logConnectionError);
+  pool.on('connect', client => client.on('error', logConnectionError));
+  return pool;
+}

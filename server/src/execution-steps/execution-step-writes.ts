@@ -1,0 +1,107 @@
+import {
+  type Actor,
+  type AuditKind,
+  type ExecutionStep,
+  listPropertyChanges,
+  type ValueChange,
+} from '@rondel/domain';
+import { and, eq, isNull, type SQL } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
+import { requireRow } from '../database/queries.js';
+import { executionSteps } from '../database/schema/execution-steps.js';
+import { submissions } from '../database/schema/submissions.js';
+import { buildFieldError } from '../http/api-error.js';
+import type { Stream } from '../streams/stream.js';
+import type { ExecutionStepInput } from './execution-steps.schemas.js';
+
+// Every function here takes the project's stream.
+
+function isStep(stream: Stream, stepId: string): SQL | undefined {
+  return and(eq(executionSteps.id, stepId), eq(executionSteps.projectId, stream.id));
+}
+
+async function assertLinkedForm(
+  stream: Stream,
+  { linkedSubmissionId }: ExecutionStepInput,
+): Promise<void> {
+  if (linkedSubmissionId === null) {
+    return;
+  }
+  const isLinkable = and(
+    eq(submissions.id, linkedSubmissionId),
+    eq(submissions.projectId, stream.id),
+    isNull(submissions.parentSubmissionId),
+  );
+  if ((await stream.db.$count(submissions, isLinkable)) === 0) {
+    throw buildFieldError(
+      'linkedSubmissionId',
+      'unknown_reference',
+      `linkedSubmissionId=${linkedSubmissionId} is not a top-level form of the project`,
+    );
+  }
+}
+
+function publishStep(
+  stream: Stream,
+  actor: Actor,
+  step: ExecutionStep,
+  kind: AuditKind,
+  changes: ValueChange[] = [],
+): void {
+  stream.publishRecord('executionSteps', { id: step.id });
+  stream.appendAdministrativeEvent(actor, {
+    entityType: 'execution_step',
+    entityId: step.id,
+    entityName: step.title,
+    kind,
+    changes,
+  });
+}
+
+export async function insertExecutionStep(
+  stream: Stream,
+  actor: Actor,
+  input: ExecutionStepInput,
+): Promise<ExecutionStep> {
+  const step = { ...input, id: randomUUID(), projectId: stream.id };
+  await assertLinkedForm(stream, input);
+  await stream.db.insert(executionSteps).values({ ...step, orgId: stream.orgId });
+  publishStep(stream, actor, step, 'created');
+  return step;
+}
+
+export async function updateExecutionStep(
+  stream: Stream,
+  actor: Actor,
+  stepId: string,
+  input: ExecutionStepInput,
+): Promise<ExecutionStep> {
+  const step = { ...input, id: stepId, projectId: stream.id };
+  const previous = requireRow(
+    await stream.db.select().from(executionSteps).where(isStep(stream, stepId)),
+  );
+  const changes = listPropertyChanges(previous, step, [
+    'title',
+    'plannedAt',
+    'startedAt',
+    'actualAt',
+    'linkedSubmissionId',
+  ]);
+  if (changes.length > 0) {
+    await assertLinkedForm(stream, input);
+    await stream.db.update(executionSteps).set(input).where(isStep(stream, stepId));
+    publishStep(stream, actor, step, 'updated', changes);
+  }
+  return step;
+}
+
+export async function deleteExecutionStep(
+  stream: Stream,
+  actor: Actor,
+  stepId: string,
+): Promise<void> {
+  const step = requireRow(
+    await stream.db.delete(executionSteps).where(isStep(stream, stepId)).returning(),
+  );
+  publishStep(stream, actor, step, 'deleted');
+}

@@ -1,0 +1,100 @@
+import { Injectable } from '@nestjs/common';
+import { type Group, listPropertyChanges, type ValueChange } from '@rondel/domain';
+import { and, eq, ne, sql } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
+import type { TenantActor } from '../auth/access.js';
+import { requireRow } from '../database/queries.js';
+import { assertReferences } from '../database/references.js';
+import { groupMembers, groups, users } from '../database/schema/organisations.js';
+import { buildFieldError } from '../http/api-error.js';
+import { refreshProjectMembers } from '../projects/project-members.js';
+import { listNameChanges } from '../streams/name-changes.js';
+import type { Stream } from '../streams/stream.js';
+import { StreamWriter } from '../streams/stream-writer.js';
+import type { GroupInput } from './groups.schemas.js';
+
+async function assertUniqueName({ db, orgId }: Stream, { id, name }: Group): Promise<void> {
+  const duplicateCount = await db.$count(
+    groups,
+    and(eq(groups.orgId, orgId), ne(groups.id, id), sql`lower(${groups.name}) = lower(${name})`),
+  );
+  if (duplicateCount > 0) {
+    throw buildFieldError('name', 'duplicate', `A group with name=${name} already exists`);
+  }
+}
+
+async function replaceMembers(
+  stream: Stream,
+  groupId: string,
+  memberIds: string[],
+): Promise<ValueChange[]> {
+  const { db, orgId } = stream;
+  await assertReferences(stream, users, 'memberIds', memberIds);
+  const previousRows = await db
+    .delete(groupMembers)
+    .where(eq(groupMembers.groupId, groupId))
+    .returning();
+  const previousIds = previousRows.map(row => row.userId);
+  if (memberIds.length > 0) {
+    await db.insert(groupMembers).values(memberIds.map(userId => ({ orgId, groupId, userId })));
+  }
+  await refreshProjectMembers(stream);
+  new Set([...previousIds, ...memberIds]).forEach(id => stream.publishRecord('users', { id }));
+  return listNameChanges(
+    db,
+    'members',
+    { id: users.id, name: users.displayName },
+    previousIds,
+    memberIds,
+  );
+}
+
+@Injectable()
+export class GroupsService {
+  constructor(private readonly streams: StreamWriter) {}
+
+  createGroup(actor: TenantActor, { name, memberIds }: GroupInput): Promise<Group> {
+    const group = { id: randomUUID(), name };
+    return this.streams.writeOrganisation(actor.orgId, async stream => {
+      await assertUniqueName(stream, group);
+      await stream.db.insert(groups).values({ ...group, orgId: actor.orgId });
+      const changes = await replaceMembers(stream, group.id, memberIds);
+      stream.publishRecord('groups', group);
+      stream.appendAdministrativeEvent(actor, {
+        entityType: 'group',
+        entityId: group.id,
+        entityName: name,
+        kind: 'created',
+        changes,
+      });
+      return group;
+    });
+  }
+
+  updateGroup(
+    actor: TenantActor,
+    groupId: string,
+    { name, memberIds }: GroupInput,
+  ): Promise<Group> {
+    const group = { id: groupId, name };
+    return this.streams.writeOrganisation(actor.orgId, async stream => {
+      const isTarget = and(eq(groups.id, groupId), eq(groups.orgId, actor.orgId));
+      const previous = requireRow(await stream.db.select().from(groups).where(isTarget));
+      await assertUniqueName(stream, group);
+      await stream.db.update(groups).set({ name }).where(isTarget);
+      const changes = [
+        ...listPropertyChanges(previous, group, ['name']),
+        ...(await replaceMembers(stream, groupId, memberIds)),
+      ];
+      stream.publishRecord('groups', group);
+      stream.appendAdministrativeEvent(actor, {
+        entityType: 'group',
+        entityId: groupId,
+        entityName: name,
+        kind: 'updated',
+        changes,
+      });
+      return group;
+    });
+  }
+}

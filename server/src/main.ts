@@ -1,0 +1,4 @@
+import { startApplication } from './application.js';
+
+const app = await startApplication();
+app.enableShutdownHooks();

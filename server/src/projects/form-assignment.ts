@@ -1,0 +1,58 @@
+import { freezeNestedVersions, type ProjectChangeInput } from '@rondel/domain';
+import { readProjectContext } from '../changes/snapshot-reader.js';
+import { buildFieldError } from '../http/api-error.js';
+import { readRecords } from '../records/record-reader.js';
+import type { Stream } from '../streams/stream.js';
+import { readLatestVersions } from '../templates/template-queries.js';
+import type { FormAssignment } from './projects.schemas.js';
+
+/**
+ * Returns the change that creates a form on its template's latest version. The handler tolerates
+ * stale references from phones; a request from the console or the API gets a field error instead.
+ */
+export async function buildFormCreation(
+  stream: Stream,
+  submissionId: string,
+  assignment: FormAssignment,
+): Promise<ProjectChangeInput> {
+  const { templateId, assigneeId, dueAt, equipmentId } = assignment;
+  const { project, members } = await readProjectContext(stream);
+  const latestVersions = await readLatestVersions(stream.db, stream.orgId);
+  const template = latestVersions.get(templateId);
+  if (!template || template.isNestedOnly || !project.templateIds.includes(templateId)) {
+    throw buildFieldError(
+      'templateId',
+      'unknown_reference',
+      `templateId=${templateId} is not a published template of the project`,
+    );
+  }
+  if (assigneeId !== null && !members.some(member => member.id === assigneeId)) {
+    throw buildFieldError(
+      'assigneeId',
+      'assignee_not_member',
+      `assigneeId=${assigneeId} is not a member of the project`,
+    );
+  }
+  const [equipment] = equipmentId ? await readRecords(stream.db, 'equipment', [equipmentId]) : [];
+  if (equipmentId !== null && equipment?.projectId !== project.id) {
+    throw buildFieldError(
+      'equipmentId',
+      'unknown_reference',
+      `equipmentId=${equipmentId} is not in the project`,
+    );
+  }
+  const nestedVersions = freezeNestedVersions(template, latestVersions);
+  return {
+    type: 'submission.create',
+    projectId: project.id,
+    entityId: submissionId,
+    payload: {
+      templateId,
+      templateVersion: template.version,
+      nestedVersions,
+      assigneeId,
+      dueAt,
+      equipmentId,
+    },
+  };
+}

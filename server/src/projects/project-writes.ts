@@ -1,0 +1,102 @@
+import { type Actor, listPropertyChanges, type Project } from '@rondel/domain';
+import { eq } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
+import { assertReferences } from '../database/references.js';
+import { groups } from '../database/schema/organisations.js';
+import { projectGroups, projects, projectTemplates } from '../database/schema/projects.js';
+import { streams } from '../database/schema/streams.js';
+import { templates } from '../database/schema/templates.js';
+import { buildFieldError } from '../http/api-error.js';
+import { readRecord } from '../records/record-reader.js';
+import { listNameChanges } from '../streams/name-changes.js';
+import type { Stream } from '../streams/stream.js';
+import type { LockProject } from '../streams/stream-writer.js';
+import { refreshProjectMembers } from './project-members.js';
+import type { ProjectInput } from './projects.schemas.js';
+
+// Both writes change membership, so they run inside `StreamWriter.writeOrganisation`.
+
+function getValidatedColumns({
+  name,
+  site,
+  startDate,
+  endDate,
+  timeZone,
+}: ProjectInput): Omit<ProjectInput, 'groupIds' | 'templateIds'> {
+  if (endDate !== null && endDate < startDate) {
+    throw buildFieldError(
+      'endDate',
+      'before_start',
+      `endDate=${endDate} is before startDate=${startDate}`,
+    );
+  }
+  return { name, site, startDate, endDate, timeZone };
+}
+
+async function replaceGroupsAndTemplates(
+  stream: Stream,
+  { groupIds, templateIds }: ProjectInput,
+): Promise<void> {
+  const { db, orgId, id: projectId } = stream;
+  await assertReferences(stream, groups, 'groupIds', groupIds);
+  await assertReferences(stream, templates, 'templateIds', templateIds);
+  await db.delete(projectGroups).where(eq(projectGroups.projectId, projectId));
+  await db.delete(projectTemplates).where(eq(projectTemplates.projectId, projectId));
+  if (groupIds.length > 0) {
+    await db.insert(projectGroups).values(groupIds.map(groupId => ({ orgId, projectId, groupId })));
+  }
+  if (templateIds.length > 0) {
+    await db
+      .insert(projectTemplates)
+      .values(templateIds.map(templateId => ({ orgId, projectId, templateId })));
+  }
+  await refreshProjectMembers(stream);
+}
+
+export async function insertProject(
+  { db, orgId }: Stream,
+  lockProject: LockProject,
+  actor: Actor,
+  input: ProjectInput,
+): Promise<Project> {
+  const id = randomUUID();
+  await db.insert(projects).values({ id, orgId, ...getValidatedColumns(input) });
+  await db.insert(streams).values({ id, orgId });
+  const projectStream = await lockProject(id);
+  await replaceGroupsAndTemplates(projectStream, input);
+  projectStream.publishRecord('projects', { id });
+  projectStream.appendAdministrativeEvent(actor, {
+    entityType: 'project',
+    entityId: id,
+    entityName: input.name,
+    kind: 'created',
+  });
+  return readRecord(db, 'projects', id);
+}
+
+export async function updateProject(
+  projectStream: Stream,
+  actor: Actor,
+  input: ProjectInput,
+): Promise<Project> {
+  const { db, id } = projectStream;
+  const previous = await readRecord(db, 'projects', id);
+  await db.update(projects).set(getValidatedColumns(input)).where(eq(projects.id, id));
+  await replaceGroupsAndTemplates(projectStream, input);
+  const changes = [
+    ...listPropertyChanges(previous, input, ['name', 'site', 'startDate', 'endDate', 'timeZone']),
+    ...(await listNameChanges(db, 'groups', groups, previous.groupIds, input.groupIds)),
+    ...(await listNameChanges(db, 'templates', templates, previous.templateIds, input.templateIds)),
+  ];
+  if (changes.length > 0) {
+    projectStream.publishRecord('projects', { id });
+    projectStream.appendAdministrativeEvent(actor, {
+      entityType: 'project',
+      entityId: id,
+      entityName: input.name,
+      kind: 'updated',
+      changes,
+    });
+  }
+  return readRecord(db, 'projects', id);
+}

@@ -1,0 +1,13 @@
+import { Module } from '@nestjs/common';
+import { ChangesModule } from '../changes/changes.module.js';
+import { DevicesModule } from '../devices/devices.module.js';
+import { PullService } from './pull.service.js';
+import { PushService } from './push.service.js';
+import { SyncController } from './sync.controller.js';
+
+@Module({
+  imports: [ChangesModule, DevicesModule],
+  controllers: [SyncController],
+  providers: [PullService, PushService],
+})
+export class SyncModule {}
