@@ -10,3 +10,4 @@ export * from './ids.ts';
 export * from './limits.ts';
 export * from './reminders.ts';
 export * from './time.ts';
+export * from './palettes.ts';

@@ -2,12 +2,12 @@ import { NestFactory } from '@nestjs/core';
 import { PLANS } from '@rondel/domain';
 import { program } from 'commander';
 import { z } from 'zod';
-import { AppModule } from './app.module.js';
 import { loadServerConfig } from './config/server-config.js';
 import { migrateDatabase } from './database/migrate.js';
 import { ApiError } from './http/api-error.js';
 import { formatErrorForLog } from './http/error-logging.js';
 import { emailSchema, idSchema, nameSchema } from './http/primitives.js';
+import { OrganisationsModule } from './organisations/organisations.module.js';
 import { OrganisationsService } from './organisations/organisations.service.js';
 import { localeSchema } from './records/people.schemas.js';
 
@@ -23,7 +23,9 @@ async function runWithService<Result>(
   work: (service: OrganisationsService) => Promise<Result>,
 ): Promise<Result> {
   await migrateDatabase(loadServerConfig().DATABASE_URL);
-  const context = await NestFactory.createApplicationContext(AppModule, { logger: ['error'] });
+  const context = await NestFactory.createApplicationContext(OrganisationsModule, {
+    logger: ['error'],
+  });
   try {
     return await work(context.get(OrganisationsService));
   } finally {

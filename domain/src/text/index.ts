@@ -1,2 +1,4 @@
 export * from './numbers.ts';
 export * from './search.ts';
+export * from './answer-text.ts';
+export * from './locale.ts';

@@ -121,18 +121,16 @@ export class TemplatesService {
       const { draft, latestVersion } = template;
       const version = (latestVersion ?? 0) + 1;
       const id = getTemplateVersionId(templateId, version);
-      await stream.db
-        .insert(templateVersions)
-        .values({
-          ...draft,
-          id,
-          orgId: actor.orgId,
-          templateId,
-          version,
-          searchName: normalizeSearchText(draft.name),
-          changeNote,
-          publishedBy: actor.userId,
-        });
+      await stream.db.insert(templateVersions).values({
+        ...draft,
+        id,
+        orgId: actor.orgId,
+        templateId,
+        version,
+        searchName: normalizeSearchText(draft.name),
+        changeNote,
+        publishedBy: actor.userId,
+      });
       stream.publishRecord('templates', { id });
       stream.appendAdministrativeEvent(actor, {
         entityType: 'template',
