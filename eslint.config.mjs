@@ -82,7 +82,8 @@ export default defineConfig(
   },
   {
     files: ['**/*.{ts,tsx,mts}'],
-    ignores: TEST_FILES,
+    // Drizzle infers a table's row type from its column builders.
+    ignores: [...TEST_FILES, 'src/database/*Tables.ts'],
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-non-null-assertion': 'error',

@@ -1,0 +1,20 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+
+export function ErrorState({ onRetry }: { onRetry: () => void }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon={TriangleAlert}
+      tone="danger"
+      title={t('common.loadFailedTitle')}
+      message={t('common.loadFailedMessage')}
+    >
+      <Button label={t('common.tryAgain')} icon={RotateCw} onPress={onRetry} />
+    </EmptyState>
+  );
+}

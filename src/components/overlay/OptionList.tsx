@@ -1,0 +1,91 @@
+import { normalizeSearchText } from '@rondel/domain';
+import { FlashList } from '@shopify/flash-list';
+import Check from 'lucide-react-native/icons/check';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Spacing } from '@/constants/layout';
+import { useTheme } from '@/theme/ThemeProvider';
+import { EmptyState } from '../common/EmptyState';
+import { ListRow } from '../common/ListRow';
+import { SearchField } from '../common/SearchField';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  description?: string;
+  leading?: ReactNode;
+}
+
+interface OptionListProps<Value> {
+  options: Option<Value>[];
+  /** Leave undefined for a menu of commands. */
+  selectedValue?: Value;
+  isSearchable: boolean;
+  onSelect: (value: Value) => void;
+}
+
+export function OptionList<Value extends string | null>({
+  options,
+  selectedValue,
+  isSearchable,
+  onSelect,
+}: OptionListProps<Value>): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const [searchText, setSearchText] = useState('');
+
+  const renderOption = (
+    { value, label, description, leading }: Option<Value>,
+    key?: number,
+  ): ReactElement => (
+    <ListRow
+      key={key}
+      title={label}
+      subtitle={description}
+      leading={leading}
+      trailing={value === selectedValue && <Check size={20} color={colors.text} />}
+      onPress={() => onSelect(value)}
+      {...(selectedValue !== undefined && {
+        role: 'radio',
+        'aria-checked': value === selectedValue,
+      })}
+    />
+  );
+
+  if (!isSearchable) {
+    return <View style={styles.shortList}>{options.map(renderOption)}</View>;
+  }
+  const query = normalizeSearchText(searchText.trim());
+  return (
+    <View style={styles.searchableList}>
+      <SearchField label={t('common.search')} value={searchText} onChangeText={setSearchText} />
+      <FlashList
+        data={options.filter(({ label, description = '' }) =>
+          normalizeSearchText(`${label} ${description}`).includes(query),
+        )}
+        keyExtractor={option => String(option.value)}
+        renderItem={({ item }) => renderOption(item)}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingBottom: insets.bottom + Spacing.lg }}
+        ListEmptyComponent={
+          <EmptyState
+            icon={SearchX}
+            tone="neutral"
+            title={t('common.noMatchTitle')}
+            message={t('common.noMatchMessage')}
+          />
+        }
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  shortList: { gap: Spacing.xs },
+  searchableList: { flex: 1, gap: Spacing.sm, paddingHorizontal: Spacing.lg },
+});

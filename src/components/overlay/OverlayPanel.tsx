@@ -1,0 +1,116 @@
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Duration, Radius, Spacing } from '@/constants/layout';
+import { createStyles } from '@/theme/createStyles';
+import { AppText } from '../common/AppText';
+import { IconButton } from '../common/IconButton';
+import { Row } from '../common/Row';
+import type { OverlayOptions } from './OverlayContext';
+import { SlideIn } from './SlideIn';
+
+export interface OverlayPanelProps extends Omit<OverlayOptions<unknown>, 'renderContent'> {
+  children: ReactNode;
+  isTopmost: boolean;
+  onDismiss: () => void;
+}
+
+export function OverlayPanel({
+  title,
+  presentation = 'sheet',
+  ignoresBackdrop,
+  children,
+  isTopmost,
+  onDismiss,
+}: OverlayPanelProps): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const isDialog = presentation === 'dialog';
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onDismiss();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onDismiss]);
+
+  return (
+    <View aria-hidden={!isTopmost} style={styles.scrim}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[
+          styles.layout,
+          isDialog && styles.centered,
+          { paddingTop: insets.top + Spacing.xxl },
+        ]}
+      >
+        <Pressable
+          accessible={false}
+          focusable={false}
+          onPress={ignoresBackdrop ? Keyboard.dismiss : onDismiss}
+          style={StyleSheet.absoluteFill}
+        />
+        <SlideIn
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          distance={isDialog ? 12 : 80}
+          durationMs={Duration.sheetMs}
+          style={[styles.panel, isDialog && styles.dialog, presentation === 'list' && styles.tall]}
+        >
+          <Row style={styles.titleRow}>
+            <AppText role="heading" variant="header" style={styles.title}>
+              {title}
+            </AppText>
+            <IconButton icon={X} accessibilityLabel={t('common.close')} onPress={onDismiss} />
+          </Row>
+          {presentation === 'list' ? (
+            children
+          ) : (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[
+                styles.content,
+                { paddingBottom: Spacing.lg + (isDialog ? 0 : insets.bottom) },
+              ]}
+            >
+              {children}
+            </ScrollView>
+          )}
+        </SlideIn>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  scrim: { position: 'absolute', inset: 0, overflow: 'hidden', backgroundColor: colors.scrim },
+  layout: { flex: 1, justifyContent: 'flex-end' },
+  centered: { justifyContent: 'center' },
+  panel: {
+    flexShrink: 1,
+    borderTopLeftRadius: Radius.sheet,
+    borderTopRightRadius: Radius.sheet,
+    backgroundColor: colors.surface,
+  },
+  dialog: {
+    margin: Spacing.xxl,
+    borderRadius: Radius.dialog,
+    borderTopLeftRadius: Radius.dialog,
+    borderTopRightRadius: Radius.dialog,
+  },
+  tall: { flex: 1 },
+  titleRow: {
+    paddingLeft: Spacing.lg,
+    paddingRight: Spacing.md,
+    paddingTop: Spacing.md,
+    paddingBottom: Spacing.xs,
+  },
+  title: { flex: 1 },
+  content: { gap: Spacing.md, paddingHorizontal: Spacing.lg, paddingTop: Spacing.xs },
+}));

@@ -1,0 +1,103 @@
+import { type Collection, COLLECTIONS, type RecordSet } from '@rondel/domain';
+import { and, eq, not, type SQL, sql } from 'drizzle-orm';
+import type { Executor } from '../LocalDatabase';
+import { projectRecordTables, projects, recordTables } from '../recordTables';
+import { serverCopies } from '../syncTables';
+import { inList } from './records';
+
+/** Returns, for each collection that has records, a query that yields their `id` and `data`. */
+function listRecordSources(records: RecordSet): [Collection, SQL][] {
+  return COLLECTIONS.filter(collection => records[collection]?.length).map(collection => [
+    collection,
+    sql`select value ->> 'id' as id, value as data from json_each(${JSON.stringify(records[collection])})`,
+  ]);
+}
+
+function selectChangedIds(collection: Collection): SQL {
+  return sql`select id from ${serverCopies} where collection = ${collection}`;
+}
+
+/** Saves the result of a local change, keeping each record's last server copy beside it. */
+export async function saveLocalRecords(db: Executor, records: RecordSet): Promise<void> {
+  for (const [collection, source] of listRecordSources(records)) {
+    const table = recordTables[collection];
+    const ids = JSON.stringify(records[collection]?.map(record => record.id));
+    await db.run(sql`
+      insert or ignore into ${serverCopies} (collection, id, data)
+      select ${collection}, value, (select data from ${table} where ${table.id} = value) from json_each(${ids})`);
+    await db.run(sql`replace into ${table} (id, data) ${source}`);
+  }
+}
+
+/** Saves pulled records. A locally changed record only gets a new server copy, until the rebase. */
+export async function saveServerRecords(db: Executor, records: RecordSet): Promise<void> {
+  const changedCollections = await listChangedCollections(db);
+  for (const [collection, source] of listRecordSources(records)) {
+    await db.run(sql`
+      replace into ${recordTables[collection]} (id, data)
+      select id, data from (${source}) where id not in (${selectChangedIds(collection)})`);
+    if (changedCollections.includes(collection)) {
+      await db.run(sql`
+        replace into ${serverCopies} (collection, id, data)
+        select ${collection}, id, data from (${source}) where id in (${selectChangedIds(collection)})`);
+    }
+  }
+}
+
+export async function deleteServerRecord(
+  db: Executor,
+  collection: Collection,
+  id: string,
+): Promise<void> {
+  await db.delete(recordTables[collection]).where(eq(recordTables[collection].id, id));
+  await db
+    .delete(serverCopies)
+    .where(and(eq(serverCopies.collection, collection), eq(serverCopies.id, id)));
+}
+
+async function listChangedCollections(db: Executor): Promise<Collection[]> {
+  const rows = await db.selectDistinct({ collection: serverCopies.collection }).from(serverCopies);
+  return rows.map(row => row.collection);
+}
+
+/** Undoes every local change, removing the records that the server never made. */
+export async function restoreServerCopies(db: Executor): Promise<void> {
+  for (const collection of await listChangedCollections(db)) {
+    const table = recordTables[collection];
+    await db.run(sql`delete from ${table} where id in (${selectChangedIds(collection)})`);
+    await db.run(sql`
+      insert into ${table} (id, data)
+      select id, data from ${serverCopies} where collection = ${collection} and data is not null`);
+  }
+  await db.delete(serverCopies);
+}
+
+/** Starts a full sync. Records stay usable until `deleteStaleRecords` removes those not sent again. */
+export async function markRecordsStale(db: Executor): Promise<void> {
+  for (const table of Object.values(recordTables)) {
+    await db.update(table).set({ isStale: true });
+  }
+  await db.update(serverCopies).set({ data: null });
+}
+
+export async function deleteStaleRecords(db: Executor): Promise<void> {
+  for (const table of Object.values(recordTables)) {
+    await db.delete(table).where(eq(table.isStale, true));
+  }
+}
+
+export async function deleteOtherProjects(db: Executor, keptProjectIds: string[]): Promise<void> {
+  const deletedRows = await db
+    .delete(projects)
+    .where(not(inList(projects.id, keptProjectIds)))
+    .returning({ id: projects.id });
+  for (const table of deletedRows.length > 0 ? Object.values(projectRecordTables) : []) {
+    await db.delete(table).where(not(inList(table.projectId, keptProjectIds)));
+  }
+}
+
+export async function deleteAllRecords(db: Executor): Promise<void> {
+  for (const table of [...Object.values(recordTables), serverCopies]) {
+    await db.delete(table);
+  }
+}

@@ -1,0 +1,16 @@
+export * as actions from './actions';
+export * as alerts from './alerts';
+export * as auth from './auth';
+export * as calendar from './calendar';
+export * as common from './common';
+export * as documents from './documents';
+export * as equipment from './equipment';
+export * as forms from './forms';
+export * as history from './history';
+export * as media from './media';
+export * as messages from './messages';
+export * as profile from './profile';
+export * as projects from './projects';
+export * as search from './search';
+export * as signing from './signing';
+export * as syncIssues from './syncIssues';

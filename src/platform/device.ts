@@ -1,0 +1,9 @@
+export interface Device {
+  /** Shown to administrators in the user's list of devices. */
+  name: string;
+  /** The device's own clock in milliseconds, which may be wrong. */
+  getTime: () => number;
+  openSettings: () => Promise<void>;
+  /** Opens a file in the system viewer. */
+  openDocument: (document: { uri: string; contentType: string; title: string }) => Promise<void>;
+}

@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '@/components/common/Screen';
+import { ScreenHeader } from '@/components/common/ScreenHeader';
+import { Skeleton } from '@/components/common/Skeleton';
+
+export function ProjectsScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen header={<ScreenHeader variant="tab" title={t('common.tabs.Projects')} />}>
+      <Skeleton />
+    </Screen>
+  );
+}

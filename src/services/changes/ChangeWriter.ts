@@ -1,0 +1,139 @@
+import {
+  type AnswerValue,
+  appendEdit,
+  areAnswersEqual,
+  buildChange,
+  type Change,
+  type ChangeInput,
+  type ChangeOf,
+  ChangeRejection,
+  type FieldEdit,
+  getPhotos,
+  listChangeMediaIds,
+  type RejectionCode,
+  type Submission,
+} from '@rondel/domain';
+import { v4 as generateId } from 'uuid';
+import type { Executor } from '@/database/LocalDatabase';
+import { findRecord } from '@/database/queries/records';
+import { saveLocalRecords } from '@/database/queries/recordWrites';
+import { attachUploads } from '@/database/queries/uploads';
+import { outbox } from '@/database/syncTables';
+import { Emitter } from '@/utils/Emitter';
+import type { SessionContext } from '../SessionContext';
+import { evaluateChange, type LocalResult } from './evaluateChange';
+import { findJoinableChange, joinAuditEvent } from './joinEdits';
+
+/** The function form receives the stored value inside the transaction, for editing a photo list. */
+export type AnswerUpdate =
+  AnswerValue | null | ((storedValue: AnswerValue | null) => AnswerValue | null);
+
+export interface LocalEdit {
+  /** More keystrokes are likely, so sync waits longer and History gets whole words. */
+  isTyping: boolean;
+}
+
+async function saveChange(
+  db: Executor,
+  change: Change,
+  { records, subject }: LocalResult,
+): Promise<void> {
+  const { clientId, projectId } = change;
+  await saveLocalRecords(db, records);
+  await db
+    .insert(outbox)
+    .values({ ...subject, state: 'unsent', clientId, projectId, change })
+    .onConflictDoUpdate({ target: outbox.clientId, set: { change } });
+  await attachUploads(db, listChangeMediaIds(change), { projectId, ownerId: subject.ownerId });
+}
+
+/** The phone's only write path: it updates the records and the outbox in one transaction. */
+export class ChangeWriter {
+  readonly localEdits = new Emitter<LocalEdit>();
+
+  constructor(private readonly context: SessionContext) {}
+
+  /** Applies all of `inputs`, or throws the first `ChangeRejection` and applies none. */
+  async submitChanges(inputs: ChangeInput[]): Promise<void> {
+    const { database, clock, user } = this.context;
+    await database.runWrite(async db => {
+      for (const input of inputs) {
+        const change = buildChange(input, generateId(), clock.createStamp());
+        const result = await evaluateChange(db, user, change);
+        if (result.rejectionCode) {
+          throw new ChangeRejection(result.rejectionCode);
+        }
+        await saveChange(db, change, result);
+      }
+    });
+    this.localEdits.emit({ isTyping: false });
+  }
+
+  /** An answer to a form that was just locked is still queued, for History, before this throws. */
+  async saveAnswer(
+    submissionId: string,
+    fieldId: string,
+    update: AnswerUpdate,
+    localEdit: LocalEdit = { isTyping: false },
+  ): Promise<void> {
+    const rejectionCode = await this.context.database.runWrite(async db => {
+      const submission = await findRecord(db, 'submissions', submissionId);
+      if (!submission) {
+        throw new ChangeRejection('record_not_found');
+      }
+      const storedValue = submission.answers[fieldId] ?? null;
+      const value = typeof update === 'function' ? update(storedValue) : update;
+      return areAnswersEqual(storedValue, value)
+        ? null
+        : this.saveEdit(db, submission, this.buildEdit(submission, fieldId, value));
+    });
+    this.localEdits.emit(localEdit);
+    if (rejectionCode) {
+      throw new ChangeRejection(rejectionCode);
+    }
+  }
+
+  private buildEdit(
+    { answers, editStamps }: Submission,
+    fieldId: string,
+    value: AnswerValue | null,
+  ): FieldEdit {
+    const hasPhotos = Array.isArray(value) || Array.isArray(answers[fieldId]);
+    return {
+      fieldId,
+      value,
+      editId: generateId(),
+      editedAt: this.context.clock.createStamp(),
+      baseEditId: editStamps[fieldId]?.editId ?? null,
+      ...(hasPhotos && { basePhotos: getPhotos(answers[fieldId]) }),
+    };
+  }
+
+  private async saveEdit(
+    db: Executor,
+    submission: Submission,
+    edit: FieldEdit,
+  ): Promise<RejectionCode | null> {
+    const joinableChange = await findJoinableChange(db, submission.id, edit);
+    const change: ChangeOf<'submission.answer'> = buildChange(
+      {
+        type: 'submission.answer',
+        projectId: submission.projectId,
+        entityId: submission.id,
+        payload: { edits: [edit] },
+      },
+      joinableChange?.clientId ?? generateId(),
+      edit.editedAt,
+    );
+    // The earlier edits of a joined change are already applied, so only the new one is evaluated.
+    const result = await evaluateChange(db, this.context.user, change);
+    if (joinableChange) {
+      change.payload = { edits: appendEdit(joinableChange.payload.edits, edit) };
+      result.records.auditEvents = await Promise.all(
+        (result.records.auditEvents ?? []).map(event => joinAuditEvent(db, event)),
+      );
+    }
+    await saveChange(db, change, result);
+    return result.rejectionCode;
+  }
+}

@@ -1,0 +1,10 @@
+/** Runs tasks one at a time, in order. A task's failure reaches only its own caller. */
+export class SerialQueue {
+  private tail: Promise<unknown> = Promise.resolve();
+
+  enqueueTask<Result>(task: () => PromiseLike<Result>): Promise<Result> {
+    const result = this.tail.then(task);
+    this.tail = Promise.allSettled([result]);
+    return result;
+  }
+}
