@@ -1,0 +1,23 @@
+import { Button, Group } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+interface FormActionsProps {
+  submitLabel?: string;
+  isSubmitting: boolean;
+  onCancel: () => void;
+}
+
+export function FormActions({ submitLabel, isSubmitting, onCancel }: FormActionsProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Group justify="flex-end" gap={8} mt="xs">
+      <Button variant="default" onClick={onCancel}>
+        {t('common.cancel')}
+      </Button>
+      <Button type="submit" loading={isSubmitting}>
+        {submitLabel ?? t('common.save')}
+      </Button>
+    </Group>
+  );
+}

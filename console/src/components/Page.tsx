@@ -1,0 +1,52 @@
+import { Anchor, Group, Stack, Text, Title } from '@mantine/core';
+import { useDocumentTitle } from '@mantine/hooks';
+import type { ReactNode } from 'react';
+import { Link } from 'react-router';
+
+interface PageProps {
+  title: string;
+  /** The list that this page belongs to. */
+  parent?: { label: string; to: string };
+  /** Tags beside the title. */
+  status?: ReactNode;
+  description?: string;
+  actions?: ReactNode;
+  children: ReactNode;
+}
+
+export function Page({
+  title,
+  parent,
+  status,
+  description,
+  actions,
+  children,
+}: PageProps): ReactNode {
+  useDocumentTitle(`${title} · Rondel`);
+  return (
+    <Stack>
+      <Group justify="space-between" mih={40}>
+        <Stack gap={0} miw={0} flex="1 1 320px" align="flex-start">
+          {parent && (
+            <Anchor component={Link} to={parent.to} c="dimmed" fz={13}>
+              {parent.label}
+            </Anchor>
+          )}
+          <Group gap="sm" maw="100%">
+            <Title order={1} miw={0}>
+              {title}
+            </Title>
+            {status}
+          </Group>
+          {description && (
+            <Text size="sm" c="dimmed">
+              {description}
+            </Text>
+          )}
+        </Stack>
+        <Group gap={8}>{actions}</Group>
+      </Group>
+      {children}
+    </Stack>
+  );
+}

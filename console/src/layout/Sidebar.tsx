@@ -1,0 +1,69 @@
+import {
+  Factory,
+  FileText,
+  History,
+  LayoutDashboard,
+  LayoutTemplate,
+  ListChecks,
+  Palette,
+  Plug,
+  Route,
+  Users,
+} from 'lucide-react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Link, NavLink } from 'react-router';
+import { Logo } from '@console/components/Logo';
+import classes from './Sidebar.module.css';
+
+/** Each page's name is also its path. */
+const LINK_GROUPS = [
+  {
+    name: 'supervise',
+    pages: [
+      { name: 'dashboard', icon: LayoutDashboard },
+      { name: 'projects', icon: Factory },
+      { name: 'forms', icon: FileText },
+      { name: 'actions', icon: ListChecks },
+    ],
+  },
+  {
+    name: 'build',
+    pages: [
+      { name: 'templates', icon: LayoutTemplate },
+      { name: 'plans', icon: Route },
+      { name: 'studio', icon: Palette },
+    ],
+  },
+  {
+    name: 'manage',
+    pages: [
+      { name: 'users', icon: Users },
+      { name: 'integrations', icon: Plug },
+      { name: 'audit', icon: History },
+    ],
+  },
+] as const;
+
+export function Sidebar({ onNavigate }: { onNavigate: () => void }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Link to="/dashboard" className={classes.brand} onClick={onNavigate}>
+        <Logo size={30} />
+        <span className={classes.wordmark}>Rondel</span>
+      </Link>
+      {LINK_GROUPS.map(group => (
+        <div key={group.name}>
+          <p className={classes.groupTitle}>{t(`common.navigation.${group.name}`)}</p>
+          {group.pages.map(({ name, icon: Icon }) => (
+            <NavLink key={name} to={`/${name}`} className={classes.link} onClick={onNavigate}>
+              <Icon size={17} />
+              {t(`common.navigation.${name}`)}
+            </NavLink>
+          ))}
+        </div>
+      ))}
+    </>
+  );
+}
