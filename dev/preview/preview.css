@@ -1,0 +1,55 @@
+@font-face {
+  font-family: NotoSans-Regular;
+  src: url('../../src/assets/fonts/NotoSans-Regular.ttf');
+}
+@font-face {
+  font-family: NotoSans-Medium;
+  src: url('../../src/assets/fonts/NotoSans-Medium.ttf');
+}
+@font-face {
+  font-family: NotoSans-SemiBold;
+  src: url('../../src/assets/fonts/NotoSans-SemiBold.ttf');
+}
+@font-face {
+  font-family: NotoSans-Bold;
+  src: url('../../src/assets/fonts/NotoSans-Bold.ttf');
+}
+
+body {
+  margin: 0;
+  background: #dde1e8;
+  color: #111827;
+  font:
+    14px NotoSans-Regular,
+    sans-serif;
+}
+.preview {
+  display: flex;
+  align-items: flex-start;
+  justify-content: center;
+  gap: 24px;
+  padding: 16px;
+}
+.phone {
+  display: flex;
+  flex: none;
+  flex-direction: column;
+  width: var(--phone-width, 390px);
+  height: min(var(--phone-height, 800px), 100vh - 32px);
+  overflow: hidden;
+  border-radius: 16px;
+  box-shadow: 0 12px 32px rgb(17 24 39 / 15%);
+}
+.phone :is(input, textarea) {
+  outline: none;
+}
+.date-time-picker {
+  padding: 12px;
+  font: inherit;
+  font-size: 16px;
+}
+.toolbar {
+  display: grid;
+  gap: 8px;
+  width: 280px;
+}

@@ -1,0 +1,89 @@
+import getPort from 'get-port';
+import { type ChildProcess, spawn } from 'node:child_process';
+import { randomBytes } from 'node:crypto';
+import { once } from 'node:events';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import waitOn from 'wait-on';
+import type { ServiceUrls } from './ApiUser';
+import { createDatabase, dropDatabase, getDatabaseUrl } from './postgres';
+
+const HOST = '127.0.0.1';
+const START_TIMEOUT_MS = 90_000;
+
+export interface TemporaryServer extends ServiceUrls {
+  databaseUrl: string;
+  serverEnvironment: Record<string, string>;
+  serverProcess: ChildProcess;
+  stop: () => Promise<void>;
+}
+
+function spawnNode(args: string[], environment: Record<string, string> = {}): ChildProcess {
+  const child = spawn(process.execPath, args, {
+    env: { ...process.env, ...environment },
+    stdio: 'inherit',
+  });
+  process.once('exit', () => child.kill());
+  return child;
+}
+
+async function stopProcess(child: ChildProcess): Promise<void> {
+  if (child.kill()) {
+    await once(child, 'exit');
+  }
+}
+
+/** Starts the built server and a mail inbox on free loopback ports, with a database of their own. */
+export async function startTemporaryServer(): Promise<TemporaryServer> {
+  const databaseName = `rondel_temporary_${randomBytes(6).toString('hex')}`;
+  const databaseUrl = getDatabaseUrl(databaseName);
+  const dataDirectory = await mkdtemp(join(tmpdir(), 'rondel-'));
+  const [apiPort, smtpPort, inboxPort] = [
+    await getPort({ host: HOST }),
+    await getPort({ host: HOST }),
+    await getPort({ host: HOST }),
+  ];
+  const apiUrl = `http://${HOST}:${apiPort}`;
+  const inboxUrl = `http://${HOST}:${inboxPort}`;
+  const serverEnvironment = {
+    PORT: String(apiPort),
+    PUBLIC_URL: apiUrl,
+    DATABASE_URL: databaseUrl,
+    AUTH_SECRET: randomBytes(32).toString('hex'),
+    SMTP_URL: `smtp://${HOST}:${smtpPort}?ignoreTLS=true`,
+    MAIL_FROM: 'rondel@plant.test',
+    MEDIA_DIRECTORY: join(dataDirectory, 'media'),
+    LOG_LEVEL: 'error',
+    WEBHOOK_ALLOW_PRIVATE_ADDRESSES: 'true',
+  };
+
+  await createDatabase(databaseName);
+  const inboxOptions = {
+    ip: HOST,
+    'web-ip': HOST,
+    smtp: smtpPort,
+    web: inboxPort,
+    'mail-directory': join(dataDirectory, 'mail'),
+  };
+  const inboxProcess = spawnNode([
+    'node_modules/.bin/maildev',
+    '--silent',
+    ...Object.entries(inboxOptions).map(([name, value]) => `--${name}=${value}`),
+  ]);
+  const serverProcess = spawnNode(['server/dist/main.js'], serverEnvironment);
+  await waitOn({
+    resources: [`tcp:${HOST}:${apiPort}`, `tcp:${HOST}:${inboxPort}`],
+    interval: 100,
+    window: 0,
+    timeout: START_TIMEOUT_MS,
+  });
+
+  async function stop(): Promise<void> {
+    await Promise.all([stopProcess(serverProcess), stopProcess(inboxProcess)]);
+    await dropDatabase(databaseName);
+    await rm(dataDirectory, { recursive: true });
+  }
+
+  return { apiUrl, inboxUrl, databaseUrl, serverEnvironment, serverProcess, stop };
+}
