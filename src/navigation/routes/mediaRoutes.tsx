@@ -1,6 +1,3 @@
-export type MediaParamList = {
-  /** Several ids are items of one repeating field, which one drawing signs. */
-  Signature: { submissionIds: string[]; mode: 'sign' | 'countersign' };
-};
+export type MediaParamList = Record<never, never>;
 
 export const mediaRoutes = <></>;
