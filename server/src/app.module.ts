@@ -15,6 +15,7 @@ import { GroupsModule } from './groups/groups.module.js';
 import { ImportsModule } from './imports/imports.module.js';
 import { IntegrationApiModule } from './integration-api/integration-api.module.js';
 import { MediaModule } from './media/media.module.js';
+import { OptionsModule } from './options/options.module.js';
 import { OrganisationsModule } from './organisations/organisations.module.js';
 import { ProjectsModule } from './projects/projects.module.js';
 import { RemindersModule } from './reminders/reminders.module.js';
@@ -47,6 +48,7 @@ import { WebhooksModule } from './webhooks/webhooks.module.js';
     ImportsModule,
     IntegrationApiModule,
     MediaModule,
+    OptionsModule,
     OrganisationsModule,
     ProjectsModule,
     RemindersModule,

@@ -6,7 +6,7 @@ import {
   type ValueChange,
 } from '@rondel/domain';
 import { and, eq, isNull, type SQL } from 'drizzle-orm';
-import { randomUUID } from 'node:crypto';
+import { v7 as generateOrderedId } from 'uuid';
 import { requireRow } from '../database/queries.js';
 import { executionSteps } from '../database/schema/execution-steps.js';
 import { submissions } from '../database/schema/submissions.js';
@@ -63,7 +63,8 @@ export async function insertExecutionStep(
   actor: Actor,
   input: ExecutionStepInput,
 ): Promise<ExecutionStep> {
-  const step = { ...input, id: randomUUID(), projectId: stream.id };
+  // Steps planned for the same instant sort by id, which keeps them in creation order.
+  const step = { ...input, id: generateOrderedId(), projectId: stream.id };
   await assertLinkedForm(stream, input);
   await stream.db.insert(executionSteps).values({ ...step, orgId: stream.orgId });
   publishStep(stream, actor, step, 'created');

@@ -1,4 +1,4 @@
-import { Body, Controller, Delete, HttpStatus, Param, Post, Put } from '@nestjs/common';
+import { Body, Controller, Delete, Get, HttpStatus, Param, Post, Put } from '@nestjs/common';
 import type { ExecutionStep } from '@rondel/domain';
 import { Access, type Caller, CurrentCaller } from '../auth/access.js';
 import {
@@ -9,13 +9,27 @@ import {
 } from '../http/primitives.js';
 import { Returns, ReturnsNoContent } from '../http/responses.js';
 import { executionStepSchema } from '../records/project.schemas.js';
-import { type ExecutionStepInput, executionStepInputSchema } from './execution-steps.schemas.js';
+import {
+  type ExecutionStepInput,
+  executionStepInputSchema,
+  type TrackedStep,
+  trackedStepListSchema,
+} from './execution-steps.schemas.js';
 import { ExecutionStepsService } from './execution-steps.service.js';
 
 @Controller('admin/projects/:projectId/steps')
 @Access('admin')
 export class ExecutionStepsController {
   constructor(private readonly steps: ExecutionStepsService) {}
+
+  @Get()
+  @Returns(trackedStepListSchema)
+  async listExecutionSteps(
+    @CurrentCaller() caller: Caller,
+    @Param({ schema: projectParamsSchema }) { projectId }: ProjectParams,
+  ): Promise<{ items: TrackedStep[] }> {
+    return { items: await this.steps.listSteps(caller.orgId, projectId) };
+  }
 
   @Post()
   @Returns(executionStepSchema, HttpStatus.CREATED)

@@ -1,18 +1,27 @@
 import { Injectable } from '@nestjs/common';
 import type { ExecutionStep } from '@rondel/domain';
 import type { TenantActor } from '../auth/access.js';
+import { Database } from '../database/database.js';
 import type { ProjectRecordParams } from '../http/primitives.js';
 import { StreamWriter } from '../streams/stream-writer.js';
+import { readTrackedSteps } from './execution-step-queries.js';
 import {
   deleteExecutionStep,
   insertExecutionStep,
   updateExecutionStep,
 } from './execution-step-writes.js';
-import type { ExecutionStepInput } from './execution-steps.schemas.js';
+import type { ExecutionStepInput, TrackedStep } from './execution-steps.schemas.js';
 
 @Injectable()
 export class ExecutionStepsService {
-  constructor(private readonly streams: StreamWriter) {}
+  constructor(
+    private readonly database: Database,
+    private readonly streams: StreamWriter,
+  ) {}
+
+  listSteps(orgId: string, projectId: string): Promise<TrackedStep[]> {
+    return readTrackedSteps(this.database.db, orgId, projectId, new Date().toISOString());
+  }
 
   createStep(
     actor: TenantActor,

@@ -1,6 +1,7 @@
-import { Body, Controller, HttpStatus, Param, Post, Put } from '@nestjs/common';
+import { Body, Controller, Get, HttpStatus, Param, Post, Put, Query } from '@nestjs/common';
 import type { Project, Submission } from '@rondel/domain';
 import { Access, type Caller, CurrentCaller } from '../auth/access.js';
+import type { Page } from '../http/pagination.js';
 import { type IdParams, idParamsSchema } from '../http/primitives.js';
 import { Returns } from '../http/responses.js';
 import { projectSchema } from '../records/project.schemas.js';
@@ -8,8 +9,14 @@ import { submissionSchema } from '../records/submission.schemas.js';
 import {
   type FormAssignment,
   formAssignmentSchema,
+  type ProjectDetail,
+  projectDetailSchema,
   type ProjectInput,
   projectInputSchema,
+  type ProjectListItem,
+  projectPageSchema,
+  type ProjectQuery,
+  projectQuerySchema,
 } from './projects.schemas.js';
 import { ProjectsService } from './projects.service.js';
 
@@ -17,6 +24,24 @@ import { ProjectsService } from './projects.service.js';
 @Access('admin')
 export class ProjectsController {
   constructor(private readonly projects: ProjectsService) {}
+
+  @Get()
+  @Returns(projectPageSchema)
+  listProjects(
+    @CurrentCaller() caller: Caller,
+    @Query({ schema: projectQuerySchema }) query: ProjectQuery,
+  ): Promise<Page<ProjectListItem>> {
+    return this.projects.listProjects(caller.orgId, query);
+  }
+
+  @Get(':id')
+  @Returns(projectDetailSchema)
+  getProject(
+    @CurrentCaller() caller: Caller,
+    @Param({ schema: idParamsSchema }) { id }: IdParams,
+  ): Promise<ProjectDetail> {
+    return this.projects.getProject(caller.orgId, id);
+  }
 
   @Post()
   @Returns(projectSchema, HttpStatus.CREATED)

@@ -1,6 +1,7 @@
 import { MAX_NAME_LENGTH } from '@rondel/domain';
 import { IANAZone } from 'luxon';
 import { z } from 'zod';
+import { buildPageSchema, pageQuerySchema } from '../http/pagination.js';
 import {
   buildTextSchema,
   calendarDateSchema,
@@ -9,6 +10,8 @@ import {
   instantSchema,
   nameSchema,
 } from '../http/primitives.js';
+import { userSchema } from '../records/people.schemas.js';
+import { projectSchema } from '../records/project.schemas.js';
 
 export const timeZoneSchema = z
   .string()
@@ -37,3 +40,27 @@ export const formAssignmentSchema = z
   })
   .meta({ id: 'FormAssignment' });
 export type FormAssignment = z.infer<typeof formAssignmentSchema>;
+
+export const projectDetailSchema = z
+  .object({
+    project: projectSchema,
+    members: z.array(userSchema),
+    orphanedWorkCount: z
+      .int()
+      .describe('Open forms and actions whose assignee is no longer a member.'),
+  })
+  .meta({ id: 'ProjectDetail' });
+export type ProjectDetail = z.infer<typeof projectDetailSchema>;
+
+export const projectQuerySchema = pageQuerySchema.extend({
+  sort: z.enum(['name', 'site', 'startDate']).default('name'),
+  groupId: idSchema.optional(),
+});
+export type ProjectQuery = z.infer<typeof projectQuerySchema>;
+
+const projectListItemSchema = z
+  .object({ ...projectSchema.shape, memberCount: z.int() })
+  .meta({ id: 'ProjectListItem' });
+export type ProjectListItem = z.infer<typeof projectListItemSchema>;
+
+export const projectPageSchema = buildPageSchema(projectListItemSchema);
