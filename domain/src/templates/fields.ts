@@ -14,3 +14,9 @@ export function findField(
 export function indexFields(template: Pick<TemplateContent, 'sections'>): Map<string, Field> {
   return new Map(listFields(template).map(field => [field.id, field]));
 }
+
+/** Returns the editable content of a version or of an imported template, without its identity. */
+export function pickTemplateContent(template: TemplateContent): TemplateContent {
+  const { name, sections, rules, requiresCountersign, isNestedOnly } = template;
+  return { name, sections, rules, requiresCountersign, isNestedOnly };
+}

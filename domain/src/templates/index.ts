@@ -1,2 +1,6 @@
+export * from './condition-support.ts';
+export * from './edits.ts';
 export * from './fields.ts';
+export * from './limits.ts';
 export * from './nesting.ts';
+export * from './problems.ts';

@@ -9,7 +9,10 @@ import {
   MAX_DUE_DAYS,
   MAX_FIELDS_PER_TEMPLATE,
   MAX_NAME_LENGTH,
+  MAX_OPTION_COUNT,
+  MAX_SECTION_COUNT,
   MAX_TEXT_LENGTH,
+  MAX_UNIT_LENGTH,
   type Section,
   type TemplateContent,
   type TemplateVersion,
@@ -23,9 +26,6 @@ import {
   versionSchema,
 } from '../http/primitives.js';
 import { roleSchema } from './people.schemas.js';
-
-const MAX_OPTION_COUNT = 500;
-const MAX_SECTION_COUNT = 1000;
 
 /** The id of a field, section or rule. Field ids are object keys, so `constructor` is refused. */
 export const shortIdSchema = z
@@ -52,7 +52,7 @@ export const fieldSchema = z
     options: z.array(buildTextSchema(MAX_NAME_LENGTH)).max(MAX_OPTION_COUNT).optional(),
     min: z.number().optional(),
     max: z.number().optional(),
-    unit: buildTextSchema(40).optional(),
+    unit: buildTextSchema(MAX_UNIT_LENGTH).optional(),
     failingValue: z.enum(FAILING_VALUES).optional(),
     nestedTemplateId: idSchema.optional(),
     isRepeating: z.boolean().optional(),

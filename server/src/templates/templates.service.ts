@@ -1,63 +1,76 @@
 import { Injectable } from '@nestjs/common';
 import {
   getTemplateVersionId,
-  listNestedTemplateIds,
   normalizeSearchText,
+  pickTemplateContent,
   type TemplateContent,
 } from '@rondel/domain';
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
+import { isDeepStrictEqual } from 'node:util';
 import type { TenantActor } from '../auth/access.js';
 import { requireRow } from '../database/queries.js';
-import { assertReferences } from '../database/references.js';
 import { templates, templateVersions } from '../database/schema/templates.js';
-import { ApiError } from '../http/api-error.js';
+import { readRecord } from '../records/record-reader.js';
 import type { Stream } from '../streams/stream.js';
 import { StreamWriter } from '../streams/stream-writer.js';
-import { assertValidNesting } from './template-nesting.js';
-import { readLatestVersions } from './template-queries.js';
+import { assertPublishable, assertRevision, assertValidDraft } from './template-checks.js';
+import { notifyProjectMembers, republishProjects } from './template-projects.js';
+import { readTemplate } from './template-queries.js';
 import type { DraftUpdate, Publication, Template } from './templates.schemas.js';
 
-async function readTemplateAtRevision(
-  { db, orgId }: Stream,
-  templateId: string,
-  revision: number,
-): Promise<Template> {
-  const template = requireRow(
-    await db
-      .select()
-      .from(templates)
-      .where(and(eq(templates.id, templateId), eq(templates.orgId, orgId))),
-  );
-  if (template.revision !== revision) {
-    throw new ApiError('stale_revision', {
-      detail: `Expected revision=${template.revision}, received revision=${revision}`,
-    });
-  }
-  return template;
+/** `id` is given when another template of the same batch nests this one. */
+interface NewTemplate {
+  id?: string;
+  draft: TemplateContent;
 }
 
-/** Call after writing `template`; throwing rolls the write back. */
-async function assertValidDraft(stream: Stream, template: Template): Promise<void> {
-  await assertReferences(stream, templates, 'sections', listNestedTemplateIds(template.draft));
+async function insertTemplates(
+  stream: Stream,
+  actor: TenantActor,
+  newTemplates: NewTemplate[],
+): Promise<Template[]> {
+  const { orgId, userId: updatedBy } = actor;
   const rows = await stream.db
-    .select({ id: templates.id, draft: templates.draft })
-    .from(templates)
-    .where(eq(templates.orgId, stream.orgId));
-  assertValidNesting(new Map(rows.map(row => [row.id, row.draft])), template.id);
-}
-
-async function assertPublishable({ db, orgId }: Stream, { id, draft }: Template): Promise<void> {
-  const contents = new Map<string, TemplateContent>(await readLatestVersions(db, orgId)).set(
-    id,
-    draft,
-  );
-  const unpublishedId = listNestedTemplateIds(draft).find(nestedId => !contents.has(nestedId));
-  if (unpublishedId) {
-    throw new ApiError('invalid_template', {
-      detail: `Nested template is not published: templateId=${unpublishedId}`,
+    .insert(templates)
+    .values(
+      newTemplates.map(({ id, draft }) => ({ id, orgId, name: draft.name, draft, updatedBy })),
+    )
+    .returning();
+  for (const template of rows) {
+    await assertValidDraft(stream, template);
+    stream.appendAdministrativeEvent(actor, {
+      entityType: 'template',
+      entityId: template.id,
+      entityName: template.name,
+      kind: 'created',
     });
   }
-  assertValidNesting(contents, id);
+  return rows;
+}
+
+function updateTemplate(
+  { db }: Stream,
+  templateId: string,
+  columns: Partial<typeof templates.$inferInsert>,
+): Promise<Template> {
+  return db
+    .update(templates)
+    .set(columns)
+    .where(eq(templates.id, templateId))
+    .returning()
+    .then(requireRow);
+}
+
+async function differsFromLatestVersion(
+  { db }: Stream,
+  { id, latestVersion }: Template,
+  draft: TemplateContent,
+): Promise<boolean> {
+  if (latestVersion === null) {
+    return true;
+  }
+  const version = await readRecord(db, 'templates', getTemplateVersionId(id, latestVersion));
+  return !isDeepStrictEqual(pickTemplateContent(version), draft);
 }
 
 @Injectable()
@@ -65,20 +78,20 @@ export class TemplatesService {
   constructor(private readonly streams: StreamWriter) {}
 
   createTemplate(actor: TenantActor, draft: TemplateContent): Promise<Template> {
+    return this.createTemplates(actor, [{ draft }]).then(requireRow);
+  }
+
+  /** Creates all of `newTemplates` or none. */
+  createTemplates(actor: TenantActor, newTemplates: NewTemplate[]): Promise<Template[]> {
+    return this.streams.writeOrganisation(actor.orgId, stream =>
+      insertTemplates(stream, actor, newTemplates),
+    );
+  }
+
+  duplicateTemplate(actor: TenantActor, templateId: string, name: string): Promise<Template> {
     return this.streams.writeOrganisation(actor.orgId, async stream => {
-      const template = await stream.db
-        .insert(templates)
-        .values({ orgId: actor.orgId, name: draft.name, draft, updatedBy: actor.userId })
-        .returning()
-        .then(requireRow);
-      await assertValidDraft(stream, template);
-      stream.appendAdministrativeEvent(actor, {
-        entityType: 'template',
-        entityId: template.id,
-        entityName: draft.name,
-        kind: 'created',
-      });
-      return template;
+      const { draft } = await readTemplate(stream.db, actor.orgId, templateId);
+      return requireRow(await insertTemplates(stream, actor, [{ draft: { ...draft, name } }]));
     });
   }
 
@@ -88,20 +101,20 @@ export class TemplatesService {
     { revision, draft }: DraftUpdate,
   ): Promise<Template> {
     return this.streams.writeOrganisation(actor.orgId, async stream => {
-      await readTemplateAtRevision(stream, templateId, revision);
-      const template = await stream.db
-        .update(templates)
-        .set({
-          name: draft.name,
-          draft,
-          revision: revision + 1,
-          hasUnpublishedChanges: true,
-          updatedBy: actor.userId,
-          updatedAt: stream.receivedAt,
-        })
-        .where(eq(templates.id, templateId))
-        .returning()
-        .then(requireRow);
+      const previous = await readTemplate(stream.db, actor.orgId, templateId);
+      // A save whose reply was lost is retried with the old revision, and overwrites nothing.
+      if (isDeepStrictEqual(previous.draft, draft)) {
+        return previous;
+      }
+      assertRevision(previous, revision);
+      const template = await updateTemplate(stream, templateId, {
+        name: draft.name,
+        draft,
+        revision: revision + 1,
+        hasUnpublishedChanges: await differsFromLatestVersion(stream, previous, draft),
+        updatedBy: actor.userId,
+        updatedAt: stream.receivedAt,
+      });
       await assertValidDraft(stream, template);
       return template;
     });
@@ -112,8 +125,9 @@ export class TemplatesService {
     templateId: string,
     { revision, changeNote }: Publication,
   ): Promise<Template> {
-    return this.streams.writeOrganisation(actor.orgId, async stream => {
-      const template = await readTemplateAtRevision(stream, templateId, revision);
+    return this.streams.writeOrganisation(actor.orgId, async (stream, lockProject) => {
+      const template = await readTemplate(stream.db, actor.orgId, templateId);
+      assertRevision(template, revision);
       if (!template.hasUnpublishedChanges) {
         return template;
       }
@@ -140,12 +154,32 @@ export class TemplatesService {
         changes: [{ field: 'version', oldValue: latestVersion, newValue: version }],
         note: changeNote || null,
       });
-      return stream.db
-        .update(templates)
-        .set({ latestVersion: version, hasUnpublishedChanges: false })
-        .where(eq(templates.id, templateId))
-        .returning()
-        .then(requireRow);
+      if (template.retiredAt === null) {
+        await notifyProjectMembers(stream, lockProject, actor, template);
+      }
+      return updateTemplate(stream, templateId, {
+        latestVersion: version,
+        hasUnpublishedChanges: false,
+      });
+    });
+  }
+
+  setRetired(actor: TenantActor, templateId: string, isRetired: boolean): Promise<Template> {
+    return this.streams.writeOrganisation(actor.orgId, async (stream, lockProject) => {
+      const template = await readTemplate(stream.db, actor.orgId, templateId);
+      if (isRetired === (template.retiredAt !== null)) {
+        return template;
+      }
+      await republishProjects(stream, lockProject, templateId);
+      stream.appendAdministrativeEvent(actor, {
+        entityType: 'template',
+        entityId: templateId,
+        entityName: template.draft.name,
+        kind: isRetired ? 'retired' : 'restored',
+      });
+      return updateTemplate(stream, templateId, {
+        retiredAt: isRetired ? stream.receivedAt : null,
+      });
     });
   }
 }

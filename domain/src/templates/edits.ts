@@ -1,0 +1,217 @@
+import { MAX_NAME_LENGTH } from '../limits.ts';
+import type {
+  ActionRule,
+  Condition,
+  Field,
+  FieldType,
+  Section,
+  TemplateContent,
+} from '../records/template.ts';
+import { buildDefaultCondition } from './condition-support.ts';
+import { findField } from './fields.ts';
+
+// Every edit returns a new template and reuses the field objects that it did not change.
+
+const DEFAULT_DUE_DAYS = 3;
+
+/** The gap before `fields[index]` of a section. An `index` of `fields.length` is the section's end. */
+export interface FieldPosition {
+  sectionId: string;
+  index: number;
+}
+
+export function createRule(id: string, condition: Condition, actionTitle: string): ActionRule {
+  return {
+    id,
+    ...condition,
+    actionTitle: actionTitle.slice(0, MAX_NAME_LENGTH),
+    dueDays: DEFAULT_DUE_DAYS,
+    assigneeRole: 'operator',
+  };
+}
+
+export function mapFields(
+  template: TemplateContent,
+  transformField: (field: Field) => Field,
+): TemplateContent {
+  const sections = template.sections.map(section => ({
+    ...section,
+    fields: section.fields.map(transformField),
+  }));
+  return { ...template, sections };
+}
+
+export function updateField(
+  template: TemplateContent,
+  fieldId: string,
+  changes: Partial<Field>,
+): TemplateContent {
+  return mapFields(template, field => (field.id === fieldId ? { ...field, ...changes } : field));
+}
+
+export function updateSection(
+  template: TemplateContent,
+  sectionId: string,
+  changes: Partial<Section>,
+): TemplateContent {
+  const sections = template.sections.map(section =>
+    section.id === sectionId ? { ...section, ...changes } : section,
+  );
+  return { ...template, sections };
+}
+
+/** Drops the settings of the previous type. Rules stay, and are reported if they no longer fit. */
+export function convertField(field: Field, type: FieldType): Field {
+  const { id, label, required, helpText, visibleIf } = field;
+  return type === field.type ? field : { id, label, type, required, helpText, visibleIf };
+}
+
+export function findFieldPosition(
+  template: TemplateContent,
+  fieldId: string,
+): FieldPosition | undefined {
+  return template.sections
+    .map(({ id, fields }) => ({
+      sectionId: id,
+      index: fields.findIndex(field => field.id === fieldId),
+    }))
+    .find(position => position.index !== -1);
+}
+
+/** Puts `field` at `position`. A field that `template` already holds is moved there. */
+export function insertField(
+  template: TemplateContent,
+  field: Field,
+  position: FieldPosition,
+): TemplateContent {
+  const omitField = (fields: Field[]): Field[] => fields.filter(({ id }) => id !== field.id);
+  const sections = template.sections.map(section => ({
+    ...section,
+    fields:
+      section.id === position.sectionId
+        ? [
+            ...omitField(section.fields.slice(0, position.index)),
+            field,
+            ...omitField(section.fields.slice(position.index)),
+          ]
+        : omitField(section.fields),
+  }));
+  return { ...template, sections };
+}
+
+function insertFieldAfter(
+  template: TemplateContent,
+  field: Field,
+  previousFieldId: string,
+): TemplateContent {
+  const position = findFieldPosition(template, previousFieldId);
+  return position
+    ? insertField(template, field, { ...position, index: position.index + 1 })
+    : template;
+}
+
+/** Moves `field` one step up or down, into the adjacent section from the edge of its own. */
+export function shiftField(
+  template: TemplateContent,
+  field: Field,
+  offset: -1 | 1,
+): TemplateContent {
+  const position = findFieldPosition(template, field.id);
+  const sectionIndex = template.sections.findIndex(({ id }) => id === position?.sectionId);
+  if (position && template.sections[sectionIndex]?.fields[position.index + offset]) {
+    const index = offset === 1 ? position.index + 2 : position.index - 1;
+    return insertField(template, field, { ...position, index });
+  }
+  const adjacentSection = template.sections[sectionIndex + offset];
+  if (!adjacentSection) {
+    return template;
+  }
+  const index = offset === 1 ? 0 : adjacentSection.fields.length;
+  return insertField(template, field, { sectionId: adjacentSection.id, index });
+}
+
+export function moveSection(
+  template: TemplateContent,
+  section: Section,
+  index: number,
+): TemplateContent {
+  const sections = template.sections.filter(({ id }) => id !== section.id);
+  sections.splice(index, 0, section);
+  return { ...template, sections };
+}
+
+/** Inserts a copy of `field` after it, with copies of its rules. */
+export function duplicateField(
+  template: TemplateContent,
+  field: Field,
+  copyId: string,
+): TemplateContent {
+  const copiedRules = template.rules
+    .filter(rule => rule.fieldId === field.id)
+    .map((rule, index) => ({ ...rule, id: `${copyId}-${index}`, fieldId: copyId }));
+  return {
+    ...insertFieldAfter(template, { ...field, id: copyId }, field.id),
+    rules: [...template.rules, ...copiedRules],
+  };
+}
+
+/** Inserts a required photo field that appears when `field` has its failing answer. */
+export function addPhotoFollowUp(
+  template: TemplateContent,
+  field: Field,
+  photo: Pick<Field, 'id' | 'label'>,
+): TemplateContent {
+  const visibleIf = buildDefaultCondition(field);
+  return insertFieldAfter(
+    template,
+    { ...photo, type: 'photo', required: true, visibleIf },
+    field.id,
+  );
+}
+
+function mapVisibility(
+  template: TemplateContent,
+  transformCondition: (condition: Condition) => Condition | undefined,
+): TemplateContent {
+  const transformItem = <Item extends Field | Section>(item: Item): Item =>
+    item.visibleIf ? { ...item, visibleIf: transformCondition(item.visibleIf) } : item;
+  return mapFields({ ...template, sections: template.sections.map(transformItem) }, transformItem);
+}
+
+/** Also removes the fields' rules, and the conditions that name them. */
+export function removeFields(template: TemplateContent, fieldIds: string[]): TemplateContent {
+  const removedIds = new Set(fieldIds);
+  const sections = template.sections.map(section => ({
+    ...section,
+    fields: section.fields.filter(field => !removedIds.has(field.id)),
+  }));
+  const rules = template.rules.filter(rule => !removedIds.has(rule.fieldId));
+  return mapVisibility({ ...template, sections, rules }, condition =>
+    removedIds.has(condition.fieldId) ? undefined : condition,
+  );
+}
+
+export function removeSection(template: TemplateContent, section: Section): TemplateContent {
+  return removeFields(
+    { ...template, sections: template.sections.filter(({ id }) => id !== section.id) },
+    section.fields.map(field => field.id),
+  );
+}
+
+/** Changes the text of one option, and of the rules and conditions that name it. */
+export function renameOption(
+  template: TemplateContent,
+  fieldId: string,
+  optionIndex: number,
+  text: string,
+): TemplateContent {
+  const options = [...(findField(template, fieldId)?.options ?? [])];
+  const [previousText = ''] = options.splice(optionIndex, 1, text);
+  const renamed = updateField(template, fieldId, { options });
+  if (previousText === '' || options.includes(previousText)) {
+    return renamed;
+  }
+  const renameValue = <Item extends Condition>(item: Item): Item =>
+    item.fieldId === fieldId && item.value === previousText ? { ...item, value: text } : item;
+  return mapVisibility({ ...renamed, rules: renamed.rules.map(renameValue) }, renameValue);
+}
