@@ -12,6 +12,14 @@ export function formatReference(submissionId: string): string {
   return `${characters.slice(0, 4)}-${characters.slice(4)}`;
 }
 
+/** Returns the lowest and highest last ten id characters whose reference starts with `prefix`. */
+export function getReferenceIdRange(prefix: string): [lowest: string, highest: string] {
+  const digits = [...prefix].map(character => CROCKFORD_ALPHABET.indexOf(character).toString(32));
+  const formatBound = (paddingDigit: string): string =>
+    parseInt(digits.join('').padEnd(8, paddingDigit), 32).toString(16).padStart(10, '0');
+  return [formatBound('0'), formatBound('v')];
+}
+
 export function getTemplateVersionId(templateId: string, version: number): string {
   return `${templateId}:${version}`;
 }

@@ -5,5 +5,6 @@ export * from './merge.ts';
 export * from './permissions.ts';
 export * from './progress.ts';
 export * from './score.ts';
-export * from './validation.ts';
 export * from './signed-content.ts';
+export * from './summary.ts';
+export * from './validation.ts';

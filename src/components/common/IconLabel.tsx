@@ -6,7 +6,13 @@ import { AppText } from './AppText';
 import { Row } from './Row';
 
 /** A muted line of detail, such as a site or a due time. */
-export function IconLabel({ icon: Icon, label }: { icon: LucideIcon; label: string }): ReactNode {
+export function IconLabel({
+  icon: Icon,
+  label,
+}: {
+  icon: LucideIcon;
+  label: ReactNode;
+}): ReactNode {
   const { colors } = useTheme();
   return (
     <Row gap="xs" style={styles.shrinkable}>

@@ -1,3 +1,42 @@
-export const en = {};
+export const en = {
+  title: 'Equipment',
+  fieldLabel: 'Equipment',
+  description: 'Forms, open actions and readings by item',
+  choose: 'Choose equipment',
+  none: 'No equipment',
+  search: 'Search by tag, name or location',
+  retired: 'Retired',
+  emptyTitle: 'No equipment yet',
+  emptyMessage: 'Ask your administrator to add this project’s equipment.',
+  lastSigned: 'Last signed',
+  readings: 'Readings',
+  readingRange: 'Lowest {{lowest}} · highest {{highest}}',
+  failingReading: 'Out of tolerance',
+  limit: 'Limit {{value}}',
+  chartLabel_one: '{{count}} reading of {{label}}',
+  chartLabel_other: '{{count}} readings of {{label}}',
+  noHistoryTitle: 'Nothing recorded yet',
+  noHistoryMessage: 'Choose this equipment on a form to see its readings and actions here.',
+};
 
-export const fr: typeof en = {};
+export const fr: typeof en = {
+  title: 'Équipements',
+  fieldLabel: 'Équipement',
+  description: 'Formulaires, actions et relevés par équipement',
+  choose: 'Choisir un équipement',
+  none: 'Aucun équipement',
+  search: 'Repère, nom ou emplacement',
+  retired: 'Retiré',
+  emptyTitle: 'Aucun équipement',
+  emptyMessage: 'Demandez à votre administrateur d’ajouter les équipements de ce projet.',
+  lastSigned: 'Dernier signé',
+  readings: 'Relevés',
+  readingRange: 'Minimum {{lowest}} · maximum {{highest}}',
+  failingReading: 'Hors tolérance',
+  limit: 'Limite {{value}}',
+  chartLabel_one: '{{count}} relevé\u00A0: {{label}}',
+  chartLabel_other: '{{count}} relevés\u00A0: {{label}}',
+  noHistoryTitle: 'Aucun enregistrement',
+  noHistoryMessage:
+    'Choisissez cet équipement dans un formulaire pour voir ici ses relevés et ses actions.',
+};

@@ -1,0 +1,32 @@
+import { getSubmissionRecords } from '@rondel/api-client';
+import { MINUTE_MS, type RecordSet } from '@rondel/domain';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { isPermanentRefusal } from '@/services/api/apiErrors';
+import { useSession } from './useSession';
+
+/**
+ * Fetches the whole tree of a form that is not on the phone, without storing it. The data is null
+ * while offline and when the server refuses the form.
+ */
+export function useRemoteSubmission(
+  submissionId: string,
+  isEnabled: boolean,
+): UseQueryResult<RecordSet | null> {
+  const { client, syncStatus } = useSession();
+  return useQuery({
+    queryKey: ['remoteSubmission', submissionId],
+    enabled: isEnabled,
+    queryFn: async (): Promise<RecordSet | null> => {
+      try {
+        return (await getSubmissionRecords({ client, path: { id: submissionId } })).data;
+      } catch (error) {
+        if (isPermanentRefusal(error) || !syncStatus.getState().isOnline) {
+          return null;
+        }
+        throw error;
+      }
+    },
+    staleTime: query => (query.state.data ? Infinity : 0),
+    gcTime: MINUTE_MS,
+  });
+}
