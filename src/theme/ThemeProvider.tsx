@@ -23,14 +23,17 @@ const ThemeContext = createContext(buildTheme(false, DEFAULT_PRIMARY_COLOR));
 
 interface ThemeProviderProps {
   primaryColor?: string;
+  /** Overrides the system's scheme. */
+  isAlwaysDark?: boolean;
   children: ReactNode;
 }
 
 export function ThemeProvider({
   primaryColor = DEFAULT_PRIMARY_COLOR,
+  isAlwaysDark = false,
   children,
 }: ThemeProviderProps): ReactNode {
-  const isDark = useColorScheme() === 'dark';
+  const isDark = useColorScheme() === 'dark' || isAlwaysDark;
   const theme = useMemo(() => buildTheme(isDark, primaryColor), [isDark, primaryColor]);
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }

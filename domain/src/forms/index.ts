@@ -1,6 +1,7 @@
 export * from './answers.ts';
 export * from './conditions.ts';
 export * from './form-content.ts';
+export * from './markup.ts';
 export * from './merge.ts';
 export * from './permissions.ts';
 export * from './progress.ts';

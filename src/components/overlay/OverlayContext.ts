@@ -5,8 +5,11 @@ export interface OverlayOptions<Result> {
   title: string;
   /** The content is mounted once and keeps its own state. It calls `close` with its result. */
   renderContent: (close: (result?: Result) => void) => ReactNode;
-  /** `sheet` fits and scrolls its content. `list` is tall and leaves scrolling to its content. */
-  presentation?: 'sheet' | 'list' | 'dialog';
+  /**
+   * `sheet` fits and scrolls its content. `list` is tall and leaves scrolling to its content.
+   * `fullScreen` is dark, and leaves the header and Android's back button to its content.
+   */
+  presentation?: 'sheet' | 'list' | 'dialog' | 'fullScreen';
   /** For content with typed text, which a stray tap on the backdrop must not discard. */
   ignoresBackdrop?: boolean;
 }

@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Duration, Radius, Spacing } from '@/constants/layout';
@@ -11,6 +11,7 @@ import { IconButton } from '../common/IconButton';
 import { Row } from '../common/Row';
 import type { OverlayOptions } from './OverlayContext';
 import { SlideIn } from './SlideIn';
+import { useBackButton } from './useBackButton';
 
 export interface OverlayPanelProps extends Omit<OverlayOptions<unknown>, 'renderContent'> {
   children: ReactNode;
@@ -31,13 +32,7 @@ export function OverlayPanel({
   const insets = useSafeAreaInsets();
   const isDialog = presentation === 'dialog';
 
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onDismiss();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onDismiss]);
+  useBackButton(onDismiss);
 
   return (
     <View aria-hidden={!isTopmost} style={styles.scrim}>

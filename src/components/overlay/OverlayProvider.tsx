@@ -1,6 +1,7 @@
 import { type ReactNode, useCallback, useMemo, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { v4 as generateId } from 'uuid';
+import { FullScreenPanel } from './FullScreenPanel';
 import {
   OverlayContext,
   type OverlayOptions,
@@ -44,9 +45,10 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactNod
       <View aria-hidden={panels.length > 0} collapsable={false} style={styles.content}>
         {children}
       </View>
-      {panels.map(({ id, ...panel }, index) => (
-        <OverlayPanel key={id} {...panel} isTopmost={index === panels.length - 1} />
-      ))}
+      {panels.map(({ id, ...panel }, index) => {
+        const Panel = panel.presentation === 'fullScreen' ? FullScreenPanel : OverlayPanel;
+        return <Panel key={id} {...panel} isTopmost={index === panels.length - 1} />;
+      })}
       {toast && <Toast toast={toast} onHide={hideToast} />}
     </OverlayContext>
   );

@@ -1,3 +1,123 @@
-export const en = {};
+export const en = {
+  signaturePad: 'Signature pad',
+  signHere: 'Sign here with your finger',
+  signatureOf: 'Signature of {{name}}',
+  photoPosition: 'Photo {{position}} of {{total}}',
+  sources: { camera: 'Take photo', gallery: 'Gallery' },
+  limitReached_one: 'One photo at most. Remove it to add another.',
+  limitReached_other: '{{count}} photos at most. Remove one to add another.',
+  importFailed: 'A photo could not be added. Try another one, or free some storage.',
+  placeholders: {
+    uploading: 'Still uploading',
+    offline: 'Shown when online',
+    failed: 'Not loaded yet',
+  },
+  denied: {
+    camera: {
+      title: 'Allow camera access in Settings',
+      message: 'Or choose a photo from the gallery.',
+    },
+    gallery: {
+      title: 'Allow photo access in Settings',
+      message: 'Or take a photo with the camera.',
+    },
+  },
+  camera: {
+    title: 'Camera',
+    torch: 'Torch',
+    shutter: 'Shutter',
+    preview: 'The photo you took',
+    retake: 'Retake',
+    usePhoto: 'Use photo',
+    captureFailed: 'The photo was not taken. Try again.',
+    unavailableTitle: 'The camera did not start',
+    unavailableMessage:
+      'Close other apps that use it, or go back and choose a photo from the gallery.',
+  },
+  viewer: {
+    title: 'Photos',
+    previous: 'Previous photo',
+    next: 'Next photo',
+    remove: 'Remove',
+    removeTitle: 'Remove this photo?',
+    removeMessage: 'It will no longer be attached, and neither will its mark-up.',
+    removePhoto: 'Remove photo',
+  },
+  markup: {
+    title: 'Mark up',
+    canvas: 'Drawing area',
+    tool: 'Tool',
+    tools: { freehand: 'Draw', arrow: 'Arrow' },
+    hints: {
+      freehand: 'Draw on the photo. The original is kept.',
+      arrow: 'Drag towards what you want to point at.',
+    },
+    undo: 'Undo',
+    limitReached: 'No more marks fit. Undo one to add another.',
+    discardTitle: 'Discard your changes?',
+    discardMessage: 'The photo will stay as it was.',
+    discard: 'Discard',
+  },
+};
 
-export const fr: typeof en = {};
+export const fr: typeof en = {
+  signaturePad: 'Zone de signature',
+  signHere: 'Signez ici avec le doigt',
+  signatureOf: 'Signature de {{name}}',
+  photoPosition: 'Photo {{position}} sur {{total}}',
+  sources: { camera: 'Photographier', gallery: 'Galerie' },
+  limitReached_one: 'Une photo au maximum. Retirez-la pour en ajouter une autre.',
+  limitReached_other: '{{count}} photos au maximum. Retirez-en une pour en ajouter une autre.',
+  importFailed: 'Une photo n’a pas pu être ajoutée. Essayez-en une autre ou libérez de l’espace.',
+  placeholders: {
+    uploading: 'Envoi en cours',
+    offline: 'Visible en ligne',
+    failed: 'Pas encore chargée',
+  },
+  denied: {
+    camera: {
+      title: 'Autorisez l’appareil photo dans les réglages',
+      message: 'Ou choisissez une photo dans la galerie.',
+    },
+    gallery: {
+      title: 'Autorisez l’accès aux photos dans les réglages',
+      message: 'Ou prenez une photo avec l’appareil.',
+    },
+  },
+  camera: {
+    title: 'Appareil photo',
+    torch: 'Lampe',
+    shutter: 'Déclencheur',
+    preview: 'La photo que vous avez prise',
+    retake: 'Reprendre',
+    usePhoto: 'Utiliser',
+    captureFailed: 'La photo n’a pas été prise. Réessayez.',
+    unavailableTitle: 'L’appareil photo n’a pas démarré',
+    unavailableMessage:
+      'Fermez les applications qui l’utilisent, ou revenez choisir une photo dans la galerie.',
+  },
+  viewer: {
+    title: 'Photos',
+    previous: 'Photo précédente',
+    next: 'Photo suivante',
+    remove: 'Retirer',
+    removeTitle: 'Retirer cette photo\u00A0?',
+    removeMessage: 'Elle ne sera plus jointe, pas plus que ses annotations.',
+    removePhoto: 'Retirer la photo',
+  },
+  markup: {
+    title: 'Annoter',
+    canvas: 'Zone de dessin',
+    tool: 'Outil',
+    tools: { freehand: 'Dessin', arrow: 'Flèche' },
+    hints: {
+      freehand: 'Dessinez sur la photo. L’original est gardé.',
+      arrow: 'Glissez vers ce que vous voulez montrer.',
+    },
+    undo: 'Annuler le dernier tracé',
+    limitReached: 'Limite atteinte. Annulez un tracé pour continuer.',
+    discardTitle: 'Abandonner vos modifications\u00A0?',
+    discardMessage: 'La photo restera telle qu’elle était.',
+    discard: 'Abandonner',
+  },
+};
