@@ -2,3 +2,4 @@ export * from './numbers.ts';
 export * from './search.ts';
 export * from './answer-text.ts';
 export * from './locale.ts';
+export * from './audit-text.ts';

@@ -1,3 +1,54 @@
-export const en = {};
+export const en = {
+  title: 'Notifications',
+  channelName: 'Assignments and reminders',
+  unread: 'Unread',
+  unreadCount_one: '{{count}} unread',
+  unreadCount_other: '{{count}} unread',
+  markAllRead: 'Mark all as read',
+  emptyTitle: 'No notifications',
+  emptyMessage: 'Assignments, deadlines and mentions will appear here.',
+  askTitle: 'Turn on alerts',
+  askMessage: 'Get a reminder before your work is due, even offline.',
+  deniedTitle: 'Alerts are blocked on this phone',
+  deniedMessage: 'Your inbox still fills at each sync. Allow notifications in Settings.',
+  kinds: {
+    assigned: 'Assigned to you',
+    due_soon: 'Due soon',
+    overdue: 'Overdue',
+    mention: 'You were mentioned',
+    action_created: 'New action',
+    action_reopened: 'Action reopened',
+    verification_requested: 'Ready to verify',
+    countersign_requested: 'Ready to countersign',
+    conflict: 'Conflicting answers',
+    document_published: 'New document',
+  },
+};
 
-export const fr: typeof en = {};
+export const fr: typeof en = {
+  title: 'Notifications',
+  channelName: 'Attributions et rappels',
+  unread: 'Non lue',
+  unreadCount_one: '{{count}} non lue',
+  unreadCount_other: '{{count}} non lues',
+  markAllRead: 'Tout marquer comme lu',
+  emptyTitle: 'Aucune notification',
+  emptyMessage: 'Les attributions, les échéances et les mentions apparaîtront ici.',
+  askTitle: 'Activer les alertes',
+  askMessage: 'Recevez un rappel avant chaque échéance, même hors ligne.',
+  deniedTitle: 'Les alertes sont bloquées sur ce téléphone',
+  deniedMessage:
+    'Vos notifications arrivent toujours à chaque synchronisation. Autorisez les alertes dans les réglages.',
+  kinds: {
+    assigned: 'Nouvelle attribution',
+    due_soon: 'Échéance proche',
+    overdue: 'En retard',
+    mention: 'Nouvelle mention',
+    action_created: 'Nouvelle action',
+    action_reopened: 'Action rouverte',
+    verification_requested: 'À vérifier',
+    countersign_requested: 'À contresigner',
+    conflict: 'Réponses en conflit',
+    document_published: 'Nouveau document',
+  },
+};

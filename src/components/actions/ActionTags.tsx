@@ -1,0 +1,60 @@
+import {
+  type ActionItem,
+  type ActionStatus,
+  formatActionStatus,
+  isActionOpen,
+  isActionOverdue,
+  type Tone,
+} from '@rondel/domain';
+import type { LucideIcon } from 'lucide-react-native';
+import Calendar from 'lucide-react-native/icons/calendar';
+import Check from 'lucide-react-native/icons/check';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
+import Clock from 'lucide-react-native/icons/clock';
+import Play from 'lucide-react-native/icons/play';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useNow } from '@/hooks/useNow';
+import { Tag } from '../common/Tag';
+
+export const ACTION_STATUS_STYLES: Record<ActionStatus, { tone: Tone; icon: LucideIcon }> = {
+  open: { tone: 'neutral', icon: CircleDot },
+  in_progress: { tone: 'warning', icon: Play },
+  done: { tone: 'info', icon: Check },
+  verified: { tone: 'success', icon: CheckCheck },
+  reopened: { tone: 'danger', icon: RotateCcw },
+};
+
+export function ActionStatusTag({ status }: { status: ActionStatus }): ReactNode {
+  const { t } = useTranslation();
+  const { locale } = useFormatters();
+  const label = status === 'done' ? t('actions.doneToVerify') : formatActionStatus(status, locale);
+  return <Tag label={label} {...ACTION_STATUS_STYLES[status]} />;
+}
+
+export function ActionDueTag({
+  action,
+}: {
+  action: Pick<ActionItem, 'status' | 'dueAt'>;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { createMoment, formatDay } = useFormatters();
+  const now = useNow();
+  const dayCount = createMoment(now)
+    .startOf('day')
+    .diff(createMoment(action.dueAt).startOf('day'), 'days');
+
+  if (isActionOverdue(action, now)) {
+    const label =
+      dayCount === 0 ? t('actions.overdue') : t('actions.daysOverdue', { count: dayCount });
+    return <Tag label={label} tone="danger" icon={TriangleAlert} />;
+  }
+  if (isActionOpen(action) && dayCount === 0) {
+    return <Tag label={t('actions.dueToday')} tone="warning" icon={Clock} />;
+  }
+  return <Tag label={formatDay(action.dueAt, now)} icon={Calendar} />;
+}

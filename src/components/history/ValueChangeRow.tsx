@@ -1,0 +1,84 @@
+import { type AuditKind, type Field, isBlank, type ValueChange } from '@rondel/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Radius, Spacing } from '@/constants/layout';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useUserNames } from '@/hooks/usePeople';
+import { createStyles } from '@/theme/createStyles';
+import { AppText } from '../common/AppText';
+import { TextChangeRow } from './TextChangeRow';
+
+type LabelledField = Pick<Field, 'label' | 'type' | 'unit'>;
+
+interface ValueChangeRowProps {
+  field: LabelledField;
+  change: ValueChange;
+  /** The kind of the audit event that holds `change`. */
+  kind: AuditKind;
+}
+
+interface CompetingValueProps {
+  field: LabelledField;
+  value: ValueChange['newValue'];
+  authorId: ValueChange['newAuthorId'];
+  isKept: boolean;
+}
+
+function CompetingValue({ field, value, authorId, isKept }: CompetingValueProps): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { formatAnswer } = useFormatters();
+  const getUserName = useUserNames();
+  const outcome = t(isKept ? 'history.kept' : 'history.notKept');
+  return (
+    <View style={[styles.value, isKept && styles.kept]}>
+      <AppText variant="tag" tone={isKept ? 'success' : 'neutral'}>
+        {authorId ? `${outcome} · ${getUserName(authorId)}` : outcome}
+      </AppText>
+      <AppText selectable weight="medium">
+        {formatAnswer(field, value)}
+      </AppText>
+    </View>
+  );
+}
+
+/** One answer's old and new values. After a conflict it shows which was kept, and whose each was. */
+export function ValueChangeRow({ field, change, kind }: ValueChangeRowProps): ReactNode {
+  const styles = useStyles();
+  const { formatAnswer } = useFormatters();
+  const { oldValue, newValue, oldAuthorId, newAuthorId } = change;
+
+  if (kind === 'conflict_resolved' || kind === 'answers_excluded') {
+    return (
+      <View style={styles.row}>
+        <AppText variant="detail" color="secondaryText">
+          {field.label}
+        </AppText>
+        <CompetingValue field={field} value={newValue} authorId={newAuthorId} isKept />
+        <CompetingValue field={field} value={oldValue} authorId={oldAuthorId} isKept={false} />
+      </View>
+    );
+  }
+  return (
+    <View style={styles.row}>
+      <TextChangeRow
+        label={field.label}
+        oldText={isBlank(oldValue) ? null : formatAnswer(field, oldValue)}
+        newText={formatAnswer(field, newValue)}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  row: { gap: Spacing.xs },
+  value: {
+    gap: 2,
+    paddingHorizontal: Spacing.md,
+    paddingVertical: Spacing.sm,
+    borderRadius: Radius.input,
+    backgroundColor: colors.fill,
+  },
+  kept: { backgroundColor: colors.tones.success.tint },
+}));
