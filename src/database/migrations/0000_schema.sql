@@ -1,3 +1,16 @@
+CREATE TABLE `local_reminders` (
+	`id` text PRIMARY KEY NOT NULL,
+	`title` text NOT NULL,
+	`body` text NOT NULL,
+	`fires_at` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `text_drafts` (
+	`key` text PRIMARY KEY NOT NULL,
+	`text` text NOT NULL,
+	`photo` text
+);
+--> statement-breakpoint
 CREATE TABLE `actions` (
 	`status` text GENERATED ALWAYS AS (json_extract(data, '$.status')) STORED NOT NULL,
 	`assignee_id` text GENERATED ALWAYS AS (json_extract(data, '$.assigneeId')) STORED,
