@@ -299,6 +299,7 @@ CREATE TABLE "audit_events" (
 	"at" timestamp(3) with time zone NOT NULL,
 	"received_at" timestamp(3) with time zone NOT NULL,
 	"content_hash" text,
+	"signature_hash" text,
 	"hash" text NOT NULL
 );
 --> statement-breakpoint
@@ -511,6 +512,7 @@ ALTER TABLE "templates" ADD CONSTRAINT "templates_updated_by_users_id_fk" FOREIG
 CREATE INDEX "actions_source_submission_id_index" ON "actions" USING btree ("source_submission_id");--> statement-breakpoint
 CREATE INDEX "actions_project_id_due_at_index" ON "actions" USING btree ("project_id","due_at");--> statement-breakpoint
 CREATE INDEX "actions_org_id_due_at_index" ON "actions" USING btree ("org_id","due_at");--> statement-breakpoint
+CREATE INDEX "actions_org_id_created_at_index" ON "actions" USING btree ("org_id","created_at");--> statement-breakpoint
 CREATE INDEX "actions_open_assignee_index" ON "actions" USING btree ("project_id","assignee_id") WHERE "actions"."done_at" is null;--> statement-breakpoint
 CREATE INDEX "actions_open_due_at_index" ON "actions" USING btree ("due_at") WHERE "actions"."done_at" is null;--> statement-breakpoint
 CREATE INDEX "auth_sessions_user_id_index" ON "auth_sessions" USING btree ("user_id");--> statement-breakpoint
@@ -546,6 +548,8 @@ CREATE INDEX "submissions_project_id_updated_at_index" ON "submissions" USING bt
 CREATE INDEX "submissions_org_id_updated_at_index" ON "submissions" USING btree ("org_id","updated_at");--> statement-breakpoint
 CREATE INDEX "submissions_reference_index" ON "submissions" USING btree ("reference" text_pattern_ops);--> statement-breakpoint
 CREATE INDEX "submissions_draft_due_at_index" ON "submissions" USING btree ("due_at") WHERE "submissions"."status" = 'draft';--> statement-breakpoint
+CREATE INDEX "submissions_signed_at_index" ON "submissions" USING btree ("org_id","signed_at") WHERE "submissions"."signed_at" is not null;--> statement-breakpoint
+CREATE INDEX "submissions_submitted_index" ON "submissions" USING btree ("org_id") WHERE "submissions"."status" = 'submitted';--> statement-breakpoint
 CREATE INDEX "submissions_equipment_index" ON "submissions" USING btree ("equipment_id") WHERE "submissions"."equipment_id" is not null;--> statement-breakpoint
 CREATE INDEX "submissions_corrections_index" ON "submissions" USING btree ("corrects_submission_id") WHERE "submissions"."corrects_submission_id" is not null;--> statement-breakpoint
 CREATE INDEX "template_versions_org_id_index" ON "template_versions" USING btree ("org_id");--> statement-breakpoint

@@ -9,3 +9,4 @@ export * from './score.ts';
 export * from './signed-content.ts';
 export * from './summary.ts';
 export * from './validation.ts';
+export * from './form-outline.ts';

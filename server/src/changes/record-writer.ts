@@ -12,7 +12,7 @@ import { readReceipts } from '../database/schema/documents.js';
 import { messages, notifications } from '../database/schema/messages.js';
 import { favourites, projects } from '../database/schema/projects.js';
 import { signatures, submissions } from '../database/schema/submissions.js';
-import { hashSignedContent } from '../records/hashes.js';
+import { hashSignature, hashSignedContent, SIGNATURE_EVENT_KINDS } from '../records/hashes.js';
 import type { Stream } from '../streams/stream.js';
 
 /** Never overwrites a row of another project, whose lock the transaction does not hold. */
@@ -76,6 +76,26 @@ function publishRecords(stream: Stream, records: WrittenRecords): void {
   );
 }
 
+/** Ties each signed form and each signature into the chain, through the event that records it. */
+function appendAuditEvents(
+  stream: Stream,
+  records: WrittenRecords,
+  contentHashes: Map<string, string | null>,
+): void {
+  for (const event of records.auditEvents) {
+    const signature = records.signatures.find(
+      ({ submissionId, role }) =>
+        submissionId === event.entityId && SIGNATURE_EVENT_KINDS[role] === event.kind,
+    );
+    const contentHash = event.kind === 'signed' ? contentHashes.get(event.entityId) : null;
+    stream.appendAuditEvent({
+      ...event,
+      contentHash: contentHash ?? null,
+      signatureHash: signature ? hashSignature(signature) : null,
+    });
+  }
+}
+
 /** Stores what the domain's handlers wrote, and publishes it on `stream`. */
 export async function saveWrittenRecords(stream: Stream, records: WrittenRecords): Promise<void> {
   const { db, orgId } = stream;
@@ -97,10 +117,5 @@ export async function saveWrittenRecords(stream: Stream, records: WrittenRecords
   }
   publishRecords(stream, records);
   await saveNotifications(stream, records.notifications);
-
-  const contentHashes = new Map(submissionRows.map(row => [row.id, row.contentHash]));
-  for (const event of records.auditEvents) {
-    const contentHash = event.kind === 'signed' ? contentHashes.get(event.entityId) : null;
-    stream.appendAuditEvent({ ...event, contentHash: contentHash ?? null });
-  }
+  appendAuditEvents(stream, records, new Map(submissionRows.map(row => [row.id, row.contentHash])));
 }

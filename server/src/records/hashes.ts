@@ -1,9 +1,12 @@
-import { getSignedContent, type Submission } from '@rondel/domain';
+import { getSignedContent, type Signature, type Submission } from '@rondel/domain';
 import canonicalize from 'canonicalize';
 import { hash } from 'node:crypto';
 import type { auditEvents } from '../database/schema/streams.js';
 
 export type UnhashedAuditRow = Omit<typeof auditEvents.$inferSelect, 'hash'>;
+
+/** The kind of the audit event that holds a signature's hash. */
+export const SIGNATURE_EVENT_KINDS = { signer: 'signed', countersigner: 'countersigned' } as const;
 
 /** Returns the hexadecimal SHA-256 of the RFC 8785 canonical JSON of `value`. */
 function hashCanonicalJson(value: object): string {
@@ -12,6 +15,10 @@ function hashCanonicalJson(value: object): string {
 
 export function hashSignedContent(submission: Submission): string {
   return hashCanonicalJson(getSignedContent(submission));
+}
+
+export function hashSignature(signature: Signature): string {
+  return hashCanonicalJson(signature);
 }
 
 /** `previousHash` is empty for a stream's first event. */

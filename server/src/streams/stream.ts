@@ -84,12 +84,14 @@ export class Stream {
 
   /** Adds `event` to the stream's hash chain. */
   appendAuditEvent(
-    event: AuditEvent & Partial<Pick<UnhashedAuditRow, 'entityName' | 'contentHash'>>,
+    event: AuditEvent &
+      Partial<Pick<UnhashedAuditRow, 'entityName' | 'contentHash' | 'signatureHash'>>,
   ): void {
     this.head.auditSequence += 1;
     const row: UnhashedAuditRow = {
       entityName: null,
       contentHash: null,
+      signatureHash: null,
       ...event,
       orgId: this.orgId,
       streamId: this.id,

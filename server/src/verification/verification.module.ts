@@ -1,4 +1,11 @@
 import { Module } from '@nestjs/common';
+import { MediaModule } from '../media/media.module.js';
+import { VerificationController } from './verification.controller.js';
+import { VerificationService } from './verification.service.js';
 
-@Module({})
+@Module({
+  imports: [MediaModule],
+  controllers: [VerificationController],
+  providers: [VerificationService],
+})
 export class VerificationModule {}

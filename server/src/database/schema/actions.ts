@@ -34,6 +34,7 @@ export const actions = pgTable(
     index().on(table.sourceSubmissionId),
     index().on(table.projectId, table.dueAt),
     index().on(table.orgId, table.dueAt),
+    index().on(table.orgId, table.createdAt),
     index('actions_open_assignee_index')
       .on(table.projectId, table.assigneeId)
       .where(sql`${table.doneAt} is null`),

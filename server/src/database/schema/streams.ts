@@ -90,6 +90,8 @@ export const auditEvents = pgTable(
     receivedAt: instant().notNull(),
     /** `signed` events: the form's content hash, which ties the signed content into the chain. */
     contentHash: text(),
+    /** `signed` and `countersigned` events: the hash of the signature's row. */
+    signatureHash: text(),
     hash: text().notNull(),
   },
   table => [

@@ -74,6 +74,12 @@ export const submissions = pgTable(
     index('submissions_draft_due_at_index')
       .on(table.dueAt)
       .where(sql`${table.status} = 'draft'`),
+    index('submissions_signed_at_index')
+      .on(table.orgId, table.signedAt)
+      .where(sql`${table.signedAt} is not null`),
+    index('submissions_submitted_index')
+      .on(table.orgId)
+      .where(sql`${table.status} = 'submitted'`),
     index('submissions_equipment_index')
       .on(table.equipmentId)
       .where(sql`${table.equipmentId} is not null`),

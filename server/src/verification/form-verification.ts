@@ -1,0 +1,145 @@
+import {
+  listAnswerMediaIds,
+  type Signature,
+  SIGNATURE_ROLES,
+  type Submission,
+} from '@rondel/domain';
+import { and, eq, gt, inArray, type SQL } from 'drizzle-orm';
+import { hash } from 'node:crypto';
+import { media } from '../database/schema/media.js';
+import { auditEvents } from '../database/schema/streams.js';
+import { signatures, submissions } from '../database/schema/submissions.js';
+import { templateVersions } from '../database/schema/templates.js';
+import { hashSignature, hashSignedContent, SIGNATURE_EVENT_KINDS } from '../records/hashes.js';
+import { recordColumns } from '../records/record-columns.js';
+import { isFormTemplate } from '../supervision/list-queries.js';
+import type { VerificationContext } from './verification-context.js';
+import type { Mismatch } from './verification.schemas.js';
+
+const FORM_BATCH_SIZE = 200;
+
+type Reason = Mismatch['reason'];
+
+interface StoredForm {
+  submission: Submission;
+  contentHash: string | null;
+  requiresCountersign: boolean | null;
+  signatures: Signature[];
+  /** The form's `signed` and `countersigned` events. */
+  events: (typeof auditEvents.$inferSelect)[];
+}
+
+async function readForms(
+  { db, head }: VerificationContext,
+  condition: SQL | undefined,
+): Promise<StoredForm[]> {
+  const rows = await db
+    .select({
+      submission: recordColumns.submissions,
+      contentHash: submissions.contentHash,
+      requiresCountersign: templateVersions.requiresCountersign,
+    })
+    .from(submissions)
+    .leftJoin(templateVersions, isFormTemplate)
+    .where(condition)
+    .orderBy(submissions.id)
+    .limit(FORM_BATCH_SIZE);
+  const ids = rows.map(row => row.submission.id);
+  const signatureRows = await db
+    .select(recordColumns.signatures)
+    .from(signatures)
+    .where(inArray(signatures.submissionId, ids));
+  const eventRows = await db
+    .select()
+    .from(auditEvents)
+    .where(
+      and(
+        eq(auditEvents.streamId, head.id),
+        inArray(auditEvents.entityId, ids),
+        inArray(auditEvents.kind, Object.values(SIGNATURE_EVENT_KINDS)),
+      ),
+    );
+  return rows.map(row => ({
+    ...row,
+    signatures: signatureRows.filter(signature => signature.submissionId === row.submission.id),
+    events: eventRows.filter(event => event.entityId === row.submission.id),
+  }));
+}
+
+/** Any trace of a signature counts, so resetting a form's own columns does not hide it. */
+function hasSignatureTrace({ submission, ...form }: StoredForm): boolean {
+  return (
+    submission.status === 'submitted' ||
+    submission.status === 'signed' ||
+    submission.signatureId !== null ||
+    form.signatures.length > 0 ||
+    form.events.length > 0
+  );
+}
+
+function verifyContent({ submission, contentHash, events }: StoredForm): Reason | null {
+  const actualHash = hashSignedContent(submission);
+  const chainedHash = events.find(event => event.kind === 'signed')?.contentHash;
+  return actualHash === contentHash && actualHash === chainedHash ? null : 'content_altered';
+}
+
+function verifySignatures(form: StoredForm): Reason | null {
+  const areChained = SIGNATURE_ROLES.every(role => {
+    const signature = form.signatures.find(candidate => candidate.role === role);
+    const event = form.events.find(({ kind }) => kind === SIGNATURE_EVENT_KINDS[role]);
+    return event?.signatureHash === (signature && hashSignature(signature));
+  });
+  const lacksCountersignature =
+    form.requiresCountersign &&
+    form.submission.status === 'signed' &&
+    form.signatures.length < SIGNATURE_ROLES.length;
+  return areChained && !lacksCountersignature ? null : 'signature_altered';
+}
+
+async function verifyMedia(
+  { db, head, counts, readFile }: VerificationContext,
+  form: StoredForm,
+): Promise<Reason | null> {
+  const mediaIds = new Set([
+    ...listAnswerMediaIds(form.submission.answers),
+    ...form.signatures.map(signature => signature.mediaId),
+  ]);
+  const rows = await db
+    .select()
+    .from(media)
+    .where(and(eq(media.orgId, head.orgId), inArray(media.id, [...mediaIds])));
+  for (const row of rows) {
+    const content = await readFile(row);
+    if (!content) {
+      return 'media_missing';
+    }
+    if (hash('sha256', content) !== row.sha256) {
+      return 'media_altered';
+    }
+  }
+  counts.mediaCount += rows.length;
+  counts.pendingMediaCount += mediaIds.size - rows.length;
+  return null;
+}
+
+/** Verifies the content, signatures and media of the signed forms that match `condition`. */
+export async function verifyForms(
+  context: VerificationContext,
+  condition: SQL,
+): Promise<Mismatch | null> {
+  let forms: StoredForm[] = [];
+  do {
+    const lastForm = forms.at(-1)?.submission;
+    forms = await readForms(context, and(condition, lastForm && gt(submissions.id, lastForm.id)));
+    for (const form of forms.filter(hasSignatureTrace)) {
+      const reason =
+        verifyContent(form) ?? verifySignatures(form) ?? (await verifyMedia(context, form));
+      if (reason) {
+        return { reason, submissionId: form.submission.id, sequence: null };
+      }
+      context.counts.formCount += 1;
+      context.counts.signatureCount += form.signatures.length;
+    }
+  } while (forms.length === FORM_BATCH_SIZE);
+  return null;
+}
