@@ -1,5 +1,6 @@
 const sharedOptions = {
   roots: ['domain/src', 'src', 'dev', 'test', 'console/src'],
+  setupFilesAfterEnv: ['./test/support/ignoreSimulatedFailures.js'],
   transformIgnorePatterns: [
     'node_modules/(?!(uuid|[^/]*react-native|@react-navigation|@shopify/flash-list))',
   ],
