@@ -53,3 +53,37 @@ body {
   gap: 8px;
   width: 280px;
 }
+.toolbar section {
+  display: grid;
+  gap: 8px;
+  padding: 16px;
+  border-radius: 12px;
+  background: #fff;
+}
+.toolbar h2 {
+  margin: 0;
+  color: #4b5563;
+  font: 13px NotoSans-SemiBold;
+}
+.toolbar code {
+  font: inherit;
+  user-select: all;
+}
+.toolbar :is(button, select) {
+  padding: 6px 10px;
+  border: 1px solid #d1d5db;
+  border-radius: 8px;
+  background: #f9fafb;
+  font: inherit;
+  cursor: pointer;
+}
+.toolbar-row {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  margin: 0;
+}
+.toolbar-alert {
+  display: grid;
+  text-align: left;
+}
