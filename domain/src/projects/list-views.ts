@@ -1,3 +1,7 @@
+/** Scheduled forms that were signed by their scheduled time, signed after it, or are unsigned after it. */
+export const SCHEDULE_VIEWS = ['on_time', 'late', 'missed'] as const;
+export type ScheduleView = (typeof SCHEDULE_VIEWS)[number];
+
 /**
  * The named subsets of the console's list of forms. Each dashboard figure counts one of them.
  * - `active`: not archived.
@@ -10,6 +14,7 @@ export const FORM_VIEWS = [
   'awaiting_countersignature',
   'completed',
   'failed',
+  ...SCHEDULE_VIEWS,
 ] as const;
 export type FormView = (typeof FORM_VIEWS)[number];
 

@@ -1,3 +1,5 @@
+export * from './duration-text.ts';
+export * from './history-entries.ts';
 export * from './numbers.ts';
 export * from './search.ts';
 export * from './answer-text.ts';

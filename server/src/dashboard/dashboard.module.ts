@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { DashboardController } from './dashboard.controller.js';
 
-@Module({})
+@Module({ controllers: [DashboardController] })
 export class DashboardModule {}

@@ -5,6 +5,7 @@ import {
   type BinaryOperator,
   type Column,
   eq,
+  gt,
   gte,
   inArray,
   isNull,
@@ -18,6 +19,7 @@ import {
 import { NOW } from '../database/columns.js';
 import { actions } from '../database/schema/actions.js';
 import { equipment } from '../database/schema/equipment.js';
+import { scheduleOccurrences } from '../database/schema/schedules.js';
 import { submissions } from '../database/schema/submissions.js';
 import { templateVersions } from '../database/schema/templates.js';
 import { containsText } from '../http/pagination.js';
@@ -30,12 +32,27 @@ const isCompleted = and(
   isNull(submissions.supersededById),
 );
 
+/** A superseded form still counts here, because a correction does not change when the work was done. */
+function matchOccurrence(condition: Condition): Condition {
+  return and(
+    ne(submissions.status, 'archived'),
+    sql`exists (
+      select from ${scheduleOccurrences}
+      where ${scheduleOccurrences.submissionId} = ${submissions.id} and ${condition})`,
+  );
+}
+
 const FORM_VIEW_CONDITIONS: Record<FormView, Condition> = {
   active: ne(submissions.status, 'archived'),
   overdue: and(eq(submissions.status, 'draft'), lte(submissions.dueAt, NOW)),
   awaiting_countersignature: and(isCompleted, eq(submissions.status, 'submitted')),
   completed: isCompleted,
   failed: and(isCompleted, lt(submissions.passedCheckCount, submissions.checkCount)),
+  on_time: matchOccurrence(lte(submissions.signedAt, scheduleOccurrences.dueAt)),
+  late: matchOccurrence(gt(submissions.signedAt, scheduleOccurrences.dueAt)),
+  missed: matchOccurrence(
+    and(eq(submissions.status, 'draft'), lte(scheduleOccurrences.dueAt, NOW)),
+  ),
 };
 
 const ACTION_VIEW_CONDITIONS: Record<ActionView, Condition> = {
@@ -90,7 +107,7 @@ export function buildFormCondition(
   filter: FormFilter,
   hasNestedForms = includesNestedForms(filter),
 ): Condition {
-  const { view, search, failedFieldId } = filter;
+  const { view, search, failedFieldId, scheduledFrom } = filter;
   return and(
     eq(submissions.orgId, orgId),
     compareIfSet(eq, submissions.projectId, filter.projectId),
@@ -100,7 +117,7 @@ export function buildFormCondition(
     compareIfSet(eq, submissions.equipmentId, filter.equipmentId),
     compareIfSet(gte, submissions.signedAt, filter.signedFrom),
     compareIfSet(lt, submissions.signedAt, filter.signedBefore),
-    compareIfSet(gte, submissions.dueAt, filter.dueFrom),
+    scheduledFrom ? matchOccurrence(gte(scheduleOccurrences.dueAt, scheduledFrom)) : undefined,
     failedFieldId ? arrayContains(submissions.failedFieldIds, [failedFieldId]) : undefined,
     search ? matchFormSearch(orgId, search) : undefined,
     view && FORM_VIEW_CONDITIONS[view],

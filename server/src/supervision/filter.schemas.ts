@@ -18,7 +18,7 @@ export const formFilterSchema = recordFilterSchema.extend({
   failedFieldId: shortIdSchema.optional(),
   signedFrom: instantSchema.optional(),
   signedBefore: instantSchema.optional(),
-  dueFrom: instantSchema.optional(),
+  scheduledFrom: instantSchema.optional(),
 });
 export type FormFilter = z.infer<typeof formFilterSchema>;
 

@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { SupervisionController } from './supervision.controller.js';
 
-@Module({})
+@Module({ controllers: [SupervisionController] })
 export class SupervisionModule {}

@@ -1,0 +1,75 @@
+import { calculateProjectProgress } from '@rondel/domain';
+import { and, eq, exists, isNotNull, type SQL } from 'drizzle-orm';
+import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+import type { Executor } from '../database/database.js';
+import { requireRow } from '../database/queries.js';
+import { groupMembers } from '../database/schema/organisations.js';
+import { projectGroups, projectTemplates } from '../database/schema/projects.js';
+import { submissions } from '../database/schema/submissions.js';
+import { templateVersions } from '../database/schema/templates.js';
+import { countActionsByStatus, readMedianCloseMs } from './action-figures.js';
+import type { Dashboard, DashboardQuery, SetupProgress } from './dashboard.schemas.js';
+import {
+  countForms,
+  countScheduledForms,
+  countSignedPerWeek,
+  listMostFailedChecks,
+  readCompliance,
+} from './form-figures.js';
+import { listProjectFigures } from './project-figures.js';
+import { buildPeriod } from './weeks.js';
+
+/** Throws `not_found` when the organisation has no project `query.projectId`. */
+export async function readDashboard(
+  db: Executor,
+  orgId: string,
+  query: DashboardQuery,
+): Promise<Dashboard> {
+  const { projectId } = query;
+  const projects = await listProjectFigures({ db, orgId, projectId });
+  const { timeZone } = projectId ? requireRow(projects) : query;
+  const period = buildPeriod(new Date(), query.weekCount, timeZone);
+  const scope = { db, orgId, projectId, periodStart: period.start };
+  const sumProjects = (key: 'formCount' | 'formProgressSum' | 'overdueActionCount'): number =>
+    projects.reduce((sum, project) => sum + project[key], 0);
+  return {
+    timeZone,
+    periodStart: period.start,
+    projects,
+    completion: calculateProjectProgress({
+      formCount: sumProjects('formCount'),
+      formProgressSum: sumProjects('formProgressSum'),
+    }),
+    compliance: await readCompliance(scope),
+    overdueActionCount: sumProjects('overdueActionCount'),
+    awaitingCountersignatureCount: await countForms(scope, { view: 'awaiting_countersignature' }),
+    weeks: await countSignedPerWeek(scope, period.weeks),
+    actionCounts: await countActionsByStatus(scope),
+    medianCloseMs: await readMedianCloseMs(scope),
+    failedChecks: await listMostFailedChecks(scope),
+    scheduleCounts: await countScheduledForms(scope),
+  };
+}
+
+export async function readSetupProgress(db: Executor, orgId: string): Promise<SetupProgress> {
+  async function hasRow(table: PgTable & { orgId: PgColumn }, condition?: SQL): Promise<boolean> {
+    const rows = await db
+      .select({ orgId: table.orgId })
+      .from(table)
+      .where(and(eq(table.orgId, orgId), condition))
+      .limit(1);
+    return rows.length > 0;
+  }
+  const hasTemplates = exists(
+    db
+      .select()
+      .from(projectTemplates)
+      .where(eq(projectTemplates.projectId, projectGroups.projectId)),
+  );
+  return {
+    hasTeam: await hasRow(groupMembers),
+    hasTemplate: await hasRow(templateVersions),
+    hasProject: await hasRow(projectGroups, hasTemplates),
+    hasSignedForm: await hasRow(submissions, isNotNull(submissions.signedAt)),
+  };
+}
