@@ -1,4 +1,5 @@
 export * from './execution.ts';
+export * from './home-tiles.ts';
+export * from './list-views.ts';
 export * from './membership.ts';
 export * from './totals.ts';
-export * from './list-views.ts';

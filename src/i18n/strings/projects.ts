@@ -1,4 +1,5 @@
 export const en = {
+  project: 'Project',
   favourites: 'Favourites',
   allProjects: 'All projects',
   addFavourite: 'Add {{name}} to favourites',
@@ -10,6 +11,8 @@ export const en = {
   openActionCount_one: '{{count}} open action',
   openActionCount_other: '{{count}} open actions',
   overdueCount: '{{count}} overdue',
+  overdueFormCount_one: '{{count}} overdue form',
+  overdueFormCount_other: '{{count}} overdue forms',
   until: 'until {{date}}',
   sync: {
     synced: 'Synced',
@@ -34,12 +37,17 @@ export const en = {
     to_verify: 'To verify',
   },
   emptyTiles: {
-    due_today: 'None of your forms or actions is due today. The Calendar shows what comes next.',
-    overdue: 'None of your forms or actions is past its deadline.',
+    due_today: 'Nothing more is due today. The Calendar shows what comes next.',
+    overdue: 'No form or action is past its deadline.',
     my_drafts: 'You have no form in progress. Open a project to start one.',
     to_countersign: 'No form is waiting for your signature.',
     my_actions: 'No open action is assigned to you.',
     to_verify: 'No finished action is waiting to be verified.',
+  },
+  tileScopes: {
+    allProjects: 'All your projects',
+    team: 'The whole team, in all your projects',
+    own: 'Yours, and unassigned work',
   },
   allClear: 'All clear',
   forms: 'Forms',
@@ -55,7 +63,10 @@ export const en = {
     hint: 'Their assignees have left the project. Open each one to choose someone else.',
     empty: 'All open work is with current members of the project.',
   },
-  formGroups: {
+  sections: {
+    forms: 'Forms',
+    actions: 'Actions',
+    openActions: 'Open actions',
     draft: 'Drafts',
     submitted: 'Awaiting countersignature',
     signed: 'Signed',
@@ -100,6 +111,7 @@ export const en = {
 };
 
 export const fr: typeof en = {
+  project: 'Projet',
   favourites: 'Favoris',
   allProjects: 'Tous les projets',
   addFavourite: 'Ajouter {{name}} aux favoris',
@@ -111,6 +123,8 @@ export const fr: typeof en = {
   openActionCount_one: '{{count}} action ouverte',
   openActionCount_other: '{{count}} actions ouvertes',
   overdueCount: '{{count}} en retard',
+  overdueFormCount_one: '{{count}} formulaire en retard',
+  overdueFormCount_other: '{{count}} formulaires en retard',
   until: 'jusqu’au {{date}}',
   sync: {
     synced: 'À jour',
@@ -136,12 +150,17 @@ export const fr: typeof en = {
     to_verify: 'À vérifier',
   },
   emptyTiles: {
-    due_today: 'Vous n’avez aucune échéance aujourd’hui. L’Agenda montre la suite.',
-    overdue: 'Vous n’avez ni formulaire ni action en retard.',
+    due_today: 'Plus aucune échéance aujourd’hui. L’Agenda montre la suite.',
+    overdue: 'Aucun formulaire ni aucune action n’est en retard.',
     my_drafts: 'Vous n’avez aucun formulaire en cours. Ouvrez un projet pour en commencer un.',
     to_countersign: 'Aucun formulaire n’attend votre signature.',
     my_actions: 'Aucune action ouverte ne vous est attribuée.',
     to_verify: 'Aucune action terminée n’attend de vérification.',
+  },
+  tileScopes: {
+    allProjects: 'Tous vos projets',
+    team: 'Toute l’équipe, dans tous vos projets',
+    own: 'Votre travail et le travail non attribué',
   },
   allClear: 'Rien en attente',
   forms: 'Formulaires',
@@ -158,7 +177,10 @@ export const fr: typeof en = {
     hint: 'Leurs responsables ont quitté le projet. Ouvrez chaque élément pour choisir quelqu’un d’autre.',
     empty: 'Tout le travail en cours est attribué à des membres actuels du projet.',
   },
-  formGroups: {
+  sections: {
+    forms: 'Formulaires',
+    actions: 'Actions',
+    openActions: 'Actions ouvertes',
     draft: 'Brouillons',
     submitted: 'En attente de contresignature',
     signed: 'Signés',

@@ -1,13 +1,26 @@
 import type { HomeTile } from '@rondel/domain';
+import { ProjectScreen } from '@/screens/projects/ProjectScreen';
+import { ReassignmentScreen } from '@/screens/projects/ReassignmentScreen';
+import { TemplateChooserScreen } from '@/screens/projects/TemplateChooserScreen';
+import { WorkListScreen } from '@/screens/projects/WorkListScreen';
+import { Stack } from '../Stack';
 
 export type ProjectParamList = {
   Project: { projectId: string; tab?: 'forms' | 'actions' | 'execution' };
-  TemplateChooser: { projectId: string };
+  TemplateChooser: { projectId: string; equipmentId?: string };
   WorkList: { tile: HomeTile };
+  Reassignment: { projectId: string };
   ProjectSearch: { projectId: string };
   Documents: { projectId: string };
   EquipmentList: { projectId: string };
   Equipment: { equipmentId: string };
 };
 
-export const projectRoutes = <></>;
+export const projectRoutes = (
+  <>
+    <Stack.Screen name="Project" component={ProjectScreen} />
+    <Stack.Screen name="TemplateChooser" component={TemplateChooserScreen} />
+    <Stack.Screen name="WorkList" component={WorkListScreen} />
+    <Stack.Screen name="Reassignment" component={ReassignmentScreen} />
+  </>
+);

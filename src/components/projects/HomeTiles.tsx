@@ -1,0 +1,90 @@
+import type { HomeTile, Tone } from '@rondel/domain';
+import type { LucideIcon } from 'lucide-react-native';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import Clock from 'lucide-react-native/icons/clock';
+import Flag from 'lucide-react-native/icons/flag';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import Signature from 'lucide-react-native/icons/signature';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { Spacing } from '@/constants/layout';
+import { useHomeTiles, useTileCount } from '@/hooks/useHomeTiles';
+import { useStackNavigation } from '@/navigation/Stack';
+import { useTheme } from '@/theme/ThemeProvider';
+import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
+import { IconTile } from '../common/IconTile';
+import { Row } from '../common/Row';
+
+/** Two tiles fit a row at normal text size, and one at large sizes. */
+const MIN_TILE_WIDTH = 136;
+
+const APPEARANCES: Record<HomeTile, { tone: Tone; icon: LucideIcon }> = {
+  due_today: { tone: 'info', icon: Clock },
+  overdue: { tone: 'danger', icon: TriangleAlert },
+  my_drafts: { tone: 'warning', icon: PencilLine },
+  to_countersign: { tone: 'accent', icon: Signature },
+  my_actions: { tone: 'accent', icon: Flag },
+  to_verify: { tone: 'success', icon: BadgeCheck },
+};
+
+function CountTile({ tile }: { tile: HomeTile }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const { fontScale } = useWindowDimensions();
+  const count = useTileCount(tile);
+  const { tone, icon } = APPEARANCES[tile];
+  const { tint } = useTheme().colors.tones[tone];
+  return (
+    <Card
+      onPress={() => navigation.navigate('WorkList', { tile })}
+      style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}
+    >
+      <View style={StyleSheet.absoluteFill}>
+        <Svg width="100%" height="100%">
+          <Defs>
+            <LinearGradient id={tile} x1="0" y1="0" x2="1" y2="0">
+              <Stop offset="0.4" stopColor={tint} stopOpacity={0} />
+              <Stop offset="1" stopColor={tint} stopOpacity={1} />
+            </LinearGradient>
+          </Defs>
+          <Rect width="100%" height="100%" fill={`url(#${tile})`} />
+        </Svg>
+      </View>
+      <Row isSpread>
+        <AppText variant="title" tone={tone}>
+          {count ?? '–'}
+        </AppText>
+        <IconTile icon={icon} tone={tone} isSolid size={36} />
+      </Row>
+      <AppText variant="detail" weight="semibold">
+        {t(`projects.tiles.${tile}`)}
+      </AppText>
+    </Card>
+  );
+}
+
+export function HomeTiles(): ReactNode {
+  return (
+    <View style={styles.grid}>
+      {useHomeTiles().map(tile => (
+        <CountTile key={tile} tile={tile} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: Spacing.md, marginBottom: Spacing.md },
+  tile: {
+    flexGrow: 1,
+    flexShrink: 1,
+    gap: 0,
+    paddingVertical: 10,
+    paddingHorizontal: 14,
+    overflow: 'hidden',
+  },
+});
