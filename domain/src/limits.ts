@@ -14,6 +14,12 @@ export const MAX_PHOTO_BYTES = 1_000_000;
 export const MAX_MARKUP_PATH_COUNT = 50;
 export const MAX_MARKUP_PATH_LENGTH = 10_000;
 export const MAX_DOCUMENT_BYTES = 25 * 1024 * 1024;
+export const DOCUMENT_CONTENT_TYPES = ['application/pdf', 'image/jpeg', 'image/png'];
+export const MAX_LOGO_BYTES = 2 * 1024 * 1024;
+export const LOGO_CONTENT_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
+
+export const MAX_INVITATIONS_PER_REQUEST = 500;
+export const MAX_EQUIPMENT_PER_IMPORT = 5000;
 
 export const MAX_CHANGES_PER_PUSH = 500;
 

@@ -1,4 +1,11 @@
 import { Module } from '@nestjs/common';
+import { MediaModule } from '../media/media.module.js';
+import { DocumentsController } from './documents.controller.js';
+import { DocumentsService } from './documents.service.js';
 
-@Module({})
+@Module({
+  imports: [MediaModule],
+  controllers: [DocumentsController],
+  providers: [DocumentsService],
+})
 export class DocumentsModule {}

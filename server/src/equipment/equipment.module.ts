@@ -1,4 +1,9 @@
 import { Module } from '@nestjs/common';
+import { EquipmentController } from './equipment.controller.js';
+import { EquipmentService } from './equipment.service.js';
 
-@Module({})
+@Module({
+  controllers: [EquipmentController],
+  providers: [EquipmentService],
+})
 export class EquipmentModule {}

@@ -3,15 +3,28 @@ import { type Group, listPropertyChanges, type ValueChange } from '@rondel/domai
 import { and, eq, ne, sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import type { TenantActor } from '../auth/access.js';
+import { Database } from '../database/database.js';
 import { requireRow } from '../database/queries.js';
 import { assertReferences } from '../database/references.js';
 import { groupMembers, groups, users } from '../database/schema/organisations.js';
 import { buildFieldError } from '../http/api-error.js';
+import { buildOrder, containsText, getPageOffset, type Page } from '../http/pagination.js';
 import { refreshProjectMembers } from '../projects/project-members.js';
+import { updateProject } from '../projects/project-writes.js';
+import { readRecord } from '../records/record-reader.js';
 import { listNameChanges } from '../streams/name-changes.js';
 import type { Stream } from '../streams/stream.js';
 import { StreamWriter } from '../streams/stream-writer.js';
-import type { GroupInput } from './groups.schemas.js';
+import type { GroupInput, GroupListItem, GroupQuery } from './groups.schemas.js';
+
+const listItemColumns = {
+  id: groups.id,
+  name: groups.name,
+  memberIds: sql<string[]>`array(select user_id from group_members where group_id = groups.id)`,
+  projectIds: sql<
+    string[]
+  >`array(select project_id from project_groups where group_id = groups.id)`,
+};
 
 async function assertUniqueName({ db, orgId }: Stream, { id, name }: Group): Promise<void> {
   const duplicateCount = await db.$count(
@@ -51,7 +64,23 @@ async function replaceMembers(
 
 @Injectable()
 export class GroupsService {
-  constructor(private readonly streams: StreamWriter) {}
+  constructor(
+    private readonly database: Database,
+    private readonly streams: StreamWriter,
+  ) {}
+
+  async listGroups(orgId: string, query: GroupQuery): Promise<Page<GroupListItem>> {
+    const { db } = this.database;
+    const isListed = and(eq(groups.orgId, orgId), containsText([groups.name], query.search));
+    const items = await db
+      .select(listItemColumns)
+      .from(groups)
+      .where(isListed)
+      .orderBy(buildOrder(groups[query.sort], query))
+      .limit(query.pageSize)
+      .offset(getPageOffset(query));
+    return { items, totalCount: await db.$count(groups, isListed) };
+  }
 
   createGroup(actor: TenantActor, { name, memberIds }: GroupInput): Promise<Group> {
     const group = { id: randomUUID(), name };
@@ -95,6 +124,31 @@ export class GroupsService {
         changes,
       });
       return group;
+    });
+  }
+
+  deleteGroup(actor: TenantActor, groupId: string): Promise<void> {
+    return this.streams.writeOrganisation(actor.orgId, async (stream, lockProject) => {
+      const isTarget = and(eq(groups.id, groupId), eq(groups.orgId, actor.orgId));
+      const group = requireRow(
+        await stream.db.select(listItemColumns).from(groups).where(isTarget),
+      );
+      for (const projectId of group.projectIds) {
+        const projectStream = await lockProject(projectId);
+        const project = await readRecord(stream.db, 'projects', projectId);
+        const groupIds = project.groupIds.filter(id => id !== groupId);
+        await updateProject(projectStream, actor, { ...project, groupIds });
+      }
+      const changes = await replaceMembers(stream, groupId, []);
+      await stream.db.delete(groups).where(isTarget);
+      stream.publishRecord('groups', { id: groupId });
+      stream.appendAdministrativeEvent(actor, {
+        entityType: 'group',
+        entityId: groupId,
+        entityName: group.name,
+        kind: 'deleted',
+        changes,
+      });
     });
   }
 }

@@ -1,4 +1,4 @@
-import { freezeNestedVersions, type ProjectChangeInput } from '@rondel/domain';
+import { freezeNestedVersions, type ProjectChangeInput, type Submission } from '@rondel/domain';
 import { readProjectContext } from '../changes/snapshot-reader.js';
 import { buildFieldError } from '../http/api-error.js';
 import { readRecords } from '../records/record-reader.js';
@@ -6,16 +6,16 @@ import type { Stream } from '../streams/stream.js';
 import { readLatestVersions } from '../templates/template-queries.js';
 import type { FormAssignment } from './projects.schemas.js';
 
+type FrozenVersions = Pick<Submission, 'templateVersion' | 'nestedVersions'>;
+
 /**
- * Returns the change that creates a form on its template's latest version. The handler tolerates
- * stale references from phones; a request from the console or the API gets a field error instead.
+ * Checks an assignment's references and returns the latest template versions. The change handler
+ * tolerates stale references from phones; the console and the API get a field error instead.
  */
-export async function buildFormCreation(
+export async function resolveAssignment(
   stream: Stream,
-  submissionId: string,
-  assignment: FormAssignment,
-): Promise<ProjectChangeInput> {
-  const { templateId, assigneeId, dueAt, equipmentId } = assignment;
+  { templateId, assigneeId, equipmentId }: Omit<FormAssignment, 'dueAt'>,
+): Promise<FrozenVersions> {
   const { project, members } = await readProjectContext(stream);
   const latestVersions = await readLatestVersions(stream.db, stream.orgId);
   const template = latestVersions.get(templateId);
@@ -34,25 +34,31 @@ export async function buildFormCreation(
     );
   }
   const [equipment] = equipmentId ? await readRecords(stream.db, 'equipment', [equipmentId]) : [];
-  if (equipmentId !== null && equipment?.projectId !== project.id) {
+  if (equipmentId !== null && (equipment?.projectId !== project.id || equipment.isRetired)) {
     throw buildFieldError(
       'equipmentId',
       'unknown_reference',
-      `equipmentId=${equipmentId} is not in the project`,
+      `equipmentId=${equipmentId} is not in service in the project`,
     );
   }
-  const nestedVersions = freezeNestedVersions(template, latestVersions);
+  return {
+    templateVersion: template.version,
+    nestedVersions: freezeNestedVersions(template, latestVersions),
+  };
+}
+
+/** Returns the change that creates a form on its template's latest version. */
+export async function buildFormCreation(
+  stream: Stream,
+  submissionId: string,
+  assignment: FormAssignment,
+): Promise<ProjectChangeInput> {
+  const { templateId, assigneeId, dueAt, equipmentId } = assignment;
+  const versions = await resolveAssignment(stream, assignment);
   return {
     type: 'submission.create',
-    projectId: project.id,
+    projectId: stream.id,
     entityId: submissionId,
-    payload: {
-      templateId,
-      templateVersion: template.version,
-      nestedVersions,
-      assigneeId,
-      dueAt,
-      equipmentId,
-    },
+    payload: { ...versions, templateId, assigneeId, dueAt, equipmentId },
   };
 }

@@ -1,16 +1,18 @@
 import { type Actor, listPropertyChanges, type Project } from '@rondel/domain';
-import { eq } from 'drizzle-orm';
+import { and, eq, inArray, isNull } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { assertReferences } from '../database/references.js';
 import { groups } from '../database/schema/organisations.js';
 import { projectGroups, projects, projectTemplates } from '../database/schema/projects.js';
 import { streams } from '../database/schema/streams.js';
 import { templates } from '../database/schema/templates.js';
+import { notifyPublication } from '../documents/publication-notifications.js';
 import { buildFieldError } from '../http/api-error.js';
 import { readRecord } from '../records/record-reader.js';
 import { listNameChanges } from '../streams/name-changes.js';
 import type { Stream } from '../streams/stream.js';
 import type { LockProject } from '../streams/stream-writer.js';
+import { readLatestVersions } from '../templates/template-queries.js';
 import { refreshProjectMembers } from './project-members.js';
 import type { ProjectInput } from './projects.schemas.js';
 
@@ -41,16 +43,51 @@ async function replaceGroupsAndTemplates(
   await assertReferences(stream, groups, 'groupIds', groupIds);
   await assertReferences(stream, templates, 'templateIds', templateIds);
   await db.delete(projectGroups).where(eq(projectGroups.projectId, projectId));
-  await db.delete(projectTemplates).where(eq(projectTemplates.projectId, projectId));
+  // `Project.templateIds` omits retired templates. Their links stay, for when they are restored.
+  const currentTemplateIds = db
+    .select({ id: templates.id })
+    .from(templates)
+    .where(and(eq(templates.orgId, orgId), isNull(templates.retiredAt)));
+  await db
+    .delete(projectTemplates)
+    .where(
+      and(
+        eq(projectTemplates.projectId, projectId),
+        inArray(projectTemplates.templateId, currentTemplateIds),
+      ),
+    );
   if (groupIds.length > 0) {
     await db.insert(projectGroups).values(groupIds.map(groupId => ({ orgId, projectId, groupId })));
   }
   if (templateIds.length > 0) {
     await db
       .insert(projectTemplates)
-      .values(templateIds.map(templateId => ({ orgId, projectId, templateId })));
+      .values(templateIds.map(templateId => ({ orgId, projectId, templateId })))
+      .onConflictDoNothing();
   }
   await refreshProjectMembers(stream);
+}
+
+async function notifyAddedTemplates(
+  stream: Stream,
+  actor: Actor,
+  previous: Project,
+  { templateIds }: ProjectInput,
+): Promise<void> {
+  const addedIds = templateIds.filter(templateId => !previous.templateIds.includes(templateId));
+  if (addedIds.length === 0) {
+    return;
+  }
+  const versions = await readLatestVersions(stream.db, stream.orgId);
+  for (const { templateId, name, isNestedOnly } of versions.values()) {
+    if (addedIds.includes(templateId) && !isNestedOnly) {
+      await notifyPublication(stream, actor, {
+        targetType: 'template',
+        targetId: templateId,
+        title: name,
+      });
+    }
+  }
 }
 
 export async function insertProject(
@@ -83,6 +120,7 @@ export async function updateProject(
   const previous = await readRecord(db, 'projects', id);
   await db.update(projects).set(getValidatedColumns(input)).where(eq(projects.id, id));
   await replaceGroupsAndTemplates(projectStream, input);
+  await notifyAddedTemplates(projectStream, actor, previous, input);
   const changes = [
     ...listPropertyChanges(previous, input, ['name', 'site', 'startDate', 'endDate', 'timeZone']),
     ...(await listNameChanges(db, 'groups', groups, previous.groupIds, input.groupIds)),

@@ -1,4 +1,11 @@
 import { Module } from '@nestjs/common';
+import { MediaModule } from '../media/media.module.js';
+import { StudioController } from './studio.controller.js';
+import { StudioService } from './studio.service.js';
 
-@Module({})
+@Module({
+  imports: [MediaModule],
+  controllers: [StudioController],
+  providers: [StudioService],
+})
 export class StudioModule {}

@@ -16,7 +16,7 @@ import { recordColumns } from '../records/record-columns.js';
 import { listNameChanges } from '../streams/name-changes.js';
 import type { Stream } from '../streams/stream.js';
 import { SEND_INVITATION_JOB } from './invitation-sender.js';
-import type { Invitation, UserUpdate } from './users.schemas.js';
+import type { Invitation, InvitationResult, UserUpdate } from './users.schemas.js';
 
 // Every function here takes the organisation's stream.
 
@@ -37,7 +37,6 @@ async function replaceGroups(stream: Stream, userId: string, groupIds: string[])
       .insert(groupMembers)
       .values(groupIds.map(groupId => ({ orgId: stream.orgId, groupId, userId })));
   }
-  await refreshProjectMembers(stream);
 }
 
 async function assertAdministratorRemains({ db, orgId }: Stream): Promise<void> {
@@ -69,28 +68,54 @@ async function publishUser(
   return user;
 }
 
+/** Skips each invitation whose address already has an account. */
+export async function insertUsers(
+  stream: Stream,
+  actor: Actor,
+  invitations: Invitation[],
+): Promise<InvitationResult> {
+  const result: InvitationResult = { invitedUsers: [], duplicateEmails: [] };
+  for (const { groupIds, ...profile } of invitations) {
+    const [inserted] = await stream.db
+      .insert(users)
+      .values({ ...profile, orgId: stream.orgId })
+      .onConflictDoNothing()
+      .returning({ id: users.id });
+    if (!inserted) {
+      result.duplicateEmails.push(profile.email);
+      continue;
+    }
+    await replaceGroups(stream, inserted.id, groupIds);
+    await enqueueJob(stream.db, SEND_INVITATION_JOB, { userId: inserted.id });
+    const changes = [{ field: 'role', oldValue: null, newValue: profile.role }];
+    result.invitedUsers.push(await publishUser(stream, actor, inserted.id, 'created', changes));
+  }
+  await refreshProjectMembers(stream);
+  return result;
+}
+
 export async function insertUser(
   stream: Stream,
   actor: Actor,
-  { groupIds, ...profile }: Invitation,
+  invitation: Invitation,
 ): Promise<User> {
-  const [inserted] = await stream.db
-    .insert(users)
-    .values({ ...profile, orgId: stream.orgId })
-    .onConflictDoNothing()
-    .returning({ id: users.id });
-  if (!inserted) {
+  const [user] = (await insertUsers(stream, actor, [invitation])).invitedUsers;
+  if (!user) {
     throw buildFieldError(
       'email',
       'duplicate',
-      `A user with email=${profile.email} already exists`,
+      `A user with email=${invitation.email} already exists`,
     );
   }
-  await replaceGroups(stream, inserted.id, groupIds);
-  await enqueueJob(stream.db, SEND_INVITATION_JOB, { userId: inserted.id });
-  return publishUser(stream, actor, inserted.id, 'created', [
-    { field: 'role', oldValue: null, newValue: profile.role },
-  ]);
+  return user;
+}
+
+export async function resendInvitation(stream: Stream, userId: string): Promise<void> {
+  const user = await readUser(stream, userId);
+  if (user.removedAt) {
+    throw new ApiError('conflict', { detail: `User is removed: userId=${userId}` });
+  }
+  await enqueueJob(stream.db, SEND_INVITATION_JOB, { userId });
 }
 
 export async function updateUser(
@@ -108,6 +133,7 @@ export async function updateUser(
   await stream.db.update(users).set({ displayName, role }).where(eq(users.id, userId));
   await assertAdministratorRemains(stream);
   await replaceGroups(stream, userId, groupIds);
+  await refreshProjectMembers(stream);
   const changes = [
     ...listPropertyChanges(previous, { displayName, role }, ['displayName', 'role']),
     ...(await listNameChanges(stream.db, 'groups', groups, previous.groupIds, groupIds)),

@@ -1,12 +1,36 @@
-import { Body, Controller, HttpStatus, Param, Patch, Post } from '@nestjs/common';
+import {
+  Body,
+  Controller,
+  Delete,
+  Get,
+  HttpStatus,
+  Param,
+  Patch,
+  Post,
+  Query,
+} from '@nestjs/common';
 import type { User } from '@rondel/domain';
 import { Access, type Caller, CurrentCaller } from '../auth/access.js';
+import type { Page } from '../http/pagination.js';
 import { type IdParams, idParamsSchema } from '../http/primitives.js';
-import { Returns } from '../http/responses.js';
+import { Returns, ReturnsNoContent } from '../http/responses.js';
 import { userSchema } from '../records/people.schemas.js';
+import { UserDevicesService } from './user-devices.service.js';
 import {
+  type DeviceParams,
+  deviceParamsSchema,
   type Invitation,
+  type InvitationBatch,
+  invitationBatchSchema,
+  type InvitationResult,
+  invitationResultSchema,
   invitationSchema,
+  type UserDevice,
+  userDeviceListSchema,
+  type UserListItem,
+  userPageSchema,
+  type UserQuery,
+  userQuerySchema,
   type UserUpdate,
   userUpdateSchema,
 } from './users.schemas.js';
@@ -15,7 +39,19 @@ import { UsersService } from './users.service.js';
 @Controller('admin/users')
 @Access('admin')
 export class UsersController {
-  constructor(private readonly users: UsersService) {}
+  constructor(
+    private readonly users: UsersService,
+    private readonly devices: UserDevicesService,
+  ) {}
+
+  @Get()
+  @Returns(userPageSchema)
+  listUsers(
+    @CurrentCaller() caller: Caller,
+    @Query({ schema: userQuerySchema }) query: UserQuery,
+  ): Promise<Page<UserListItem>> {
+    return this.users.listUsers(caller.orgId, query);
+  }
 
   @Post()
   @Returns(userSchema, HttpStatus.CREATED)
@@ -24,6 +60,24 @@ export class UsersController {
     @Body({ schema: invitationSchema }) body: Invitation,
   ): Promise<User> {
     return this.users.inviteUser(caller, body);
+  }
+
+  @Post('batch')
+  @Returns(invitationResultSchema)
+  inviteUsers(
+    @CurrentCaller() caller: Caller,
+    @Body({ schema: invitationBatchSchema }) { invitations }: InvitationBatch,
+  ): Promise<InvitationResult> {
+    return this.users.inviteUsers(caller, invitations);
+  }
+
+  @Post(':id/resend-invitation')
+  @ReturnsNoContent()
+  resendInvitation(
+    @CurrentCaller() caller: Caller,
+    @Param({ schema: idParamsSchema }) { id }: IdParams,
+  ): Promise<void> {
+    return this.users.resendInvitation(caller.orgId, id);
   }
 
   @Patch(':id')
@@ -52,5 +106,23 @@ export class UsersController {
     @Param({ schema: idParamsSchema }) { id }: IdParams,
   ): Promise<User> {
     return this.users.setUserRemoved(caller, id, false);
+  }
+
+  @Get(':id/devices')
+  @Returns(userDeviceListSchema)
+  async listUserDevices(
+    @CurrentCaller() caller: Caller,
+    @Param({ schema: idParamsSchema }) { id }: IdParams,
+  ): Promise<{ items: UserDevice[] }> {
+    return { items: await this.devices.listDevices(caller, id) };
+  }
+
+  @Delete(':id/devices/:authSessionId')
+  @ReturnsNoContent()
+  revokeUserDevice(
+    @CurrentCaller() caller: Caller,
+    @Param({ schema: deviceParamsSchema }) params: DeviceParams,
+  ): Promise<void> {
+    return this.devices.revokeDevice(caller, params);
   }
 }

@@ -1,0 +1,63 @@
+import { and, eq, getTableColumns, isNull, type SQL, sql } from 'drizzle-orm';
+import type { Executor } from '../database/database.js';
+import { equipment } from '../database/schema/equipment.js';
+import { projectMembers, projectTemplates } from '../database/schema/projects.js';
+import { schedules } from '../database/schema/schedules.js';
+import { templates, templateVersions } from '../database/schema/templates.js';
+import type { Schedule } from './schedules.schemas.js';
+
+export type ScheduleRow = typeof schedules.$inferSelect & {
+  /** Only an `active` schedule creates forms. */
+  state: Exclude<Schedule['state'], 'ended'>;
+  templateName: string;
+  equipmentTag: string | null;
+  /** `assigneeId` while that user is a member of the project, otherwise null. */
+  memberAssigneeId: string | null;
+};
+
+const stateColumn = sql<ScheduleRow['state']>`case
+  when ${schedules.isPaused} then 'paused'
+  when ${projectTemplates.templateId} is null or ${templates.retiredAt} is not null or ${templateVersions.isNestedOnly}
+    then 'template_unavailable'
+  when ${equipment.isRetired} then 'equipment_retired'
+  else 'active' end`;
+
+/** Returns the project's schedules that match `condition`. The caller is responsible for the access check. */
+export function readSchedules(
+  db: Executor,
+  projectId: string,
+  condition?: SQL,
+): Promise<ScheduleRow[]> {
+  return db
+    .select({
+      ...getTableColumns(schedules),
+      state: stateColumn,
+      templateName: templateVersions.name,
+      equipmentTag: equipment.tag,
+      memberAssigneeId: projectMembers.userId,
+    })
+    .from(schedules)
+    .innerJoin(templates, eq(templates.id, schedules.templateId))
+    .innerJoin(
+      templateVersions,
+      and(
+        eq(templateVersions.templateId, templates.id),
+        eq(templateVersions.version, templates.latestVersion),
+      ),
+    )
+    .leftJoin(
+      projectTemplates,
+      and(eq(projectTemplates.projectId, projectId), eq(projectTemplates.templateId, templates.id)),
+    )
+    .leftJoin(equipment, eq(equipment.id, schedules.equipmentId))
+    .leftJoin(
+      projectMembers,
+      and(
+        eq(projectMembers.projectId, projectId),
+        eq(projectMembers.userId, schedules.assigneeId),
+        isNull(projectMembers.accessLostAt),
+      ),
+    )
+    .where(and(eq(schedules.projectId, projectId), isNull(schedules.deletedAt), condition))
+    .orderBy(templateVersions.name, equipment.tag, schedules.createdAt);
+}

@@ -1,0 +1,185 @@
+import { Injectable } from '@nestjs/common';
+import {
+  addMilliseconds,
+  type AuditKind,
+  getLaterInstant,
+  type Instant,
+  listPropertyChanges,
+  type Project,
+  type ValueChange,
+} from '@rondel/domain';
+import { and, eq, exists, gt, isNull } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
+import type { TenantActor } from '../auth/access.js';
+import { Database } from '../database/database.js';
+import { requireRow } from '../database/queries.js';
+import { scheduleOccurrences, schedules } from '../database/schema/schedules.js';
+import { submissions } from '../database/schema/submissions.js';
+import type { ProjectRecordParams } from '../http/primitives.js';
+import { resolveAssignment } from '../projects/form-assignment.js';
+import { readProject } from '../projects/project-queries.js';
+import type { Stream } from '../streams/stream.js';
+import { StreamWriter } from '../streams/stream-writer.js';
+import { isWithinProjectDates, OccurrenceGenerator } from './occurrence-generator.js';
+import { findNextDueTime, resolveLocalTime } from './recurrence.js';
+import { readSchedules, type ScheduleRow } from './schedule-queries.js';
+import { recurrenceSchema, type Schedule, type ScheduleInput } from './schedules.schemas.js';
+
+async function readSchedule(stream: Stream, scheduleId: string): Promise<ScheduleRow> {
+  return requireRow(await readSchedules(stream.db, stream.id, eq(schedules.id, scheduleId)));
+}
+
+function buildSchedule(row: ScheduleRow, project: Project, now: Instant): Schedule {
+  if (row.state !== 'active') {
+    return { ...row, nextDueAt: null };
+  }
+  const beforeStart = addMilliseconds(
+    resolveLocalTime(project.startDate, '00:00', project.timeZone),
+    -1,
+  );
+  const nextDueAt = findNextDueTime(
+    row.recurrence,
+    project.timeZone,
+    getLaterInstant(now, beforeStart),
+  );
+  return isWithinProjectDates(nextDueAt, project)
+    ? { ...row, nextDueAt }
+    : { ...row, state: 'ended', nextDueAt: null };
+}
+
+/** Parsing restores the schema's key order, which `jsonb` does not keep. */
+function serializeRecurrence({ recurrence }: ScheduleInput): string {
+  return JSON.stringify(recurrenceSchema.parse(recurrence));
+}
+
+function listScheduleChanges(previous: ScheduleInput, next: ScheduleInput): ValueChange[] {
+  const getState = ({ isPaused }: ScheduleInput): string => (isPaused ? 'paused' : 'active');
+  return listPropertyChanges(
+    { ...previous, recurrence: serializeRecurrence(previous), state: getState(previous) },
+    { ...next, recurrence: serializeRecurrence(next), state: getState(next) },
+    ['templateId', 'assigneeId', 'equipmentId', 'recurrence', 'state'],
+  );
+}
+
+function appendScheduleEvent(
+  stream: Stream,
+  actor: TenantActor,
+  { id, templateName }: ScheduleRow,
+  kind: AuditKind,
+  changes: ValueChange[] = [],
+): void {
+  stream.appendAdministrativeEvent(actor, {
+    entityType: 'schedule',
+    entityId: id,
+    entityName: templateName,
+    kind,
+    changes,
+  });
+}
+
+/**
+ * Stops counting the unsigned forms that are not due yet, so that a corrected or stopped schedule
+ * leaves no missed form. The drafts stay, because an offline phone may hold answers for them.
+ */
+async function deleteFutureOccurrences(
+  { db, receivedAt }: Stream,
+  scheduleId: string,
+): Promise<void> {
+  const unsignedForm = db
+    .select({ id: submissions.id })
+    .from(submissions)
+    .where(and(eq(submissions.id, scheduleOccurrences.submissionId), isNull(submissions.signedAt)));
+  await db
+    .delete(scheduleOccurrences)
+    .where(
+      and(
+        eq(scheduleOccurrences.scheduleId, scheduleId),
+        gt(scheduleOccurrences.dueAt, receivedAt),
+        exists(unsignedForm),
+      ),
+    );
+}
+
+@Injectable()
+export class SchedulesService {
+  constructor(
+    private readonly database: Database,
+    private readonly streams: StreamWriter,
+    private readonly generator: OccurrenceGenerator,
+  ) {}
+
+  async listSchedules(orgId: string, projectId: string): Promise<Schedule[]> {
+    const { db } = this.database;
+    const project = await readProject(db, orgId, projectId);
+    const now = new Date().toISOString();
+    return (await readSchedules(db, projectId)).map(row => buildSchedule(row, project, now));
+  }
+
+  createSchedule(actor: TenantActor, projectId: string, input: ScheduleInput): Promise<Schedule> {
+    const { orgId } = actor;
+    const id = randomUUID();
+    return this.streams.writeProject(orgId, projectId, async stream => {
+      await resolveAssignment(stream, input);
+      await stream.db
+        .insert(schedules)
+        .values({ ...input, id, orgId, projectId, generatedUntil: stream.receivedAt });
+      const row = await readSchedule(stream, id);
+      appendScheduleEvent(stream, actor, row, 'created', [
+        { field: 'recurrence', oldValue: null, newValue: serializeRecurrence(input) },
+      ]);
+      return this.startSchedule(stream, row);
+    });
+  }
+
+  updateSchedule(
+    actor: TenantActor,
+    { projectId, id }: ProjectRecordParams,
+    input: ScheduleInput,
+  ): Promise<Schedule> {
+    return this.streams.writeProject(actor.orgId, projectId, async stream => {
+      const previous = await readSchedule(stream, id);
+      const changes = listScheduleChanges(previous, input);
+      // Pausing must work even when the template or the assignee is no longer available.
+      if (changes.some(change => change.field !== 'state')) {
+        await resolveAssignment(stream, input);
+      }
+      if (changes.length > 0) {
+        await this.closeOccurrences(stream, id);
+        await stream.db
+          .update(schedules)
+          .set({ ...input, generatedUntil: stream.receivedAt })
+          .where(eq(schedules.id, id));
+        appendScheduleEvent(stream, actor, previous, 'updated', changes);
+      }
+      return this.startSchedule(stream, await readSchedule(stream, id));
+    });
+  }
+
+  deleteSchedule(actor: TenantActor, { projectId, id }: ProjectRecordParams): Promise<void> {
+    return this.streams.writeProject(actor.orgId, projectId, async stream => {
+      const row = await readSchedule(stream, id);
+      await this.closeOccurrences(stream, id);
+      await stream.db
+        .update(schedules)
+        .set({ deletedAt: stream.receivedAt })
+        .where(eq(schedules.id, id));
+      appendScheduleEvent(stream, actor, row, 'deleted');
+    });
+  }
+
+  /** Creates the drafts that are already inside the lead time, without waiting for the job. */
+  private async startSchedule(stream: Stream, row: ScheduleRow): Promise<Schedule> {
+    await this.generator.generateOccurrences(stream, row.id, stream.receivedAt);
+    return buildSchedule(
+      row,
+      await readProject(stream.db, stream.orgId, stream.id),
+      stream.receivedAt,
+    );
+  }
+
+  /** Ends the current settings: catches up on what the job has not handled, then drops the future. */
+  private async closeOccurrences(stream: Stream, scheduleId: string): Promise<void> {
+    await this.generator.generateOccurrences(stream, scheduleId, stream.receivedAt);
+    await deleteFutureOccurrences(stream, scheduleId);
+  }
+}
