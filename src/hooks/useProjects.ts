@@ -3,7 +3,6 @@ import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import { listTimelineEntries, type TimelineEntry } from '@/database/queries/execution';
 import { listProjectOverviews, type ProjectOverview } from '@/database/queries/projects';
-import { findRecord } from '@/database/queries/records';
 import {
   buildProjectFormFilters,
   countWorkItems,
@@ -13,6 +12,7 @@ import { useLocalMutation } from './useLocalMutation';
 import { useLocalQuery } from './useLocalQuery';
 import { useNow } from './useNow';
 import { useCurrentUser } from './usePeople';
+import { useRecord } from './useRecord';
 import { useSession } from './useSession';
 import { useWorkSections, type WorkSections } from './useWorkSections';
 
@@ -44,10 +44,7 @@ export function useProjectOverview(projectId: string): UseQueryResult<ProjectOve
 }
 
 export function useProjectName(projectId: string): string | undefined {
-  return useLocalQuery({
-    key: ['projectRecord', projectId],
-    read: db => findRecord(db, 'projects', projectId),
-  }).data?.name;
+  return useRecord('projects', projectId).data?.name;
 }
 
 export function useFavouriteProjectIds(): string[] {

@@ -43,7 +43,7 @@ export interface WorkSection {
   items: WorkItem[];
 }
 
-async function listWorkItems(
+export async function listWorkItems(
   db: Executor,
   { table, condition, order }: WorkFilter,
   limit: number,

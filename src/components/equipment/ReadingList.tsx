@@ -1,0 +1,95 @@
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { ReadingSeries } from '@/database/queries/readings';
+import { useReadingSeries } from '@/hooks/useEquipment';
+import { useFormatters } from '@/hooks/useFormatters';
+import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
+import { EmptyState } from '../common/EmptyState';
+import { QueryView } from '../common/QueryView';
+import { RecordList } from '../common/RecordList';
+import { Row } from '../common/Row';
+import { Tag } from '../common/Tag';
+import { ReadingChart } from './ReadingChart';
+
+function ReadingCard({ series }: { series: ReadingSeries }): ReactNode {
+  const { t } = useTranslation();
+  const { formatAnswer, formatDate } = useFormatters();
+  const { field, readings } = series;
+  const values = readings.map(reading => reading.value);
+  const [oldest] = readings;
+  const newest = readings.at(-1);
+  if (!oldest || !newest) {
+    return null;
+  }
+  return (
+    <Card>
+      <Row isSpread canWrap>
+        <View style={styles.titles}>
+          <AppText variant="cardTitle">{field.label}</AppText>
+          <AppText variant="detail" color="mutedText">
+            {series.templateName}
+          </AppText>
+        </View>
+        <AppText variant="heading" tone={newest.isFailing ? 'danger' : undefined}>
+          {formatAnswer(field, newest.value)}
+        </AppText>
+      </Row>
+      {newest.isFailing && (
+        <Row>
+          <Tag tone="danger" icon={TriangleAlert} label={t('equipment.failingReading')} />
+        </Row>
+      )}
+      <ReadingChart series={series} />
+      {readings.length === 1 ? (
+        <AppText variant="detail" color="mutedText" align="center">
+          {formatDate(newest.takenAt)}
+        </AppText>
+      ) : (
+        <>
+          <Row isSpread canWrap>
+            <AppText variant="detail" color="mutedText">
+              {formatDate(oldest.takenAt)}
+            </AppText>
+            <AppText variant="detail" color="mutedText">
+              {formatDate(newest.takenAt)}
+            </AppText>
+          </Row>
+          <AppText variant="detail" weight="medium" color="secondaryText">
+            {t('equipment.readingRange', {
+              lowest: formatAnswer(field, Math.min(...values)),
+              highest: formatAnswer(field, Math.max(...values)),
+            })}
+          </AppText>
+        </>
+      )}
+    </Card>
+  );
+}
+
+export function ReadingList({ equipmentId }: { equipmentId: string }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <QueryView query={useReadingSeries(equipmentId)}>
+      {seriesList => (
+        <RecordList
+          data={seriesList}
+          keyExtractor={series => series.key}
+          renderItem={({ item }) => <ReadingCard series={item} />}
+          ListEmptyComponent={
+            <EmptyState
+              icon={ChartLine}
+              title={t('equipment.noReadingsTitle')}
+              message={t('equipment.noReadingsMessage')}
+            />
+          }
+        />
+      )}
+    </QueryView>
+  );
+}
+
+const styles = StyleSheet.create({ titles: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' } });
