@@ -8,7 +8,11 @@ import { useSyncStatus } from './useSync';
 const POLL_INTERVAL_STEP_MS = 2000;
 const MAX_POLL_INTERVAL_MS = 30_000;
 
-const CONTENT_TYPES = { photo: PHOTO_CONTENT_TYPE, signature: SIGNATURE_CONTENT_TYPE };
+const CONTENT_TYPES = {
+  photo: PHOTO_CONTENT_TYPE,
+  signature: SIGNATURE_CONTENT_TYPE,
+  logo: 'image/png',
+};
 
 type MediaKind = keyof typeof CONTENT_TYPES;
 

@@ -1,0 +1,36 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import axios from 'axios';
+import type { Adapters } from '../adapters';
+import { getApiUrl } from './apiUrl';
+import { nativeCamera } from './nativeCamera';
+import { nativeDateTimePicker } from './nativeDateTimePicker';
+import { nativeDevice } from './nativeDevice';
+import { nativeFileStore } from './nativeFileStore';
+import { createNativeNetworkMonitor } from './nativeNetworkMonitor';
+import { createNativeNotifier } from './nativeNotifier';
+import { nativeSecureStore } from './nativeSecureStore';
+import { createNativeSqlite } from './nativeSqlite';
+import { createPlanEntitlementService } from './planEntitlementService';
+import { createSyncPushGateway } from './syncPushGateway';
+
+/** Call it once, when the bundle loads: it registers handlers that must exist without any screen. */
+export function createNativeAdapters(): Adapters {
+  const keyValueStore = createAsyncStorage('rondel');
+  const notifier = createNativeNotifier(keyValueStore);
+  return {
+    apiUrl: getApiUrl(),
+    // React Native's fetch reports no upload progress.
+    httpAdapter: axios.getAdapter('xhr'),
+    sqlite: createNativeSqlite(nativeSecureStore),
+    keyValueStore,
+    secureStore: nativeSecureStore,
+    fileStore: nativeFileStore,
+    network: createNativeNetworkMonitor(),
+    camera: nativeCamera,
+    dateTimePicker: nativeDateTimePicker,
+    notifier,
+    device: nativeDevice,
+    createPushGateway: source => createSyncPushGateway(notifier, keyValueStore, source),
+    createEntitlementService: createPlanEntitlementService,
+  };
+}
