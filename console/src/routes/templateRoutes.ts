@@ -1,3 +1,16 @@
 import type { RouteObject } from 'react-router';
 
-export const templateRoutes: RouteObject[] = [];
+export const templateRoutes: RouteObject[] = [
+  {
+    path: 'templates',
+    lazy: {
+      Component: async () => (await import('@console/pages/templates/TemplatesPage')).TemplatesPage,
+    },
+  },
+  {
+    path: 'templates/:templateId',
+    lazy: {
+      Component: async () => (await import('@console/pages/builder/BuilderPage')).BuilderPage,
+    },
+  },
+];

@@ -1,0 +1,50 @@
+import { NumberInput, Select, SimpleGrid, Text } from '@mantine/core';
+import { type ActionRule, MAX_DUE_DAYS, ROLES } from '@rondel/domain';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+export type Assignment = Pick<ActionRule, 'dueDays' | 'assigneeRole'>;
+
+interface AssignmentInputsProps {
+  assignment: Assignment;
+  onChange: (changes: Partial<Assignment>) => void;
+}
+
+export function AssignmentInputs({ assignment, onChange }: AssignmentInputsProps): ReactNode {
+  const { t } = useTranslation();
+  // A rule always has `dueDays`, so an emptied input keeps the last value until another is typed.
+  const [isEmptied, setIsEmptied] = useState(false);
+  return (
+    <SimpleGrid cols={2} spacing={8}>
+      <NumberInput
+        label={t('builder.rules.dueDays')}
+        max={MAX_DUE_DAYS}
+        clampBehavior="strict"
+        allowDecimal={false}
+        allowNegative={false}
+        rightSection={
+          <Text fz={13} c="dimmed">
+            {t('builder.rules.days', { count: assignment.dueDays })}
+          </Text>
+        }
+        rightSectionWidth={48}
+        rightSectionPointerEvents="none"
+        value={isEmptied ? '' : assignment.dueDays}
+        onChange={value => {
+          setIsEmptied(value === '');
+          if (value !== '') {
+            onChange({ dueDays: Number(value) });
+          }
+        }}
+        onBlur={() => setIsEmptied(false)}
+      />
+      <Select
+        label={t('builder.rules.assigneeRole')}
+        data={ROLES.map(role => ({ value: role, label: t(`common.roles.${role}`) }))}
+        comboboxProps={{ width: 170, position: 'bottom-end' }}
+        value={assignment.assigneeRole}
+        onChange={assigneeRole => assigneeRole && onChange({ assigneeRole })}
+      />
+    </SimpleGrid>
+  );
+}
