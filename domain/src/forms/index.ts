@@ -10,3 +10,4 @@ export * from './signed-content.ts';
 export * from './summary.ts';
 export * from './validation.ts';
 export * from './form-outline.ts';
+export * from './shown-content.ts';

@@ -21,7 +21,7 @@ function findNestedReason(field: Field, form: FormContent): IncompleteReason | n
   return hasBlockingItem ? 'nested_unsigned' : null;
 }
 
-function findIncompleteReason(field: Field, form: FormContent): IncompleteReason | null {
+export function findIncompleteReason(field: Field, form: FormContent): IncompleteReason | null {
   if (field.type === 'nested') {
     return findNestedReason(field, form);
   }

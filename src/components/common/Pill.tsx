@@ -1,6 +1,6 @@
 import type { Tone } from '@rondel/domain';
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView } from 'react-native';
 import { Radius, Spacing, TOUCH_TARGET_SIZE } from '@/constants/layout';
 import { createStyles } from '@/theme/createStyles';
@@ -56,10 +56,17 @@ export function Pill({
 }
 
 /** Scrolls pills from edge to edge inside a padded header. */
-export function PillRow({ children }: { children: ReactNode }): ReactNode {
+export function PillRow({
+  children,
+  ref,
+}: {
+  children: ReactNode;
+  ref?: Ref<ScrollView>;
+}): ReactNode {
   const styles = useStyles();
   return (
     <ScrollView
+      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

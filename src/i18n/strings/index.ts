@@ -5,6 +5,7 @@ export * as calendar from './calendar';
 export * as common from './common';
 export * as documents from './documents';
 export * as equipment from './equipment';
+export * as fields from './fields';
 export * as forms from './forms';
 export * as history from './history';
 export * as media from './media';

@@ -1,8 +1,22 @@
+import { FormScreen } from '@/screens/forms/FormScreen';
+import { SignatureScreen } from '@/screens/forms/SignatureScreen';
+import type { SigningRequest } from '@/services/signing/signingSubject';
+import { Stack } from '../Stack';
+
 export type FormParamList = {
   /** A form that is not on the phone is fetched from the server and shown read-only. */
   Form: { submissionId: string; isReadOnly?: boolean; fieldId?: string };
-  /** Several ids are items of one repeating field, which one drawing signs. */
-  Signature: { submissionIds: string[]; mode: 'sign' | 'countersign' };
+  Signature: SigningRequest;
 };
 
-export const formRoutes = <></>;
+export const formRoutes = (
+  <>
+    <Stack.Screen name="Form" component={FormScreen} />
+    {/* A stroke that starts near the edge must not trigger the iOS back gesture. */}
+    <Stack.Screen
+      name="Signature"
+      component={SignatureScreen}
+      options={{ gestureEnabled: false }}
+    />
+  </>
+);

@@ -1,0 +1,64 @@
+import { type Answers, canCountersign } from '@rondel/domain';
+import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { FormDetails } from '@/database/queries/formDetails';
+import { usePrincipal } from '@/hooks/usePeople';
+import { useStackNavigation } from '@/navigation/Stack';
+import { Button } from '../common/Button';
+import { Row } from '../common/Row';
+import { CountersignFooter } from './CountersignFooter';
+import { useFormContext } from './FormContext';
+import { FormMessagesButton } from './FormMessagesButton';
+import { NextItemButton } from './NextItemButton';
+
+interface FormFooterProps {
+  details: FormDetails;
+  /** The answers on screen. */
+  answers: Answers;
+  onSubmit: () => void;
+}
+
+export function FormFooter({ details, answers, onSubmit }: FormFooterProps): ReactNode {
+  const { t } = useTranslation();
+  const { submission, siblings } = details;
+  const { canEdit, isReadOnly, isRemote } = useFormContext();
+  const navigation = useStackNavigation();
+  const principal = usePrincipal();
+
+  if (canEdit) {
+    const isItem = siblings.length > 0;
+    return (
+      <Row canWrap>
+        <FormMessagesButton isCompact={isItem} />
+        <Button
+          label={t('forms.submit')}
+          variant={isItem ? 'secondary' : 'primary'}
+          onPress={onSubmit}
+          style={styles.wide}
+        />
+        {isItem && <NextItemButton details={details} answers={answers} style={styles.wide} />}
+      </Row>
+    );
+  }
+  if (!isReadOnly && canCountersign(submission, principal)) {
+    return <CountersignFooter details={details} />;
+  }
+  return (
+    <Row canWrap>
+      {!isRemote && <FormMessagesButton style={styles.wide} />}
+      <Button
+        label={t('forms.history')}
+        variant="secondary"
+        icon={RotateCcwClock}
+        onPress={() =>
+          navigation.push('History', { entityType: 'submission', entityId: submission.id })
+        }
+        style={styles.wide}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ wide: { flexGrow: 1 } });
