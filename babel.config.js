@@ -1,4 +1,5 @@
-function assertReleaseApiUrl(apiUrl) {
+function assertReleaseApiUrl() {
+  const { RONDEL_API_URL: apiUrl } = process.env;
   if (!URL.canParse(apiUrl) || !apiUrl.startsWith('https://')) {
     throw new Error(`A release bundle needs an HTTPS server address: RONDEL_API_URL=${apiUrl}`);
   }
@@ -6,7 +7,7 @@ function assertReleaseApiUrl(apiUrl) {
 
 module.exports = api => {
   if (api.env('production')) {
-    assertReleaseApiUrl(process.env.RONDEL_API_URL);
+    assertReleaseApiUrl();
   }
   return {
     presets: ['module:@react-native/babel-preset'],

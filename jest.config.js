@@ -2,7 +2,7 @@ const sharedOptions = {
   roots: ['domain/src', 'src', 'dev', 'test', 'console/src'],
   setupFilesAfterEnv: ['./test/support/ignoreSimulatedFailures.js'],
   transformIgnorePatterns: [
-    'node_modules/(?!(uuid|[^/]*react-native|@react-navigation|@shopify/flash-list))',
+    'node_modules/(?!(uuid|@notifee|[^/]*react-native|@react-navigation|@shopify/flash-list))',
   ],
 };
 

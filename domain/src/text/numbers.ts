@@ -1,3 +1,6 @@
+import { parseLocale } from './locale.ts';
+
+const MAX_SIGNIFICANT_DIGITS = 16;
 const DECIMAL_PATTERN = /^[+-]?(\d+[.,]?\d*|[.,]\d+)$/;
 const THOUSANDS_SPACE_PATTERN = /(\d)\s(?=\d{3}(\D|$))/g;
 const MINUS_SIGN_PATTERN = /^[−–]/;
@@ -17,7 +20,15 @@ export function parseDecimal(text: string): number | null {
 
 /** Formats without rounding or grouping, so `parseDecimal` returns the same value. */
 export function formatDecimal(value: number, locale: string): string {
-  return value.toLocaleString(locale, { useGrouping: false, maximumSignificantDigits: 16 });
+  const text = String(Number(value.toPrecision(MAX_SIGNIFICANT_DIGITS)));
+  // Hermes documents wrong significant digits before Android 10, so `Intl` only expands exponents.
+  if (text.includes('e')) {
+    return value.toLocaleString(locale, {
+      useGrouping: false,
+      maximumSignificantDigits: MAX_SIGNIFICANT_DIGITS,
+    });
+  }
+  return parseLocale(locale) === 'fr' ? text.replace('.', ',') : text;
 }
 
 /** Returns 0-100, rounded down, and 0 when `totalCount` is 0. */

@@ -3,7 +3,7 @@ import axios from 'axios';
 import type { Adapters } from '../adapters';
 import { getApiUrl } from './apiUrl';
 import { nativeCamera } from './nativeCamera';
-import { nativeDateTimePicker } from './nativeDateTimePicker';
+import { getNativeDateTimePicker } from './nativeDateTimePicker';
 import { nativeDevice } from './nativeDevice';
 import { nativeFileStore } from './nativeFileStore';
 import { createNativeNetworkMonitor } from './nativeNetworkMonitor';
@@ -27,7 +27,7 @@ export function createNativeAdapters(): Adapters {
     fileStore: nativeFileStore,
     network: createNativeNetworkMonitor(),
     camera: nativeCamera,
-    dateTimePicker: nativeDateTimePicker,
+    dateTimePicker: getNativeDateTimePicker(),
     notifier,
     device: nativeDevice,
     createPushGateway: source => createSyncPushGateway(notifier, keyValueStore, source),

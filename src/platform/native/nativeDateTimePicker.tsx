@@ -49,9 +49,10 @@ function AndroidPicker({ mode, value, onChange, onDismiss }: DateTimePickerProps
   return null;
 }
 
-export const nativeDateTimePicker: DateTimePicker =
-  Platform.OS === 'android'
+export function getNativeDateTimePicker(): DateTimePicker {
+  return Platform.OS === 'android'
     ? { presentation: 'dialog', Picker: AndroidPicker }
     : { presentation: 'inline', Picker: IosPicker };
+}
 
 const styles = StyleSheet.create({ picker: { alignSelf: 'center' } });

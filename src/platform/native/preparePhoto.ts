@@ -1,10 +1,10 @@
 import { CachesDirectoryPath, read, stat, unlink } from '@dr.pogodin/react-native-fs';
 import { MAX_PHOTO_BYTES, MAX_PHOTO_EDGE_PX } from '@rondel/domain';
-import { loadView } from 'exifreader';
 import { Platform } from 'react-native';
 import { type Image, Images } from 'react-native-nitro-image';
 import { logError } from '@/utils/logError';
 import type { CapturedPhoto } from '../camera';
+import { parseExifOrientation } from './exifOrientation';
 
 const JPEG_QUALITIES = [85, 70, 55, 40, 25, 10];
 
@@ -18,7 +18,7 @@ const ORIENTATION_CORRECTIONS: Record<number, { degrees: number; isMirrored: boo
   7: { degrees: 270, isMirrored: true },
   8: { degrees: 270, isMirrored: false },
 };
-const UPRIGHT_ORIENTATION = 1;
+
 /** A JPEG's EXIF segment is at most 64 KiB and comes before its pixels. */
 const METADATA_BYTES = 128 * 1024;
 
@@ -26,13 +26,7 @@ async function readOrientation(uri: string): Promise<number> {
   const bytes = Uint8Array.from(atob(await read(uri, METADATA_BYTES, 0, 'base64')), character =>
     character.charCodeAt(0),
   );
-  try {
-    return Number(loadView(new DataView(bytes.buffer)).Orientation?.value ?? UPRIGHT_ORIENTATION);
-  } catch (error) {
-    // ExifReader throws for a format that has no metadata, such as BMP.
-    logError(error);
-    return UPRIGHT_ORIENTATION;
-  }
+  return parseExifOrientation(bytes.buffer);
 }
 
 async function correctOrientation(image: Image, orientation: number): Promise<Image> {

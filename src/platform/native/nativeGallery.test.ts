@@ -1,0 +1,33 @@
+import { type ImagePickerResponse, launchImageLibrary } from 'react-native-image-picker';
+import { pickFromGallery } from './nativeGallery';
+
+jest.mock('react-native-image-picker', () => ({ launchImageLibrary: jest.fn() }));
+jest.mock('./preparePhoto', () => ({ preparePhoto: async (uri: string) => ({ uri }) }));
+
+function stubPicker(response: ImagePickerResponse) {
+  jest.mocked(launchImageLibrary).mockResolvedValue(response);
+}
+
+it('returns no photos when the user cancels', async () => {
+  stubPicker({ didCancel: true });
+
+  expect(await pickFromGallery(10)).toEqual({ status: 'picked', photos: [] });
+});
+
+it('keeps to maxCount when the picker ignores the limit', async () => {
+  stubPicker({ assets: [{ uri: 'first' }, { uri: 'second' }] });
+
+  expect(await pickFromGallery(1)).toEqual({ status: 'picked', photos: [{ uri: 'first' }] });
+});
+
+it('reports denied access', async () => {
+  stubPicker({ errorCode: 'permission' });
+
+  expect(await pickFromGallery(10)).toEqual({ status: 'denied' });
+});
+
+it('throws for any other picker error', async () => {
+  stubPicker({ errorCode: 'others', errorMessage: 'Unsupported file type' });
+
+  await expect(pickFromGallery(10)).rejects.toThrow('Unsupported file type');
+});
