@@ -78,6 +78,9 @@ export const syncMetadata = sqliteTable('sync_metadata', {
   lastSyncAt: text(),
   syncFailingSince: text(),
   uploadFailingSince: text(),
+  /** The projects that may have records here. An interrupted pull can lack the project's own record. */
+  storedProjectIds: text({ mode: 'json' }).$type<string[]>().notNull().default([]),
+  prunedAt: text(),
 });
 
 export type SyncMetadata = typeof syncMetadata.$inferSelect;

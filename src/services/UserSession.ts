@@ -1,22 +1,30 @@
 import type { Client } from '@rondel/api-client/client';
 import type { User } from '@rondel/domain';
 import { LocalDatabase } from '@/database/LocalDatabase';
-import { deleteSettledChanges, findLastOutboxRow, PENDING_STATES } from '@/database/queries/outbox';
+import {
+  deleteDeliveredChanges,
+  findLastOutboxRow,
+  PENDING_STATES,
+} from '@/database/queries/outbox';
 import { deleteAllRecords } from '@/database/queries/recordWrites';
+import { listReferencedMediaIds } from '@/database/queries/retention';
 import { loadSyncMetadata, updateSyncMetadata } from '@/database/queries/syncMetadata';
 import { readSyncSummary } from '@/database/queries/syncSummary';
-import { deleteSettledUploads, listPendingUploads } from '@/database/queries/uploads';
+import { deleteDeliveredUploads } from '@/database/queries/uploads';
 import type { Adapters } from '@/platform/adapters';
 import type { AccessLossReason } from '@/stores/authStore';
 import { createSyncStatusStore, type SyncStatusStore } from '@/stores/syncStatusStore';
 import { logError } from '@/utils/logError';
+import { AlertService } from './alerts/AlertService';
 import { type CachedAuthSession, loadDeviceId } from './auth/cachedAuthSession';
 import { TokenManager } from './auth/TokenManager';
 import { ChangeWriter } from './changes/ChangeWriter';
 import { FavouriteService } from './FavouriteService';
 import { MediaLibrary } from './media/MediaLibrary';
+import { MediaPrefetcher } from './media/MediaPrefetcher';
 import { MediaUploader } from './media/MediaUploader';
 import type { SessionContext } from './SessionContext';
+import { StoragePruner } from './sync/StoragePruner';
 import { SyncClock } from './sync/SyncClock';
 import { SyncEngine } from './sync/SyncEngine';
 import { SyncScheduler } from './sync/SyncScheduler';
@@ -26,6 +34,9 @@ async function openContext(adapters: Adapters, user: User): Promise<SessionConte
   const database = await LocalDatabase.open(adapters.sqlite, `rondel-${user.id}`);
   const metadata = await database.runWrite(loadSyncMetadata);
   const clock = new SyncClock(adapters.device, metadata.clockOffsetMs);
+  if (metadata.lastSyncAt) {
+    clock.resumeAfter(metadata.lastSyncAt);
+  }
   const lastRow = await database.runRead(findLastOutboxRow);
   if (lastRow && PENDING_STATES.includes(lastRow.state)) {
     clock.resumeAfter(lastRow.change.updatedAt);
@@ -55,6 +66,8 @@ export class UserSession {
   readonly syncStatus: SyncStatusStore;
   readonly changes: ChangeWriter;
   readonly media: MediaLibrary;
+  readonly prefetcher: MediaPrefetcher;
+  readonly alerts: AlertService;
   readonly favourites: FavouriteService;
   readonly scheduler: SyncScheduler;
   private readonly engine: SyncEngine;
@@ -71,14 +84,22 @@ export class UserSession {
     this.changes = new ChangeWriter(context);
     this.media = new MediaLibrary(context);
     this.favourites = new FavouriteService(context, this.changes);
-    this.engine = new SyncEngine(context);
+    this.prefetcher = new MediaPrefetcher(context, this.media);
+    this.engine = new SyncEngine(context, new StoragePruner(context, this.media));
     this.scheduler = new SyncScheduler(
       context,
       this.engine,
       new MediaUploader(context),
       accessLossReason,
     );
+    this.alerts = new AlertService(context, {
+      notifications: this.engine.notifications,
+      localEdits: this.changes.localEdits,
+      completedSyncs: this.scheduler.completedSyncs,
+    });
     this.unsubscribeFunctions = [
+      this.engine.pulledRecords.subscribe(records => this.prefetcher.handlePulledRecords(records)),
+      this.scheduler.completedSyncs.subscribe(() => this.prefetcher.prefetchFiles()),
       this.changes.localEdits.subscribe(edit => this.scheduler.handleLocalEdit(edit)),
       this.scheduler.completedSyncs.subscribe(() =>
         this.favourites.refreshFromRecords().catch(logError),
@@ -94,37 +115,38 @@ export class UserSession {
     { user, accessLossReason }: CachedAuthSession,
   ): Promise<UserSession> {
     const session = new UserSession(await openContext(adapters, user), accessLossReason);
-    await session.favourites.loadFavourites();
+    // The next sync rebuilds the favourites from their records.
+    await session.favourites.loadFavourites().catch(logError);
+    session.alerts.refreshReminders();
     return session;
   }
 
   async close(): Promise<void> {
-    this.stopServices();
+    await this.stopServices();
     await this.database.closeDatabase();
   }
 
   /** Deletes the user's data, except work that was never delivered. */
   async wipeAndClose(): Promise<void> {
-    this.stopServices();
+    await this.stopServices();
     await this.engine.deleteCursor();
     await this.favourites.deleteFavourites();
-    const { pendingChangeCount, pendingUploadCount } = await this.database.runWrite(async db => {
+    const { syncStates } = await this.database.runWrite(async db => {
       await deleteAllRecords(db);
-      await deleteSettledChanges(db);
-      await deleteSettledUploads(db);
+      await deleteDeliveredChanges(db);
+      await deleteDeliveredUploads(db);
       await updateSyncMetadata(db, { lastSyncAt: null });
       return readSyncSummary(db);
     });
-    await this.media.deleteOtherFiles(async () =>
-      (await this.database.runRead(listPendingUploads)).map(upload => upload.mediaId),
-    );
-    await (pendingChangeCount + pendingUploadCount === 0
-      ? this.database.deleteDatabase()
-      : this.database.closeDatabase());
+    await this.media.deleteOtherFiles(() => this.database.runRead(listReferencedMediaIds));
+    const hasUndeliveredWork = Object.keys(syncStates).length > 0;
+    await (hasUndeliveredWork ? this.database.closeDatabase() : this.database.deleteDatabase());
   }
 
-  private stopServices(): void {
+  private async stopServices(): Promise<void> {
     this.unsubscribeFunctions.forEach(unsubscribe => unsubscribe());
     this.scheduler.stop();
+    this.prefetcher.stop();
+    await this.alerts.stop();
   }
 }

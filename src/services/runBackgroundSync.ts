@@ -7,4 +7,6 @@ export async function runBackgroundSync(adapters: Adapters): Promise<void> {
   await authService.restoreSession();
   await authService.getSession()?.scheduler.syncNow();
   await authService.waitForTransitions();
+  await authService.getSession()?.alerts.waitForAlerts();
+  await authService.getSession()?.prefetcher.prefetchFiles();
 }

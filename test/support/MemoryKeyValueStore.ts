@@ -4,6 +4,8 @@ export class MemoryKeyValueStore implements KeyValueStore {
   readonly items = new Map<string, string>();
   /** Makes every call throw, as the keychain does while the phone is locked. */
   isUnavailable = false;
+  /** Makes `setItem` throw. */
+  isFull = false;
 
   async getItem(key: string) {
     this.assertAvailable();
@@ -12,6 +14,9 @@ export class MemoryKeyValueStore implements KeyValueStore {
 
   async setItem(key: string, value: string) {
     this.assertAvailable();
+    if (this.isFull) {
+      throw new Error('Simulated write failure: the key-value store is full');
+    }
     this.items.set(key, value);
   }
 

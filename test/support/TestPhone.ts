@@ -59,6 +59,12 @@ export class TestPhone extends TestDevice {
     this.adapters = this.createAdapters();
   }
 
+  /** Stops the app and frees the memory of its databases. */
+  async dispose() {
+    await this.stopApp();
+    this.sqlite.databases.forEach(database => database.handle.close());
+  }
+
   async restartApp() {
     await this.stopApp();
     await this.auth.restoreSession();

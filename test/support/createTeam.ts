@@ -6,7 +6,7 @@ import { TestPhone } from './TestPhone';
 
 const openPhones: TestPhone[] = [];
 
-afterEach(() => Promise.all(openPhones.splice(0).map(phone => phone.stopApp())));
+afterEach(() => Promise.all(openPhones.splice(0).map(phone => phone.dispose())));
 
 /** Returns a phone on which `user` has signed in and synced. Its app stops when the test ends. */
 export async function openPhone(server: ServerConnection, user: Pick<User, 'email'>) {

@@ -1,7 +1,9 @@
 // The app logs each failed request, and many tests cause such failures on purpose.
 const logWarning = console.warn;
 console.warn = (message, ...details) => {
-  if (!/^(AxiosError|Error: (Simulated|Auth session ended))/.test(message)) {
+  if (
+    !/^(AxiosError|Error: (Simulated|Auth session ended|Media is still uploading))/.test(message)
+  ) {
     logWarning(message, ...details);
   }
 };

@@ -5,16 +5,17 @@ import { getTemplateVersionId } from '../ids.ts';
 import { areTotalsEqual, countAction, countSubmission, type Sign } from '../projects/totals.ts';
 import type { ActionItem } from '../records/action.ts';
 import type { RecordSet, RecordTypes } from '../records/collections.ts';
+import type { Notification } from '../records/notification.ts';
 import type { Project } from '../records/project.ts';
 import type { Submission } from '../records/submission.ts';
 import type { TemplateVersion } from '../records/template.ts';
 import { ChangeRejection } from './rejection.ts';
 import type { ProjectSnapshot } from './snapshot.ts';
 
-/** The collections that handlers write and never read back. */
-type WriteOnlyCollection =
+/** The collections whose records affect no index or total. */
+type PlainCollection =
   'signatures' | 'messages' | 'notifications' | 'favourites' | 'readReceipts' | 'auditEvents';
-type WrittenCollection = WriteOnlyCollection | 'submissions' | 'actions';
+type WrittenCollection = PlainCollection | 'submissions' | 'actions';
 
 /** The final state of each record that a batch wrote. `projects` holds changed totals. */
 export type WrittenRecords = Required<Pick<RecordSet, WrittenCollection | 'projects'>>;
@@ -78,6 +79,10 @@ export class UnitOfWork {
     return requireRecord(this.templates.get(getTemplateVersionId(templateId, templateVersion)));
   }
 
+  listNotifications(): Notification[] {
+    return [...this.snapshot.notifications, ...this.written.notifications.values()];
+  }
+
   listChildren(submissionId: string): Submission[] {
     return [...(this.childrenByParentId.get(submissionId)?.values() ?? [])];
   }
@@ -120,7 +125,7 @@ export class UnitOfWork {
     this.written.actions.set(action.id, action);
   }
 
-  saveRecord<Name extends WriteOnlyCollection>(collection: Name, record: RecordTypes[Name]): void {
+  saveRecord<Name extends PlainCollection>(collection: Name, record: RecordTypes[Name]): void {
     this.written[collection].set(record.id, record);
   }
 

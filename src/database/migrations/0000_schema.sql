@@ -192,7 +192,9 @@ CREATE TABLE `sync_metadata` (
 	`is_full_sync_running` integer DEFAULT false NOT NULL,
 	`last_sync_at` text,
 	`sync_failing_since` text,
-	`upload_failing_since` text
+	`upload_failing_since` text,
+	`stored_project_ids` text DEFAULT '[]' NOT NULL,
+	`pruned_at` text
 );
 --> statement-breakpoint
 CREATE TABLE `uploads` (

@@ -1,11 +1,15 @@
 import type { Change, ChangeOutcome, Instant } from '@rondel/domain';
-import { desc, eq, inArray, notInArray } from 'drizzle-orm';
+import { and, desc, eq, inArray, ne, not, notInArray, or, sql } from 'drizzle-orm';
 import type { Executor } from '../LocalDatabase';
 import { outbox, type OutboxRow, type OutboxState } from '../syncTables';
 import { inList } from './records';
 
 /** The states of a change that the server has not answered yet. */
 export const PENDING_STATES: OutboxState[] = ['unsent', 'sent'];
+
+/** True for a rejection that can leave the change's content out of the server's History. */
+const IS_UNDELIVERED = sql`(${outbox.state} = 'rejected'
+  and ${inArray(outbox.rejectionCode, ['record_not_found', 'forbidden', 'invalid_change'])})`;
 
 /** Returns the changes in `states`, oldest first. */
 export async function listChanges(
@@ -59,6 +63,42 @@ export async function updateOutboxStates(
   await db.update(outbox).set({ state }).where(inArray(outbox.state, fromStates));
 }
 
-export async function deleteSettledChanges(db: Executor): Promise<void> {
-  await db.delete(outbox).where(notInArray(outbox.state, PENDING_STATES));
+/** Queues every change again, except those that never applied and that the user gave up. */
+export async function requeueAllChanges(db: Executor): Promise<void> {
+  await db
+    .update(outbox)
+    .set({ state: 'sent' })
+    .where(and(ne(outbox.state, 'unsent'), or(not(IS_UNDELIVERED), eq(outbox.isDismissed, false))));
+}
+
+/** Queues the changes again that were rejected before their record arrived. Returns whether there were any. */
+export async function requeueChangesToRecords(db: Executor, recordIds: string[]): Promise<boolean> {
+  if (recordIds.length === 0) {
+    return false;
+  }
+  const rows = await db
+    .update(outbox)
+    .set({ state: 'sent' })
+    .where(
+      and(
+        eq(outbox.state, 'rejected'),
+        eq(outbox.rejectionCode, 'record_not_found'),
+        eq(outbox.isDismissed, false),
+        inList(outbox.ownerId, recordIds),
+      ),
+    )
+    .returning({ sequence: outbox.sequence });
+  return rows.length > 0;
+}
+
+/** Keeps the changes whose content exists only on this phone. */
+export async function deleteDeliveredChanges(db: Executor): Promise<void> {
+  await db
+    .delete(outbox)
+    .where(
+      and(
+        notInArray(outbox.state, PENDING_STATES),
+        or(not(IS_UNDELIVERED), eq(outbox.isDismissed, true)),
+      ),
+    );
 }

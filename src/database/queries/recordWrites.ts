@@ -1,9 +1,9 @@
 import { type Collection, COLLECTIONS, type RecordSet } from '@rondel/domain';
-import { and, eq, not, type SQL, sql } from 'drizzle-orm';
+import { and, eq, type SQL, sql } from 'drizzle-orm';
+import { localReminders, textDrafts } from '../deviceTables';
 import type { Executor } from '../LocalDatabase';
-import { projectRecordTables, projects, recordTables } from '../recordTables';
+import { recordTables } from '../recordTables';
 import { serverCopies } from '../syncTables';
-import { inList } from './records';
 
 /** Returns, for each collection that has records, a query that yields their `id` and `data`. */
 function listRecordSources(records: RecordSet): [Collection, SQL][] {
@@ -24,7 +24,8 @@ export async function saveLocalRecords(db: Executor, records: RecordSet): Promis
     const ids = JSON.stringify(records[collection]?.map(record => record.id));
     await db.run(sql`
       insert or ignore into ${serverCopies} (collection, id, data)
-      select ${collection}, value, (select data from ${table} where ${table.id} = value) from json_each(${ids})`);
+      select ${collection}, value, (select data from ${table} where ${table.id} = value and not is_stale)
+      from json_each(${ids})`);
     await db.run(sql`replace into ${table} (id, data) ${source}`);
   }
 }
@@ -86,18 +87,8 @@ export async function deleteStaleRecords(db: Executor): Promise<void> {
   }
 }
 
-export async function deleteOtherProjects(db: Executor, keptProjectIds: string[]): Promise<void> {
-  const deletedRows = await db
-    .delete(projects)
-    .where(not(inList(projects.id, keptProjectIds)))
-    .returning({ id: projects.id });
-  for (const table of deletedRows.length > 0 ? Object.values(projectRecordTables) : []) {
-    await db.delete(table).where(not(inList(table.projectId, keptProjectIds)));
-  }
-}
-
 export async function deleteAllRecords(db: Executor): Promise<void> {
-  for (const table of [...Object.values(recordTables), serverCopies]) {
+  for (const table of [...Object.values(recordTables), serverCopies, textDrafts, localReminders]) {
     await db.delete(table);
   }
 }

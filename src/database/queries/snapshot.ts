@@ -48,13 +48,14 @@ async function countOpenActions(db: Executor, projectId: string): Promise<Map<st
 /** Returns null when the project is not on this phone. */
 export async function readSnapshot(
   db: Executor,
-  change: ProjectChange,
+  projectId: string,
+  changes: ProjectChange[],
 ): Promise<ProjectSnapshot | null> {
-  const project = await findRecord(db, 'projects', change.projectId);
+  const project = await findRecord(db, 'projects', projectId);
   if (!project) {
     return null;
   }
   const members = (await listRecords(db, 'users')).filter(user => isProjectMember(user, project));
   const openActionCounts = await countOpenActions(db, project.id);
-  return loadSnapshot(createSnapshotReader(db), { project, members, openActionCounts }, [change]);
+  return loadSnapshot(createSnapshotReader(db), { project, members, openActionCounts }, changes);
 }

@@ -1,7 +1,13 @@
-import { and, eq, ne, sql } from 'drizzle-orm';
+import { and, eq, inArray, ne, or, sql } from 'drizzle-orm';
 import type { Executor } from '../LocalDatabase';
 import { type UploadRow, uploads } from '../syncTables';
 import { inList } from './records';
+
+/** True for a file that neither the uploader nor the user has to act on. */
+export const IS_UPLOAD_FINISHED = or(
+  inArray(uploads.state, ['stored', 'unattached']),
+  and(eq(uploads.state, 'rejected'), eq(uploads.isDismissed, true)),
+);
 
 /** Queues the files among `mediaIds` that this phone made and no earlier change referred to. */
 export async function attachUploads(
@@ -37,6 +43,7 @@ export async function requeueAllUploads(db: Executor): Promise<void> {
   await db.update(uploads).set({ state: 'pending' }).where(ne(uploads.state, 'unattached'));
 }
 
-export async function deleteSettledUploads(db: Executor): Promise<void> {
-  await db.delete(uploads).where(ne(uploads.state, 'pending'));
+/** Keeps the attached files that exist only on this phone. */
+export async function deleteDeliveredUploads(db: Executor): Promise<void> {
+  await db.delete(uploads).where(IS_UPLOAD_FINISHED);
 }

@@ -1,6 +1,6 @@
 import { startSignIn, verifyCode } from '@rondel/api-client';
 import type { Client } from '@rondel/api-client/client';
-import { addDays, getLaterInstant, OFFLINE_GRACE_DAYS } from '@rondel/domain';
+import { addDays, OFFLINE_GRACE_DAYS } from '@rondel/domain';
 import type { Adapters } from '@/platform/adapters';
 import {
   type AccessLossReason,
@@ -88,7 +88,7 @@ export class AuthService {
     return this.transitions.enqueueTask(async () => {
       const session = this.getSession();
       if (session) {
-        await this.endSession(session, null);
+        await this.endSession(session, session.scheduler.accessLossReason);
       }
     });
   }
@@ -131,11 +131,13 @@ export class AuthService {
     { signedInAt }: CachedAuthSession,
   ): Promise<boolean> {
     const isExpired = (): boolean => {
-      const lastContactAt = getLaterInstant(
-        signedInAt,
-        session.syncStatus.getState().lastSyncAt ?? signedInAt,
+      // `signedInAt` is on the device's clock and `lastSyncAt` on the server's.
+      const deviceTime = new Date(this.adapters.device.getTime()).toISOString();
+      const { lastSyncAt } = session.syncStatus.getState();
+      return (
+        addDays(signedInAt, OFFLINE_GRACE_DAYS) <= deviceTime &&
+        (lastSyncAt === null || addDays(lastSyncAt, OFFLINE_GRACE_DAYS) <= session.clock.getNow())
       );
-      return addDays(lastContactAt, OFFLINE_GRACE_DAYS) <= session.clock.getNow();
     };
     if (isExpired()) {
       // The device clock may be wrong, so a server that can be reached has the last word.
@@ -175,8 +177,7 @@ export class AuthService {
     this.setState({ status: 'signed_out', reason });
     await (reason === 'user_removed' ? session.wipeAndClose() : session.close());
     await deleteCachedAuthSession(this.adapters.keyValueStore);
-    await session.tokens.deleteTokens();
-    await this.adapters.notifier.cancelAllAlerts();
+    await Promise.all([session.tokens.deleteTokens(), this.adapters.notifier.cancelAllAlerts()]);
   }
 
   private setState(state: AuthState): void {

@@ -87,13 +87,16 @@ export class TokenManager {
     return this.tokens;
   }
 
-  private async refreshTokens({ refreshToken }: Tokens): Promise<void> {
+  private async refreshTokens(tokens: Tokens): Promise<void> {
     try {
       const { data } = await refreshAuthSession({
         client: this.anonymousClient,
-        body: { refreshToken },
+        body: { refreshToken: tokens.refreshToken },
       });
-      await this.saveTokens(data);
+      // A reply that arrives after sign-out must not put tokens back in the keychain.
+      if (this.tokens === tokens) {
+        await this.saveTokens(data);
+      }
     } catch (error) {
       const problem = getProblem(error);
       throw problem?.status === 401 && problem.code !== 'user_removed'

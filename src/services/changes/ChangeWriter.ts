@@ -21,7 +21,7 @@ import { attachUploads } from '@/database/queries/uploads';
 import { outbox } from '@/database/syncTables';
 import { Emitter } from '@/utils/Emitter';
 import type { SessionContext } from '../SessionContext';
-import { evaluateChange, type LocalResult } from './evaluateChange';
+import { evaluateChanges, groupChangesByProject, type LocalResult } from './evaluateChanges';
 import { findJoinableChange, joinAuditEvent } from './joinEdits';
 
 /** The function form receives the stored value inside the transaction, for editing a photo list. */
@@ -33,18 +33,22 @@ export interface LocalEdit {
   isTyping: boolean;
 }
 
-async function saveChange(
+async function saveBatch(
   db: Executor,
-  change: Change,
-  { records, subject }: LocalResult,
+  batch: Change[],
+  { records, subjects }: LocalResult,
 ): Promise<void> {
-  const { clientId, projectId } = change;
   await saveLocalRecords(db, records);
-  await db
-    .insert(outbox)
-    .values({ ...subject, state: 'unsent', clientId, projectId, change })
-    .onConflictDoUpdate({ target: outbox.clientId, set: { change } });
-  await attachUploads(db, listChangeMediaIds(change), { projectId, ownerId: subject.ownerId });
+  for (const change of batch) {
+    const { clientId, projectId } = change;
+    const subject = subjects.get(change.entityId);
+    await db
+      .insert(outbox)
+      .values({ ...subject, state: 'unsent', clientId, projectId, change })
+      .onConflictDoUpdate({ target: outbox.clientId, set: { change } });
+    const ownerId = subject?.ownerId ?? null;
+    await attachUploads(db, listChangeMediaIds(change), { projectId, ownerId });
+  }
 }
 
 /** The phone's only write path: it updates the records and the outbox in one transaction. */
@@ -57,13 +61,13 @@ export class ChangeWriter {
   async submitChanges(inputs: ChangeInput[]): Promise<void> {
     const { database, clock, user } = this.context;
     await database.runWrite(async db => {
-      for (const input of inputs) {
-        const change = buildChange(input, generateId(), clock.createStamp());
-        const result = await evaluateChange(db, user, change);
+      const changes = inputs.map(input => buildChange(input, generateId(), clock.createStamp()));
+      for (const batch of groupChangesByProject(changes)) {
+        const result = await evaluateChanges(db, user, batch);
         if (result.rejectionCode) {
           throw new ChangeRejection(result.rejectionCode);
         }
-        await saveChange(db, change, result);
+        await saveBatch(db, batch, result);
       }
     });
     this.localEdits.emit({ isTyping: false });
@@ -126,14 +130,14 @@ export class ChangeWriter {
       edit.editedAt,
     );
     // The earlier edits of a joined change are already applied, so only the new one is evaluated.
-    const result = await evaluateChange(db, this.context.user, change);
+    const result = await evaluateChanges(db, this.context.user, [change]);
     if (joinableChange) {
       change.payload = { edits: appendEdit(joinableChange.payload.edits, edit) };
       result.records.auditEvents = await Promise.all(
         (result.records.auditEvents ?? []).map(event => joinAuditEvent(db, event)),
       );
     }
-    await saveChange(db, change, result);
+    await saveBatch(db, [change], result);
     return result.rejectionCode;
   }
 }

@@ -15,6 +15,7 @@ import {
 /** The user's photo, signature and document files. A new file uploads once a change refers to it. */
 export class MediaLibrary {
   private readonly runningDownloads = new Map<string, Promise<boolean>>();
+  private readonly cachedMediaIds = new Set<string>();
 
   constructor(private readonly context: SessionContext) {}
 
@@ -32,13 +33,28 @@ export class MediaLibrary {
     );
   }
 
-  /** Downloads `file` unless it is cached. Returns null while its author is still uploading it. */
+  /** Downloads `file` unless it is cached. Returns false while its author is still uploading it. */
+  async cacheFile(file: MediaFile): Promise<boolean> {
+    const { adapters, user } = this.context;
+    const path = getMediaPath(user.id, file);
+    const isCached =
+      (await adapters.fileStore.hasFile(path)) || (await this.downloadOnce(file.mediaId, path));
+    if (isCached) {
+      this.cachedMediaIds.add(file.mediaId);
+    }
+    return isCached;
+  }
+
+  /** Leaves out the files that `cacheFile` has already found, without reading the disk. */
+  filterUncachedFiles(files: MediaFile[]): MediaFile[] {
+    return files.filter(({ mediaId }) => !this.cachedMediaIds.has(mediaId));
+  }
+
+  /** Returns null while the file's author is still uploading it. */
   async loadFileUri(file: MediaFile): Promise<string | null> {
-    const { fileStore } = this.context.adapters;
-    const path = getMediaPath(this.context.user.id, file);
-    const isAvailable =
-      (await fileStore.hasFile(path)) || (await this.downloadOnce(file.mediaId, path));
-    return isAvailable ? fileStore.getFileUri(path) : null;
+    const { adapters, user } = this.context;
+    const isCached = await this.cacheFile(file);
+    return isCached ? adapters.fileStore.getFileUri(getMediaPath(user.id, file)) : null;
   }
 
   /** `readKeptMediaIds` runs after the directory is listed, so a file saved meanwhile is never deleted. */
@@ -50,6 +66,7 @@ export class MediaLibrary {
     for (const fileName of fileNames.filter(name => !keptMediaIds.has(name.replace(/\..*/, '')))) {
       await fileStore.deletePath(`${directory}/${fileName}`);
     }
+    this.cachedMediaIds.clear();
   }
 
   private async saveFile(
@@ -59,7 +76,7 @@ export class MediaLibrary {
     const { database, clock, user } = this.context;
     const file = { mediaId: generateId(), contentType };
     await database.runWrite(db =>
-      db.insert(uploads).values({ ...file, state: 'unattached', updatedAt: clock.getNow() }),
+      db.insert(uploads).values({ ...file, state: 'unattached', updatedAt: clock.createStamp() }),
     );
     await writeFile(getMediaPath(user.id, file));
     return file.mediaId;

@@ -1,5 +1,7 @@
 export const PHOTO_CONTENT_TYPE = 'image/jpeg';
 export const SIGNATURE_CONTENT_TYPE = 'image/png';
+/** The organisation record does not name the logo's type, and image decoders go by content. */
+export const LOGO_CONTENT_TYPE = 'image/png';
 
 /** iOS picks an image decoder and a document viewer by extension. */
 const EXTENSIONS: Record<string, string> = {

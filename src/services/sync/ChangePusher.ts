@@ -1,9 +1,14 @@
 import { pushChanges, type PushResult } from '@rondel/api-client';
-import { type Change, type ChangeOutcome, MAX_CHANGES_PER_PUSH } from '@rondel/domain';
+import {
+  type Change,
+  type ChangeOutcome,
+  MAX_CHANGES_PER_PUSH,
+  type RejectionCode,
+} from '@rondel/domain';
 import { isAxiosError } from 'axios';
 import { listChanges, markChangesSent, saveOutcomes } from '@/database/queries/outbox';
 import type { OutboxState } from '@/database/syncTables';
-import { isPermanentRefusal, isRequestTooLarge } from '../api/apiErrors';
+import { getProblem, isPermanentRefusal, isRequestTooLarge } from '../api/apiErrors';
 import type { SessionContext } from '../SessionContext';
 
 /** A push in which no change applied has a 4xx status and the usual body. */
@@ -11,6 +16,15 @@ function getRejectedOutcomes(error: unknown): ChangeOutcome[] | undefined {
   return isAxiosError<Partial<PushResult> | undefined>(error)
     ? error.response?.data?.results
     : undefined;
+}
+
+/** Returns null when sending the same request again may succeed. A proxy's 413 has no problem code. */
+function getRefusalCode(error: unknown): RejectionCode | null {
+  const problemCode = getProblem(error)?.code;
+  if (problemCode === 'forbidden') {
+    return 'forbidden';
+  }
+  return problemCode === 'payload_too_large' || isPermanentRefusal(error) ? 'invalid_change' : null;
 }
 
 export class ChangePusher {
@@ -54,16 +68,18 @@ export class ChangePusher {
       if (rejectedOutcomes) {
         return rejectedOutcomes;
       }
-      if (isRequestTooLarge(error) || isPermanentRefusal(error)) {
+      const code = getRefusalCode(error);
+      if (code && changes.length === 1) {
+        return changes.map(({ clientId }) => ({ clientId, status: 'rejected', code }));
+      }
+      if (code || isRequestTooLarge(error)) {
         this.batchSize = Math.ceil(changes.length / 2);
       }
-      if (!isPermanentRefusal(error)) {
+      if (!code) {
         throw error;
       }
       // Halving isolates the one change that makes the server refuse a whole request.
-      return changes.length > 1
-        ? []
-        : changes.map(({ clientId }) => ({ clientId, status: 'rejected', code: 'invalid_change' }));
+      return [];
     }
   }
 }

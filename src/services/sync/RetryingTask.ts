@@ -28,6 +28,11 @@ export class RetryingTask {
     return this.queuedRun;
   }
 
+  /** Makes the next failure wait for the shortest delay again. */
+  resetBackoff(): void {
+    this.failureCount = 0;
+  }
+
   /** Prevents further runs. A run in progress is not interrupted. */
   stop(): void {
     this.isStopped = true;

@@ -20,16 +20,16 @@ export class SyncClock {
     return new Date(this.lastStampMs).toISOString();
   }
 
-  /** Continues after a stamp that an earlier run of the app created. */
-  resumeAfter(stamp: Instant): void {
-    this.lastStampMs = Date.parse(stamp);
+  /** Continues after a time that an earlier run of the app stamped or measured. */
+  resumeAfter(time: Instant): void {
+    this.lastStampMs = Math.max(this.lastStampMs, Date.parse(time));
   }
 
-  /** Returns the new offset. A stamp from a clock that ran ahead stops holding later stamps back. */
+  /** Returns the new offset. Later stamps follow `serverTime`, whatever the clock stamped before. */
   measureOffset(serverTime: Instant): number {
     const serverTimeMs = Date.parse(serverTime);
     this.offsetMs = serverTimeMs - this.device.getTime();
-    this.lastStampMs = Math.min(this.lastStampMs, serverTimeMs);
+    this.lastStampMs = serverTimeMs;
     return this.offsetMs;
   }
 }

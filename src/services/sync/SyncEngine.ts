@@ -1,24 +1,44 @@
 import { pullRecords, type SyncPage, waitForChanges } from '@rondel/api-client';
-import { calculatePercentage, type Notification } from '@rondel/domain';
-import { listChanges, PENDING_STATES, updateOutboxStates } from '@/database/queries/outbox';
+import { calculatePercentage, type Notification, type RecordSet } from '@rondel/domain';
+import {
+  listChanges,
+  PENDING_STATES,
+  requeueAllChanges,
+  requeueChangesToRecords,
+  updateOutboxStates,
+} from '@/database/queries/outbox';
 import { markRecordsStale } from '@/database/queries/recordWrites';
+import { deleteLostProjects, listLostProjectIds } from '@/database/queries/storedProjects';
 import { updateSyncMetadata } from '@/database/queries/syncMetadata';
 import { requeueAllUploads } from '@/database/queries/uploads';
 import { Emitter } from '@/utils/Emitter';
 import type { SessionContext } from '../SessionContext';
 import { applyPage } from './applyPage';
 import { ChangePusher } from './ChangePusher';
+import type { StoragePruner } from './StoragePruner';
+
+/** `has_requeued_changes`: the pull brought a record that a rejected change was missing. */
+type PullResult = 'complete' | 'has_requeued_changes' | 'requires_full_sync';
+
+function listOwnerIds({ submissions = [], actions = [] }: RecordSet): string[] {
+  return [...submissions.map(form => form.rootSubmissionId), ...actions.map(action => action.id)];
+}
 
 /** Exchanges changes and records with the server. `SyncScheduler` makes sure that calls do not overlap. */
 export class SyncEngine {
   /** Emits each unread notification that a pull brings, except during the first sync. */
   readonly notifications = new Emitter<Notification>();
+  /** Emits the records of each page once it is saved. */
+  readonly pulledRecords = new Emitter<RecordSet>();
   /** Emits when a full sync has queued stored media again. */
   readonly requeuedUploads = new Emitter<void>();
   private readonly pusher: ChangePusher;
   private readonly cursorKey: string;
 
-  constructor(private readonly context: SessionContext) {
+  constructor(
+    private readonly context: SessionContext,
+    private readonly pruner: StoragePruner,
+  ) {
     this.pusher = new ChangePusher(context);
     this.cursorKey = `sync-cursor:${context.databaseId}`;
   }
@@ -27,10 +47,18 @@ export class SyncEngine {
   async runSync({ defersUnsent }: { defersUnsent: boolean }): Promise<void> {
     await this.requeueUnconfirmedChanges();
     await this.pusher.pushOutbox(defersUnsent ? ['sent'] : PENDING_STATES);
-    if ((await this.pullPages()) === 'requires_full_sync') {
+    let result = await this.pullPages();
+    if (result === 'requires_full_sync') {
       await this.startFullSync();
       await this.pushPendingChanges();
-      await this.pullPages();
+      result = await this.pullPages();
+    }
+    while (result === 'has_requeued_changes') {
+      await this.pusher.pushOutbox(['sent']);
+      result = await this.pullPages();
+    }
+    if (result === 'complete') {
+      await this.pruner.pruneIfDue();
     }
   }
 
@@ -64,8 +92,9 @@ export class SyncEngine {
     }
   }
 
-  private async pullPages(): Promise<'complete' | 'requires_full_sync'> {
+  private async pullPages(): Promise<PullResult> {
     const { client, syncStatus } = this.context;
+    let result: PullResult = 'complete';
     let pulledCount = 0;
     let page: SyncPage;
     do {
@@ -73,35 +102,52 @@ export class SyncEngine {
       if (page.cursor === null) {
         return 'requires_full_sync';
       }
-      await this.savePage(page, page.cursor);
+      const { hasRequeuedChanges } = await this.savePage(page, page.cursor);
+      result = hasRequeuedChanges ? 'has_requeued_changes' : result;
       pulledCount += Object.values(page.records).flat().length;
       syncStatus.setState({
         pullProgress: calculatePercentage(pulledCount, pulledCount + page.remainingVersionCount),
       });
     } while (page.hasMore);
-    return 'complete';
+    return result;
   }
 
-  private async savePage(page: SyncPage, cursor: string): Promise<void> {
+  private async savePage(page: SyncPage, cursor: string): Promise<{ hasRequeuedChanges: boolean }> {
     const { adapters, database, clock, syncStatus, user } = this.context;
     const clockOffsetMs = clock.measureOffset(page.serverTime);
-    const newNotifications = await database.runWrite(async db => {
+    const { hasRequeuedChanges, newNotifications } = await database.runWrite(async db => {
       await updateSyncMetadata(db, { clockOffsetMs });
-      return applyPage(db, user, page);
+      return {
+        hasRequeuedChanges: await requeueChangesToRecords(db, listOwnerIds(page.records)),
+        newNotifications: await applyPage(db, user, page),
+      };
     });
-    await adapters.keyValueStore.setItem(this.cursorKey, cursor);
+    this.pruner.handlePulledRecords(page.records);
+    this.pulledRecords.emit(page.records);
     if (syncStatus.getState().lastSyncAt !== null) {
       newNotifications.forEach(notification => this.notifications.emit(notification));
     }
+    await adapters.keyValueStore.setItem(this.cursorKey, cursor);
     if (!page.hasMoreRecords) {
+      await this.removeLostProjects(page.projectIds);
       syncStatus.setState({ lastSyncAt: page.serverTime });
+    }
+    return { hasRequeuedChanges };
+  }
+
+  /** Call once the cursor is saved. With the previous cursor, joining again would skip the deleted records. */
+  private async removeLostProjects(currentProjectIds: string[]): Promise<void> {
+    const { database } = this.context;
+    if ((await database.runRead(db => listLostProjectIds(db, currentProjectIds))).length > 0) {
+      await database.runWrite(db => deleteLostProjects(db, currentProjectIds));
+      this.pruner.requestPruning();
     }
   }
 
   /** The server may have been restored from a backup, so everything that the outbox holds is sent again. */
   private async startFullSync(): Promise<void> {
     await this.context.database.runWrite(async db => {
-      await updateOutboxStates(db, ['acknowledged', 'confirmed', 'rejected'], 'sent');
+      await requeueAllChanges(db);
       await requeueAllUploads(db);
       await markRecordsStale(db);
       await updateSyncMetadata(db, { isFullSyncRunning: true });

@@ -78,6 +78,9 @@ export class SyncScheduler {
     if (isOnline && !wasOnline) {
       // A poll from before the disconnection may hang on a dead socket.
       this.liveUpdates.setEnabled(false);
+      // The first request on a new link often fails, and must not then wait ten minutes.
+      this.syncTask.resetBackoff();
+      this.uploadTask.resetBackoff();
       void this.syncNow();
     }
   }

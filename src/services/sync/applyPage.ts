@@ -4,24 +4,23 @@ import type { Executor } from '@/database/LocalDatabase';
 import { listChanges, PENDING_STATES, updateOutboxStates } from '@/database/queries/outbox';
 import { listRecordsById } from '@/database/queries/records';
 import {
-  deleteOtherProjects,
   deleteServerRecord,
   deleteStaleRecords,
   restoreServerCopies,
   saveLocalRecords,
   saveServerRecords,
 } from '@/database/queries/recordWrites';
+import { addStoredProjectIds } from '@/database/queries/storedProjects';
 import { loadSyncMetadata, updateSyncMetadata } from '@/database/queries/syncMetadata';
-import { readSyncSummary } from '@/database/queries/syncSummary';
-import { evaluateChange } from '../changes/evaluateChange';
+import { evaluateChanges, groupChangesByProject } from '../changes/evaluateChanges';
 
 /** Rebuilds the local records as the server's records plus the changes that it has not answered. */
 async function rebaseChanges(db: Executor, user: User): Promise<void> {
   await restoreServerCopies(db);
   await updateOutboxStates(db, ['acknowledged'], 'confirmed');
-  for (const change of await listChanges(db, PENDING_STATES)) {
+  for (const batch of groupChangesByProject(await listChanges(db, PENDING_STATES))) {
     // A change that is rejected here stays queued, because only the server's outcome is final.
-    const { records } = await evaluateChange(db, user, change);
+    const { records } = await evaluateChanges(db, user, batch);
     await saveLocalRecords(db, records);
   }
 }
@@ -31,8 +30,6 @@ async function finishRecordPull(db: Executor, user: User, page: SyncPage): Promi
     await deleteStaleRecords(db);
   }
   await rebaseChanges(db, user);
-  const { unsyncedProjectIds } = await readSyncSummary(db);
-  await deleteOtherProjects(db, [...page.projectIds, ...unsyncedProjectIds]);
   await updateSyncMetadata(db, { isFullSyncRunning: false, lastSyncAt: page.serverTime });
 }
 
@@ -50,6 +47,7 @@ async function listNewNotifications(db: Executor, page: SyncPage): Promise<Notif
 /** Applies one page and returns its unread notifications that the phone did not have. Idempotent. */
 export async function applyPage(db: Executor, user: User, page: SyncPage): Promise<Notification[]> {
   const newNotifications = await listNewNotifications(db, page);
+  await addStoredProjectIds(db, page.projectIds);
   await saveServerRecords(db, page.records);
   for (const { collection, id } of page.deletions) {
     await deleteServerRecord(db, collection, id);

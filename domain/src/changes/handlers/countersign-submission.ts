@@ -12,6 +12,10 @@ export function countersignSubmission(
 ): void {
   const { records } = context;
   const submission = records.getSubmission(entityId);
+  if (submission.status === 'draft') {
+    // After a restored backup, the first signature may still arrive from its signer's phone.
+    throw new ChangeRejection('record_not_found');
+  }
   if (submission.signatureId !== payload.signatureId) {
     rejectSignature(context, submission, 'signature_changed');
   }

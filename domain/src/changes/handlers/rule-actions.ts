@@ -1,6 +1,6 @@
 import { selectAssignee } from '../../actions/assignment.ts';
+import { isRaisedByOriginal } from '../../actions/corrections.ts';
 import type { RuleMatch } from '../../actions/rules.ts';
-import { areAnswersEqual } from '../../forms/answers.ts';
 import { deriveActionId } from '../../ids.ts';
 import type { SourceAnswer } from '../../records/action.ts';
 import type { Submission } from '../../records/submission.ts';
@@ -18,20 +18,17 @@ import { buildSourceAnswer, findEquipmentId, insertAction } from './action-write
 function isUnchangedInCorrection(
   context: HandlerContext,
   submission: Submission,
-  { rule, field, value }: RuleMatch,
+  match: RuleMatch,
 ): boolean {
   const { records } = context;
   const original = submission.correctsSubmissionId
     ? records.findSubmission(submission.correctsSubmissionId)
     : undefined;
-  if (!original?.signatureId) {
+  if (!original) {
     return false;
   }
-  const originalAction = records.findAction(deriveActionId(context.deriveId, original.id, rule.id));
-  return (
-    areAnswersEqual(original.answers[field.id], value) ||
-    areAnswersEqual(originalAction?.sourceAnswer?.value, value)
-  );
+  const originalActionId = deriveActionId(context.deriveId, original.id, match.rule.id);
+  return isRaisedByOriginal(original, records.findAction(originalActionId), match);
 }
 
 /** Creates the action of `match`, at most once for each submission and rule. */

@@ -20,6 +20,7 @@ import {
   requireUserId,
   resolveEquipmentId,
 } from '../handler-context.ts';
+import type { RejectionCode } from '../rejection.ts';
 import { type ExcludedAnswer, recordExcludedAnswers } from './excluded-answers.ts';
 import { createRuleAction } from './rule-actions.ts';
 import { insertSignature, rejectSignature } from './signature-writes.ts';
@@ -47,38 +48,71 @@ function listRestoredAnswers(draft: Submission, signedAnswers: Answers): ValueCh
     .map(([field, newValue]) => ({ field, oldValue: draft.answers[field] ?? null, newValue }));
 }
 
-/** Archives the nested drafts that the signature does not cover: empty ones and hidden ones. */
-function archiveNestedDrafts(context: HandlerContext, draft: Submission): void {
+/** Archives the nested forms that the signature does not cover: empty drafts and hidden items. */
+function archiveUncoveredItems(
+  context: HandlerContext,
+  draft: Submission,
+  signed: Submission,
+): void {
   const { records } = context;
-  const visibleItems = listVisibleItems(records.getFormContent(draft));
-  for (const child of records.listChildren(draft.id).filter(({ status }) => status === 'draft')) {
-    // A colleague's answer that the signer had not seen can make the item visible in the stored draft.
-    const unseenDrafts = visibleItems.includes(child)
-      ? records.listSubtree(child).filter(({ status }) => status === 'draft')
-      : [];
-    for (const unseenDraft of unseenDrafts) {
-      recordExcludedAnswers(
-        context,
-        { ...unseenDraft, answers: {} },
-        listUnseenAnswers(context, unseenDraft, {}),
-      );
+  const signedItems = listVisibleItems(records.getFormContent(signed));
+  // A colleague's answer that the signer had not seen can make an item visible in the stored draft.
+  const visibleItems = new Set([
+    ...signedItems,
+    ...listVisibleItems(records.getFormContent(draft)),
+  ]);
+  const coveredItems = new Set(signedItems.filter(item => item.status !== 'draft'));
+  const uncoveredItems = records
+    .listChildren(draft.id)
+    .filter(item => item.status !== 'archived' && !coveredItems.has(item));
+
+  for (const item of uncoveredItems) {
+    for (const form of records.listSubtree(item)) {
+      if (form.status === 'draft' && visibleItems.has(item)) {
+        recordExcludedAnswers(
+          context,
+          { ...form, answers: {} },
+          listUnseenAnswers(context, form, {}),
+        );
+      }
+      saveSubmission(context, { ...form, status: 'archived' });
+      addSubmissionEvent(context, form, 'archived');
     }
-    saveSubmission(context, { ...child, status: 'archived' });
-    addSubmissionEvent(context, child, 'archived');
   }
 }
 
-function createSignedActions(context: HandlerContext, draft: Submission, signed: Submission): void {
-  for (const match of listRuleMatches(context.records.getTemplate(signed), signed.answers)) {
+/** Runs the rules of `form`. `stored` is the submission as the signature, or its rejection, leaves it. */
+function createSignedActions(
+  context: HandlerContext,
+  form: FormContent,
+  draft: Submission,
+  stored: Submission,
+): void {
+  for (const match of listRuleMatches(form.template, form.answers)) {
     const fieldId = match.field.id;
     const stamp = areAnswersEqual(draft.answers[fieldId], match.value)
       ? draft.editStamps[fieldId]
       : undefined;
-    createRuleAction(context, signed, match, {
-      authorId: stamp?.authorId ?? signed.signedBy,
-      differsFromForm: false,
+    createRuleAction(context, stored, match, {
+      authorId: stamp?.authorId ?? context.actor.userId,
+      differsFromForm: !areAnswersEqual(stored.answers[fieldId], match.value),
     });
   }
+}
+
+function findRejectionCode(
+  context: HandlerContext,
+  form: FormContent,
+  draft: Submission,
+  nestedSignatureIds: string[],
+): RejectionCode | null {
+  if (!context.records.isEditable(draft)) {
+    return 'submission_locked';
+  }
+  if (listNestedSignatureIds(form).join() !== [...nestedSignatureIds].sort().join()) {
+    return 'signature_changed';
+  }
+  return listIncompleteFields(form).length > 0 ? 'submission_incomplete' : null;
 }
 
 function supersedeOriginal(context: HandlerContext, correction: Submission): void {
@@ -108,14 +142,11 @@ export function signSubmission(
     answers: pickVisibleAnswers(template, payload.answers),
   };
 
-  if (!records.isEditable(draft)) {
-    rejectSignature(context, draft, 'submission_locked');
-  }
-  if (listNestedSignatureIds(form).join() !== [...payload.nestedSignatureIds].sort().join()) {
-    rejectSignature(context, draft, 'signature_changed');
-  }
-  if (listIncompleteFields(form).length > 0) {
-    rejectSignature(context, draft, 'submission_incomplete');
+  const rejectionCode = findRejectionCode(context, form, draft, payload.nestedSignatureIds);
+  if (rejectionCode) {
+    // The signer's phone already showed these actions, and work on them may be queued behind this change.
+    createSignedActions(context, form, draft, draft);
+    rejectSignature(context, draft, rejectionCode);
   }
 
   const signed: Submission = {
@@ -135,9 +166,9 @@ export function signSubmission(
   addSubmissionEvent(context, signed, 'signed', {
     changes: listRestoredAnswers(draft, signed.answers),
   });
-  createSignedActions(context, draft, signed);
+  createSignedActions(context, form, draft, signed);
   recordExcludedAnswers(context, signed, listUnseenAnswers(context, draft, signed.answers));
-  archiveNestedDrafts(context, draft);
+  archiveUncoveredItems(context, draft, signed);
   supersedeOriginal(context, signed);
   updateParentProgress(context, signed);
   if (template.requiresCountersign) {

@@ -8,7 +8,7 @@ export function markNotificationsRead(
 ): void {
   const userId = requireUserId(context);
   const notificationIds = new Set(payload.notificationIds);
-  for (const notification of context.records.snapshot.notifications) {
+  for (const notification of context.records.listNotifications()) {
     if (
       notificationIds.has(notification.id) &&
       notification.userId === userId &&
