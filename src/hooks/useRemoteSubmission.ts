@@ -8,14 +8,16 @@ import { useSession } from './useSession';
  * Fetches the whole tree of a form that is not on the phone, without storing it. The data is null
  * while offline and when the server refuses the form.
  */
-export function useRemoteSubmission(
+export function useRemoteSubmission<Selection = RecordSet | null>(
   submissionId: string,
   isEnabled: boolean,
-): UseQueryResult<RecordSet | null> {
+  select?: (records: RecordSet | null) => Selection,
+): UseQueryResult<Selection> {
   const { client, syncStatus } = useSession();
   return useQuery({
     queryKey: ['remoteSubmission', submissionId],
     enabled: isEnabled,
+    select,
     queryFn: async (): Promise<RecordSet | null> => {
       try {
         return (await getSubmissionRecords({ client, path: { id: submissionId } })).data;

@@ -59,7 +59,7 @@ export async function buildSearchCondition(
     eq(submissions.orgId, orgId),
     inArray(submissions.projectId, projectIds),
     or(
-      and(...terms.map(buildTermCondition)),
+      and(...terms.map(buildTermCondition)) ?? sql`false`,
       referencePrefix === null ? undefined : like(submissions.reference, `${referencePrefix}%`),
     ),
   );

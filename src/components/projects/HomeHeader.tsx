@@ -12,7 +12,7 @@ import { SyncPill } from './SyncPill';
 
 function OrganisationLogo({ mediaId }: { mediaId: string }): ReactNode {
   const styles = useStyles();
-  const logo = useMediaUri(mediaId, 'signature');
+  const logo = useMediaUri(mediaId, 'logo');
   return (
     logo.status === 'ready' && (
       <View aria-hidden testID="organisation-logo" style={styles.logoFrame}>

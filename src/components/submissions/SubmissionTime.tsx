@@ -1,4 +1,4 @@
-import type { SubmissionSummary } from '@rondel/domain';
+import type { Submission } from '@rondel/domain';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -9,8 +9,12 @@ import { useNow } from '@/hooks/useNow';
 import { IconLabel } from '../common/IconLabel';
 import { Tag } from '../common/Tag';
 
+interface SubmissionTimeProps {
+  summary: Pick<Submission, 'status' | 'dueAt' | 'signedAt' | 'updatedAt'>;
+}
+
 /** A draft's deadline, or else when the form was signed or last changed. */
-export function SubmissionTime({ summary }: { summary: SubmissionSummary }): ReactNode {
+export function SubmissionTime({ summary }: SubmissionTimeProps): ReactNode {
   const { t } = useTranslation();
   const { createMoment, formatDayTime, formatTime } = useFormatters();
   const now = useNow();
