@@ -1,55 +1,75 @@
-import type { ActionStatus, StepState, SubmissionStatus } from '@rondel/domain';
+import {
+  ACTION_STATUS_TONES,
+  type ActionStatus,
+  FORM_STATE_TONES,
+  type FormState,
+  STEP_STATE_TONES,
+  type StepState,
+} from '@rondel/domain';
 import {
   Archive,
   Calendar,
   Check,
   CheckCheck,
   Circle,
+  type LucideIcon,
   PenLine,
   Play,
+  Replace,
   RotateCcw,
   Signature,
   TriangleAlert,
 } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Tag, type TagProps } from './Tag';
+import { Tag } from './Tag';
 
-type TagStyle = Omit<TagProps, 'children'>;
-
-const FORM_STYLES: Record<SubmissionStatus, TagStyle> = {
-  draft: { tone: 'neutral', icon: PenLine },
-  submitted: { tone: 'info', icon: Signature },
-  signed: { tone: 'success', icon: Check },
-  archived: { tone: 'neutral', icon: Archive },
+const FORM_ICONS: Record<FormState, LucideIcon> = {
+  draft: PenLine,
+  submitted: Signature,
+  signed: Check,
+  archived: Archive,
+  superseded: Replace,
 };
 
-const ACTION_STYLES: Record<ActionStatus, TagStyle> = {
-  open: { tone: 'neutral', icon: Circle },
-  in_progress: { tone: 'warning', icon: Play },
-  reopened: { tone: 'danger', icon: RotateCcw },
-  done: { tone: 'info', icon: Check },
-  verified: { tone: 'success', icon: CheckCheck },
+const ACTION_ICONS: Record<ActionStatus, LucideIcon> = {
+  open: Circle,
+  in_progress: Play,
+  reopened: RotateCcw,
+  done: Check,
+  verified: CheckCheck,
 };
 
-const STEP_STYLES: Record<StepState, TagStyle> = {
-  planned: { tone: 'neutral', icon: Calendar },
-  running: { tone: 'info', icon: Play },
-  finished: { tone: 'success', icon: Check },
-  late: { tone: 'danger', icon: TriangleAlert },
+const STEP_ICONS: Record<StepState, LucideIcon> = {
+  planned: Calendar,
+  running: Play,
+  finished: Check,
+  late: TriangleAlert,
 };
 
-export function FormStatusTag({ status }: { status: SubmissionStatus }): ReactNode {
+export function FormStatusTag({ status }: { status: FormState }): ReactNode {
   const { t } = useTranslation();
-  return <Tag {...FORM_STYLES[status]}>{t(`common.formStatuses.${status}`)}</Tag>;
+  return (
+    <Tag tone={FORM_STATE_TONES[status]} icon={FORM_ICONS[status]}>
+      {t(`common.formStatuses.${status}`)}
+    </Tag>
+  );
 }
 
 export function ActionStatusTag({ status }: { status: ActionStatus }): ReactNode {
   const { t } = useTranslation();
-  return <Tag {...ACTION_STYLES[status]}>{t(`common.actionStatuses.${status}`)}</Tag>;
+  return (
+    <Tag tone={ACTION_STATUS_TONES[status]} icon={ACTION_ICONS[status]}>
+      {t(`common.actionStatuses.${status}`)}
+    </Tag>
+  );
 }
 
 export function StepStateTag({ state }: { state: StepState }): ReactNode {
   const { t } = useTranslation();
-  return <Tag {...STEP_STYLES[state]}>{t(`common.stepStates.${state}`)}</Tag>;
+  return (
+    <Tag tone={STEP_STATE_TONES[state]} icon={STEP_ICONS[state]}>
+      {t(`common.stepStates.${state}`)}
+    </Tag>
+  );
 }

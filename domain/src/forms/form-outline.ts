@@ -1,4 +1,5 @@
 import { getTemplateVersionId } from '../ids.ts';
+import type { ActionItem } from '../records/action.ts';
 import type { RecordSet } from '../records/collections.ts';
 import type { Equipment } from '../records/project.ts';
 import type { Signature, Submission } from '../records/submission.ts';
@@ -102,4 +103,21 @@ export function summarizeOutlineChecks(
 /** Returns the title with the equipment's tag, for example `Extinguisher 3 · EXT-12`. */
 export function formatOutlineTitle({ title, equipment }: FormOutline): string {
   return equipment ? `${title} · ${equipment.tag}` : title;
+}
+
+/** Returns the `actions` that were raised from `outline` or from a form nested in it. */
+export function listOutlineActions(outline: FormOutline, actions: ActionItem[]): ActionItem[] {
+  if (outline.submission.parentSubmissionId === null) {
+    // The whole tree's actions include those of discarded items, which the outline leaves out.
+    return actions;
+  }
+  const formIds = new Set(listOutlineForms(outline).map(form => form.submission.id));
+  return actions.filter(action => formIds.has(action.sourceSubmissionId ?? ''));
+}
+
+/** Archiving and superseding mark only the top form. This applies them to a nested `submission`. */
+export function inheritRootState(submission: Submission, tree: Submission[]): Submission {
+  const root = tree.find(({ id }) => id === submission.rootSubmissionId) ?? submission;
+  const { status, archiveReason } = root.status === 'archived' ? root : submission;
+  return { ...submission, status, archiveReason, supersededById: root.supersededById };
 }

@@ -26,7 +26,13 @@ export const en = {
   pageNotFoundMessage: 'Check the address, or choose a page from the menu.',
   roles: { operator: 'Operator', lead: 'Team lead', admin: 'Administrator' },
   locales: { en: 'English', fr: 'Français' },
-  formStatuses: { draft: 'Draft', submitted: 'Submitted', signed: 'Signed', archived: 'Archived' },
+  formStatuses: {
+    draft: 'Draft',
+    submitted: 'Submitted',
+    signed: 'Signed',
+    archived: 'Archived',
+    superseded: 'Superseded',
+  },
   actionStatuses: {
     open: 'Open',
     in_progress: 'In progress',
@@ -110,7 +116,13 @@ export const fr: typeof en = {
   pageNotFoundMessage: 'Vérifiez l’adresse ou choisissez une page dans le menu.',
   roles: { operator: 'Opérateur', lead: 'Chef d’équipe', admin: 'Administrateur' },
   locales: en.locales,
-  formStatuses: { draft: 'Brouillon', submitted: 'Soumis', signed: 'Signé', archived: 'Archivé' },
+  formStatuses: {
+    draft: 'Brouillon',
+    submitted: 'Soumis',
+    signed: 'Signé',
+    archived: 'Archivé',
+    superseded: 'Remplacé',
+  },
   actionStatuses: {
     open: 'Ouverte',
     in_progress: 'En cours',
