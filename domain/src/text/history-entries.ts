@@ -32,7 +32,8 @@ interface Subject {
   fields?: Map<string, Field>;
 }
 
-function formatAnswerChange(
+/** With `getAuthorName`, each value is followed by the name of its author. */
+export function formatAnswerChange(
   change: ValueChange,
   field: Field | undefined,
   locale: Locale,

@@ -42,7 +42,7 @@ function matchOccurrence(condition: Condition): Condition {
   );
 }
 
-const FORM_VIEW_CONDITIONS: Record<FormView, Condition> = {
+export const FORM_VIEW_CONDITIONS: Record<FormView, Condition> = {
   active: ne(submissions.status, 'archived'),
   overdue: and(eq(submissions.status, 'draft'), lte(submissions.dueAt, NOW)),
   awaiting_countersignature: and(isCompleted, eq(submissions.status, 'submitted')),
@@ -55,7 +55,7 @@ const FORM_VIEW_CONDITIONS: Record<FormView, Condition> = {
   ),
 };
 
-const ACTION_VIEW_CONDITIONS: Record<ActionView, Condition> = {
+export const ACTION_VIEW_CONDITIONS: Record<ActionView, Condition> = {
   unfinished: isNull(actions.doneAt),
   overdue: and(isNull(actions.doneAt), lte(actions.dueAt, NOW)),
 };

@@ -7,7 +7,12 @@ import { projects } from '../database/schema/projects.js';
 import { signatures, submissions } from '../database/schema/submissions.js';
 import { templateVersions } from '../database/schema/templates.js';
 import { buildOrder, getPageOffset, type Page, type PageQuery } from '../http/pagination.js';
-import { buildActionCondition, buildFormCondition } from './filter-conditions.js';
+import {
+  ACTION_VIEW_CONDITIONS,
+  buildActionCondition,
+  buildFormCondition,
+  FORM_VIEW_CONDITIONS,
+} from './filter-conditions.js';
 import type { ActionListQuery, ActionRow, FormListQuery, FormRow } from './list.schemas.js';
 
 const rowNameColumns = {
@@ -33,6 +38,7 @@ const formRowColumns = {
     join template_versions version
       on (version.template_id, version.version) = (parent.template_id, parent.template_version)
     where parent.id = submissions.parent_submission_id)`,
+  isOverdue: sql<boolean>`${FORM_VIEW_CONDITIONS.overdue} is true`,
   signerName: signatures.userName,
   ...rowNameColumns,
 };
@@ -44,6 +50,7 @@ const actionRowColumns = {
   dueAt: actions.dueAt,
   createdAt: actions.createdAt,
   verifiedAt: actions.verifiedAt,
+  isOverdue: sql<boolean>`${ACTION_VIEW_CONDITIONS.overdue} is true`,
   ...rowNameColumns,
 };
 

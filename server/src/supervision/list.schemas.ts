@@ -17,9 +17,10 @@ export const actionListQuerySchema = pageQuerySchema.extend({
 });
 export type ActionListQuery = z.infer<typeof actionListQuerySchema>;
 
-const rowNamesShape = {
+const commonRowShape = {
   projectName: z.string(),
   timeZone: z.string().describe("The project's time zone."),
+  isOverdue: z.boolean(),
   assigneeName: z.string().nullable(),
   equipment: equipmentSchema.pick({ id: true, tag: true, name: true }).nullable(),
 };
@@ -37,7 +38,7 @@ const formRowSchema = submissionSchema
     updatedAt: true,
   })
   .extend({
-    ...rowNamesShape,
+    ...commonRowShape,
     name: z.string(),
     parentName: z.string().nullable().describe('The name of the form that contains a nested form.'),
     signerName: z.string().nullable(),
@@ -47,7 +48,7 @@ export type FormRow = z.infer<typeof formRowSchema>;
 
 const actionRowSchema = actionItemSchema
   .pick({ id: true, title: true, status: true, dueAt: true, createdAt: true, verifiedAt: true })
-  .extend(rowNamesShape)
+  .extend(commonRowShape)
   .meta({ id: 'ActionRow' });
 export type ActionRow = z.infer<typeof actionRowSchema>;
 

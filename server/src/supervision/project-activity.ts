@@ -13,7 +13,7 @@ import { buildActionCondition, buildFormCondition } from './filter-conditions.js
 import { countByKey } from './grouped-counts.js';
 import { isFormTemplate } from './list-queries.js';
 
-const RECENT_EVENT_COUNT = 12;
+const RECENT_EVENT_COUNT = 8;
 
 async function readMemberWorkloads(
   db: Executor,

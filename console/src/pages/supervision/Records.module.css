@@ -1,0 +1,69 @@
+.dividedList {
+  margin: 0;
+  padding: 0;
+  list-style: none;
+}
+.dividedList > li + li {
+  margin-top: 10px;
+  padding-top: 10px;
+  border-top: 1px solid var(--rondel-border);
+}
+.properties {
+  display: grid;
+  grid-template-columns: auto minmax(0, 1fr);
+  gap: 8px 16px;
+  margin: 0;
+}
+.properties dt {
+  color: var(--mantine-color-dimmed);
+}
+.properties dd {
+  margin: 0;
+  text-align: right;
+}
+.multiline {
+  overflow-wrap: anywhere;
+  white-space: pre-wrap;
+}
+.imageLayer {
+  position: absolute;
+  inset: 0;
+  width: 100%;
+  height: 100%;
+  object-fit: contain;
+}
+.filters {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 8px;
+}
+.filters > * {
+  flex: 1 1 140px;
+}
+.filters > :first-child {
+  flex-basis: 230px;
+}
+.filters input {
+  text-overflow: ellipsis;
+}
+.chips:empty {
+  display: none;
+}
+.noWrap {
+  white-space: nowrap;
+}
+.imageFrame {
+  position: relative;
+  flex: none;
+  overflow: hidden;
+  border-radius: var(--mantine-radius-md);
+  background: var(--rondel-background);
+}
+.timelineItem {
+  --mantine-spacing-xl: 18px;
+}
+/* Aligns the first line of text with its bullet. */
+.timelineBody {
+  position: relative;
+  top: -4px;
+}
