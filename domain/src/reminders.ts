@@ -2,6 +2,9 @@ import type { DeriveId } from './ids.ts';
 import type { Notification, NotificationTarget } from './records/notification.ts';
 import { addDays, type Instant } from './time.ts';
 
+/** How long before its due time an item is due soon. */
+export const DUE_SOON_DAYS = 1;
+
 /** An assigned draft or open action with a due time. */
 export interface Deadline {
   target: NotificationTarget;
@@ -26,5 +29,5 @@ export function buildReminders(
     read: false,
     createdAt,
   });
-  return [buildReminder('due_soon', addDays(dueAt, -1)), buildReminder('overdue', dueAt)];
+  return [buildReminder('due_soon', addDays(dueAt, -DUE_SOON_DAYS)), buildReminder('overdue', dueAt)];
 }

@@ -2,7 +2,6 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ActionParamList } from './routes/actionRoutes';
 import type { FormParamList } from './routes/formRoutes';
-import type { MediaParamList } from './routes/mediaRoutes';
 import type { ProfileParamList } from './routes/profileRoutes';
 import type { ProjectParamList } from './routes/projectRoutes';
 
@@ -18,7 +17,6 @@ export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 } & ProjectParamList &
   FormParamList &
-  MediaParamList &
   ActionParamList &
   ProfileParamList;
 

@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { RemindersService } from './reminders.service.js';
 
-@Module({})
+@Module({ providers: [RemindersService] })
 export class RemindersModule {}

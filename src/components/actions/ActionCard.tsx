@@ -4,6 +4,7 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useEquipment } from '@/hooks/useEquipment';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useUserNames } from '@/hooks/usePeople';
 import { useRecord } from '@/hooks/useRecord';
@@ -45,7 +46,7 @@ export function ActionCard({ action, caption = 'assignee' }: ActionCardProps): R
   const navigation = useStackNavigation();
   const getUserName = useUserNames();
   const project = useRecord('projects', action.projectId).data;
-  const equipment = useRecord('equipment', action.equipmentId).data;
+  const equipment = useEquipment(action.equipmentId).data;
   const syncState = useSyncState(action.id);
   const assigneeName = action.assigneeId ? getUserName(action.assigneeId) : t('common.unassigned');
   return (

@@ -2,8 +2,11 @@ import type { ActionItem } from '@rondel/domain';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Spacing } from '@/constants/layout';
 import type { ActionGroup } from '@/database/queries/actions';
 import { type ActionListState, NO_ACTION_FILTERS } from '@/hooks/useActionList';
+import { AlertPermissionBanner } from '../alerts/AlertPermissionBanner';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { QueryView } from '../common/QueryView';
@@ -73,6 +76,7 @@ export function ActionList({ list, fixedProjectId }: ActionListProps): ReactNode
               <SectionHeader title={t(`actions.groups.${item.status}`)} count={item.totalCount} />
             )
           }
+          ListHeaderComponent={groups.length > 0 ? <AlertPermissionBanner hidesDenial style={styles.banner} /> : null}
           onEndReached={list.loadNextPage}
           ListEmptyComponent={<EmptyActionList list={list} fixedProjectId={fixedProjectId} />}
         />
@@ -80,3 +84,5 @@ export function ActionList({ list, fixedProjectId }: ActionListProps): ReactNode
     </QueryView>
   );
 }
+
+const styles = StyleSheet.create({ banner: { marginBottom: Spacing.md } });

@@ -29,10 +29,16 @@ export const ACTION_STATUS_STYLES: Record<ActionStatus, { tone: Tone; icon: Luci
   reopened: { tone: 'danger', icon: RotateCcw },
 };
 
-export function ActionStatusTag({ status }: { status: ActionStatus }): ReactNode {
+interface ActionStatusTagProps {
+  status: ActionStatus;
+  /** For a status that the action had earlier, which asks for no next step. */
+  isPast?: boolean;
+}
+
+export function ActionStatusTag({ status, isPast }: ActionStatusTagProps): ReactNode {
   const { t } = useTranslation();
   const { locale } = useFormatters();
-  const label = status === 'done' ? t('actions.doneToVerify') : formatActionStatus(status, locale);
+  const label = status === 'done' && !isPast ? t('actions.doneToVerify') : formatActionStatus(status, locale);
   return <Tag label={label} {...ACTION_STATUS_STYLES[status]} />;
 }
 

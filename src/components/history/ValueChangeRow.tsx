@@ -1,4 +1,4 @@
-import { type AuditKind, type Field, isBlank, type ValueChange } from '@rondel/domain';
+import { type AuditKind, type Field, isBlank, listValueMediaIds, type ValueChange } from '@rondel/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,6 +7,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useUserNames } from '@/hooks/usePeople';
 import { createStyles } from '@/theme/createStyles';
 import { AppText } from '../common/AppText';
+import { AnswerMedia } from './AnswerMedia';
 import { TextChangeRow } from './TextChangeRow';
 
 type LabelledField = Pick<Field, 'label' | 'type' | 'unit'>;
@@ -39,6 +40,7 @@ function CompetingValue({ field, value, authorId, isKept }: CompetingValueProps)
       <AppText selectable weight="medium">
         {formatAnswer(field, value)}
       </AppText>
+      <AnswerMedia value={value} />
     </View>
   );
 }
@@ -46,6 +48,7 @@ function CompetingValue({ field, value, authorId, isKept }: CompetingValueProps)
 /** One answer's old and new values. After a conflict it shows which was kept, and whose each was. */
 export function ValueChangeRow({ field, change, kind }: ValueChangeRowProps): ReactNode {
   const styles = useStyles();
+  const { t } = useTranslation();
   const { formatAnswer } = useFormatters();
   const { oldValue, newValue, oldAuthorId, newAuthorId } = change;
 
@@ -60,6 +63,8 @@ export function ValueChangeRow({ field, change, kind }: ValueChangeRowProps): Re
       </View>
     );
   }
+  const keptMediaIds = listValueMediaIds(newValue);
+  const removedValue = Array.isArray(oldValue) ? oldValue.filter(({ mediaId }) => !keptMediaIds.includes(mediaId)) : oldValue;
   return (
     <View style={styles.row}>
       <TextChangeRow
@@ -67,6 +72,13 @@ export function ValueChangeRow({ field, change, kind }: ValueChangeRowProps): Re
         oldText={isBlank(oldValue) ? null : formatAnswer(field, oldValue)}
         newText={formatAnswer(field, newValue)}
       />
+      <AnswerMedia value={newValue} />
+      {listValueMediaIds(removedValue).some(mediaId => !keptMediaIds.includes(mediaId)) && (
+        <>
+          <AppText variant="tag" color="mutedText">{t('history.removedPhotos')}</AppText>
+          <AnswerMedia value={removedValue} />
+        </>
+      )}
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { MAX_TEXT_LENGTH } from '@rondel/domain';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useLocalMutation } from '@/hooks/useLocalMutation';
+import { useRequiredText } from '@/hooks/useRequiredText';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { TextField } from '../common/TextField';
@@ -23,17 +23,12 @@ export function TextPrompt({
   saveText,
   onSaved,
 }: TextPromptProps): ReactNode {
-  const { t } = useTranslation();
   const [text, setText] = useState('');
-  const [isSubmitted, setIsSubmitted] = useState(false);
+  const { error, validateText } = useRequiredText(text, MAX_TEXT_LENGTH);
   const save = useLocalMutation(saveText);
-  const lengthError =
-    text.length > MAX_TEXT_LENGTH ? t('common.tooLong', { max: MAX_TEXT_LENGTH }) : null;
-  const requiredError = text.trim() === '' ? t('common.required') : null;
 
   function submitText(): void {
-    setIsSubmitted(true);
-    if (!lengthError && !requiredError) {
+    if (validateText()) {
       save.mutate(text.trim(), { onSuccess: onSaved });
     }
   }
@@ -45,7 +40,7 @@ export function TextPrompt({
         label={label}
         value={text}
         onChangeText={setText}
-        error={lengthError ?? (isSubmitted ? requiredError : null)}
+        error={error}
         multiline
         autoFocus
       />

@@ -1,7 +1,10 @@
-import type { Message, MessageTarget } from '@rondel/domain';
-import { and, count, eq } from 'drizzle-orm';
+import type { Message, RecordSet } from '@rondel/domain';
+import { count, eq } from 'drizzle-orm';
 import type { Executor } from '../LocalDatabase';
 import { messages } from '../recordTables';
+import { readActionRecords } from './history';
+import { findRecord, findSubmissionTemplate, listRecords } from './records';
+import { listRejectedChanges } from './syncIssues';
 
 export interface MessageCounts {
   /** The form's own messages and those of its fields. */
@@ -9,22 +12,33 @@ export interface MessageCounts {
   countsByFieldId: Record<string, number>;
 }
 
-/** Returns a thread, oldest first. A form's thread includes the messages on its fields. */
-export async function listMessages(
-  db: Executor,
-  { targetId, fieldId }: MessageTarget,
-): Promise<Message[]> {
-  const rows = await db
-    .select({ data: messages.data })
-    .from(messages)
-    .where(
-      and(
-        eq(messages.targetId, targetId),
-        fieldId === null ? undefined : eq(messages.fieldId, fieldId),
-      ),
-    )
-    .orderBy(messages.createdAt, messages.id);
-  return rows.map(row => row.data);
+async function readFormRecords(db: Executor, submissionId: string): Promise<RecordSet | null> {
+  const submission = await findRecord(db, 'submissions', submissionId);
+  const template = submission && (await findSubmissionTemplate(db, submission));
+  if (!submission || !template) {
+    return null;
+  }
+  return {
+    submissions: [submission],
+    templates: [template],
+    messages: await listRecords(db, 'messages', eq(messages.targetId, submissionId)),
+  };
+}
+
+/** Returns a form or an action with its messages, or null when it is not on the phone. */
+export async function readThreadRecords(db: Executor, targetId: string): Promise<RecordSet | null> {
+  const action = await findRecord(db, 'actions', targetId);
+  return action ? readActionRecords(db, action) : readFormRecords(db, targetId);
+}
+
+/** A rebase removes a rejected message's record, so this reads it from the outbox. */
+export async function listRejectedMessages(db: Executor, authorId: string): Promise<Message[]> {
+  const rows = await listRejectedChanges(db);
+  return rows.flatMap(({ change }) =>
+    change.type === 'message.create'
+      ? { ...change.payload, id: change.clientId, projectId: change.projectId, authorId, createdAt: change.updatedAt }
+      : [],
+  );
 }
 
 export async function countMessages(db: Executor, submissionId: string): Promise<MessageCounts> {

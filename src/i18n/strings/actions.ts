@@ -29,7 +29,6 @@ export const en = {
   showAll: 'Show all actions',
 
   sourceAnswer: 'Source answer',
-  sourceForm: 'Source form',
   openForm: 'Open the form',
   differsTitle: 'The signed form says otherwise',
   differsMessage:
@@ -37,6 +36,7 @@ export const en = {
   assignee: 'Assignee',
   due: 'Due',
   assigneeLeft: 'Nobody on the project has this action. A team lead needs to reassign it.',
+  changeRejected: 'One of your changes to this action was not accepted. See why.',
   reassign: 'Reassign',
   moveDueDate: 'Move the due date',
   dueDate: 'Due date',
@@ -64,9 +64,8 @@ export const en = {
 
   newAction: 'New action',
   titleLabel: 'What needs to be done?',
-  titlePlaceholder: 'Refit the coupling guard',
+  titlePlaceholder: 'For example, refit the guard',
   anyLead: 'A team lead',
-  anyLeadDescription: 'The lead with the fewest open actions',
   raise: 'Raise action',
   raised: 'Action raised',
 };
@@ -102,7 +101,6 @@ export const fr: typeof en = {
   showAll: 'Afficher toutes les actions',
 
   sourceAnswer: 'Réponse d’origine',
-  sourceForm: 'Formulaire d’origine',
   openForm: 'Ouvrir le formulaire',
   differsTitle: 'Le formulaire signé dit autre chose',
   differsMessage:
@@ -110,6 +108,7 @@ export const fr: typeof en = {
   assignee: 'Responsable',
   due: 'Échéance',
   assigneeLeft: 'Personne dans le projet n’a cette action. Un chef d’équipe doit la réattribuer.',
+  changeRejected: 'Une de vos modifications de cette action a été refusée. Voir pourquoi.',
   reassign: 'Réattribuer',
   moveDueDate: 'Déplacer l’échéance',
   dueDate: 'Échéance',
@@ -117,7 +116,7 @@ export const fr: typeof en = {
   dueInPast: 'Choisissez une échéance à venir.',
   inDays: 'Dans {{dayCount}} jours',
   start: 'Commencer',
-  markDone: 'Marquer terminée',
+  markDone: 'Terminer',
   verify: 'Vérifier et clore',
   reopen: 'Rouvrir',
   awaitingVerification: 'Un chef d’équipe va vérifier ce travail.',
@@ -137,9 +136,8 @@ export const fr: typeof en = {
 
   newAction: 'Nouvelle action',
   titleLabel: 'Que faut-il faire\u00A0?',
-  titlePlaceholder: 'Reposer le carter d’accouplement',
+  titlePlaceholder: 'Par exemple, reposer le carter',
   anyLead: 'Un chef d’équipe',
-  anyLeadDescription: 'Celui qui a le moins d’actions ouvertes',
   raise: 'Créer l’action',
   raised: 'Action créée',
 };

@@ -1,4 +1,8 @@
 import type { MessageTarget } from '@rondel/domain';
+import { ActionScreen } from '@/screens/actions/ActionScreen';
+import { NewActionScreen } from '@/screens/actions/NewActionScreen';
+import { MessagesScreen } from '@/screens/messages/MessagesScreen';
+import { Stack } from '../Stack';
 
 export type ActionParamList = {
   Action: { actionId: string };
@@ -11,4 +15,8 @@ export type ActionParamList = {
   Messages: MessageTarget;
 };
 
-export const actionRoutes = <></>;
+export const actionRoutes = (<>
+<Stack.Screen name="Action" component={ActionScreen} />
+<Stack.Screen name="NewAction" component={NewActionScreen} />
+<Stack.Screen name="Messages" component={MessagesScreen} />
+</>);

@@ -22,6 +22,8 @@ export class AlertService {
   private readonly gateway: PushGateway;
   private readonly reminders: ReminderScheduler;
   private readonly queue = new SerialQueue();
+  /** Separate from `queue`, so that a slow request delays no alert. */
+  private readonly registrationQueue = new SerialQueue();
   private readonly unsubscribeFunctions: (() => void)[];
   /** The permission that the server last heard about. */
   private registeredPermission: NotificationPermission = 'undetermined';
@@ -46,7 +48,7 @@ export class AlertService {
       }),
       completedSyncs.subscribe(() => {
         this.refreshReminders();
-        this.updateRegistration().catch(logError);
+        this.refreshRegistration();
       }),
     ];
   }
@@ -55,23 +57,28 @@ export class AlertService {
   async requestPermission(): Promise<void> {
     await this.gateway.registerDevice();
     this.refreshReminders();
-    this.updateRegistration().catch(logError);
+    this.refreshRegistration();
   }
 
   refreshReminders(): void {
     this.enqueueTask(async () => this.reminders.updateReminders(await this.readPreferences()));
   }
 
-  /** Resolves when every alert so far is with the operating system. A background task must wait for it. */
-  waitForAlerts(): Promise<void> {
-    return this.queue.enqueueTask(() => Promise.resolve());
+  /** Resolves when the alerts and the registration that have started are complete. A background task must wait for it. */
+  async waitForAlerts(): Promise<void> {
+    await this.queue.enqueueTask(() => Promise.resolve());
+    await this.registrationQueue.enqueueTask(() => Promise.resolve());
   }
 
   /** Resolves when the service no longer uses the database or the notifier. */
   stop(): Promise<void> {
     this.isStopped = true;
     this.unsubscribeFunctions.forEach(unsubscribe => unsubscribe());
-    return this.waitForAlerts();
+    return this.queue.enqueueTask(() => Promise.resolve());
+  }
+
+  private refreshRegistration(): void {
+    this.registrationQueue.enqueueTask(() => this.sendRegistration()).catch(logError);
   }
 
   private enqueueTask(task: () => Promise<void>): void {
@@ -101,7 +108,7 @@ export class AlertService {
   }
 
   /** Never prompts: the gateway is called only once the user has granted permission. */
-  private async updateRegistration(): Promise<void> {
+  private async sendRegistration(): Promise<void> {
     const permission = await this.context.adapters.notifier.getPermission();
     if (permission !== this.registeredPermission) {
       const token = permission === 'granted' ? await this.gateway.registerDevice() : null;

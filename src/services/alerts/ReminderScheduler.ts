@@ -5,6 +5,7 @@ import {
   type Locale,
   type Notification,
 } from '@rondel/domain';
+import { listRecordsById } from '@/database/queries/records';
 import {
   listAssigneeDeadlines,
   listLocalReminders,
@@ -16,6 +17,8 @@ import { buildSystemAlert } from './buildSystemAlert';
 
 /** Android's limit on pending notifications. iOS allows 64. */
 const MAX_SCHEDULED_COUNT = 50;
+/** A reminder that is still pending this long after its deadline is cancelled. */
+const MAX_DELAY_DAYS = 1;
 
 /** Keeps the operating system's due-soon and overdue reminders equal to the user's deadlines. */
 export class ReminderScheduler {
@@ -33,7 +36,7 @@ export class ReminderScheduler {
     isEnabled: boolean;
   }): Promise<void> {
     const { adapters, clock, database, user } = this.context;
-    const dueAfter = addDays(clock.getNow(), -1);
+    const dueAfter = addDays(clock.getNow(), -MAX_DELAY_DAYS);
     const deadlines = isEnabled
       ? await database.runRead(db => listAssigneeDeadlines(db, user.id, dueAfter))
       : [];
@@ -42,7 +45,7 @@ export class ReminderScheduler {
     if (inputs !== this.lastInputs) {
       await this.replaceReminders(
         scheduledIds,
-        this.selectReminders(deadlines, scheduledIds),
+        await this.selectReminders(deadlines, scheduledIds),
         locale,
       );
       this.lastInputs = JSON.stringify([
@@ -62,18 +65,18 @@ export class ReminderScheduler {
     );
   }
 
-  private selectReminders(deadlines: Deadline[], scheduledIds: string[]): Notification[] {
+  private async selectReminders(deadlines: Deadline[], scheduledIds: string[]): Promise<Notification[]> {
     const now = this.context.clock.getNow();
-    return (
-      deadlines
-        .flatMap(deadline => buildReminders(deadline, deriveId))
-        // Android may fire an alarm late, so a past reminder that is still pending is kept.
-        .filter(({ id, createdAt }) => createdAt > now || scheduledIds.includes(id))
-        .sort((first, second) =>
-          `${first.createdAt}${first.id}` < `${second.createdAt}${second.id}` ? -1 : 1,
-        )
-        .slice(0, MAX_SCHEDULED_COUNT)
-    );
+    const reminders = deadlines
+      .flatMap(deadline => buildReminders(deadline, deriveId))
+      // Android may fire an alarm late, so a past reminder that is still pending is kept.
+      .filter(({ id, createdAt }) => createdAt > now || scheduledIds.includes(id));
+    const ids = reminders.map(({ id }) => id);
+    const delivered = await this.context.database.runRead(db => listRecordsById(db, 'notifications', ids));
+    return reminders
+      .filter(({ id }) => !delivered.some(notification => notification.id === id))
+      .sort((first, second) => (first.createdAt + first.id < second.createdAt + second.id ? -1 : 1))
+      .slice(0, MAX_SCHEDULED_COUNT);
   }
 
   private async replaceReminders(

@@ -1,3 +1,0 @@
-export type MediaParamList = Record<never, never>;
-
-export const mediaRoutes = <></>;
