@@ -257,6 +257,15 @@ CREATE TABLE "projects" (
 	CONSTRAINT "projects_dates_check" CHECK ("projects"."end_date" >= "projects"."start_date")
 );
 --> statement-breakpoint
+CREATE TABLE "sent_reminders" (
+	"org_id" uuid NOT NULL,
+	"target_id" uuid NOT NULL,
+	"assignee_id" uuid NOT NULL,
+	"due_at" timestamp(3) with time zone NOT NULL,
+	"kind" "notification_kind" NOT NULL,
+	CONSTRAINT "sent_reminders_target_id_assignee_id_due_at_kind_pk" PRIMARY KEY("target_id","assignee_id","due_at","kind")
+);
+--> statement-breakpoint
 CREATE TABLE "schedule_occurrences" (
 	"org_id" uuid NOT NULL,
 	"project_id" uuid NOT NULL,
@@ -472,6 +481,8 @@ ALTER TABLE "project_templates" ADD CONSTRAINT "project_templates_org_id_organis
 ALTER TABLE "project_templates" ADD CONSTRAINT "project_templates_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "project_templates" ADD CONSTRAINT "project_templates_template_id_templates_id_fk" FOREIGN KEY ("template_id") REFERENCES "public"."templates"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "projects" ADD CONSTRAINT "projects_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sent_reminders" ADD CONSTRAINT "sent_reminders_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sent_reminders" ADD CONSTRAINT "sent_reminders_assignee_id_users_id_fk" FOREIGN KEY ("assignee_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "schedule_occurrences" ADD CONSTRAINT "schedule_occurrences_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "schedule_occurrences" ADD CONSTRAINT "schedule_occurrences_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "schedule_occurrences" ADD CONSTRAINT "schedule_occurrences_schedule_id_schedules_id_fk" FOREIGN KEY ("schedule_id") REFERENCES "public"."schedules"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
