@@ -1,4 +1,9 @@
 import { Module } from '@nestjs/common';
+import { AuditLogController } from './audit-log.controller.js';
+import { AuditLogService } from './audit-log.service.js';
 
-@Module({})
+@Module({
+  controllers: [AuditLogController],
+  providers: [AuditLogService],
+})
 export class AuditLogModule {}

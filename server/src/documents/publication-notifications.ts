@@ -1,34 +1,33 @@
 import type { Actor, NotificationTarget } from '@rondel/domain';
 import { randomUUID } from 'node:crypto';
-import { defineBulkInsert } from '../database/queries.js';
-import { notifications } from '../database/schema/messages.js';
+import { saveNotifications } from '../changes/record-writer.js';
 import { readMembers } from '../projects/project-queries.js';
 import type { Stream } from '../streams/stream.js';
 
-const insertNotifications = defineBulkInsert(notifications);
-
-/** Tells the project's members, except `actor`, that a document or a template was published. */
+/** Notifies the project's members, except `actor` and `excludedUserIds`. Returns their ids. */
 export async function notifyPublication(
   projectStream: Stream,
   actor: Actor,
   target: Pick<NotificationTarget, 'targetType' | 'targetId' | 'title'>,
-): Promise<void> {
-  const { db, orgId, id: projectId, receivedAt } = projectStream;
-  const members = await readMembers(db, projectId);
-  const rows = members
-    .filter(member => member.id !== actor.userId)
-    .map(member => ({
+  excludedUserIds: ReadonlySet<string> = new Set(),
+): Promise<string[]> {
+  const { db, id: projectId, receivedAt } = projectStream;
+  const recipients = (await readMembers(db, projectId)).filter(
+    ({ id }) => id !== actor.userId && !excludedUserIds.has(id),
+  );
+  await saveNotifications(
+    projectStream,
+    recipients.map(recipient => ({
       ...target,
       id: randomUUID(),
-      orgId,
       projectId,
-      userId: member.id,
-      kind: 'document_published' as const,
+      userId: recipient.id,
+      kind: 'document_published',
       fieldId: null,
       actorName: actor.name,
       read: false,
       createdAt: receivedAt,
-    }));
-  await insertNotifications(db, rows);
-  rows.forEach(({ id, userId }) => projectStream.publishRecord('notifications', { id, userId }));
+    })),
+  );
+  return recipients.map(recipient => recipient.id);
 }

@@ -20,10 +20,17 @@ function isStep(stream: Stream, stepId: string): SQL | undefined {
   return and(eq(executionSteps.id, stepId), eq(executionSteps.projectId, stream.id));
 }
 
-async function assertLinkedForm(
+async function assertValidStep(
   stream: Stream,
-  { linkedSubmissionId }: ExecutionStepInput,
+  { startedAt, actualAt, linkedSubmissionId }: ExecutionStepInput,
 ): Promise<void> {
+  if (startedAt !== null && actualAt !== null && actualAt < startedAt) {
+    throw buildFieldError(
+      'actualAt',
+      'before_start',
+      `actualAt=${actualAt} is before startedAt=${startedAt}`,
+    );
+  }
   if (linkedSubmissionId === null) {
     return;
   }
@@ -65,7 +72,7 @@ export async function insertExecutionStep(
 ): Promise<ExecutionStep> {
   // Steps planned for the same instant sort by id, which keeps them in creation order.
   const step = { ...input, id: generateOrderedId(), projectId: stream.id };
-  await assertLinkedForm(stream, input);
+  await assertValidStep(stream, input);
   await stream.db.insert(executionSteps).values({ ...step, orgId: stream.orgId });
   publishStep(stream, actor, step, 'created');
   return step;
@@ -89,7 +96,7 @@ export async function updateExecutionStep(
     'linkedSubmissionId',
   ]);
   if (changes.length > 0) {
-    await assertLinkedForm(stream, input);
+    await assertValidStep(stream, input);
     await stream.db.update(executionSteps).set(input).where(isStep(stream, stepId));
     publishStep(stream, actor, step, 'updated', changes);
   }

@@ -1,3 +1,63 @@
-export const en = {};
+export const en = {
+  tag: 'Tag',
+  tagHint: 'Unique in the project, such as P-101.',
+  location: 'Location',
+  search: 'Search by tag, name or location',
+  add: 'Add equipment',
+  edit: 'Edit equipment',
+  showForms: 'Show its forms',
+  showActions: 'Show its actions',
+  retire: 'Retire',
+  restore: 'Return to service',
+  statuses: { in_service: 'In service', retired: 'Retired' },
+  paste: 'Paste from a spreadsheet',
+  rows: 'Rows',
+  rowsHint:
+    'Tag, name and location, in that order or under headings. A known tag updates its equipment.',
+  importRows_zero: 'Import',
+  importRows_one: 'Import {{count}} row',
+  importRows_other: 'Import {{count}} rows',
+  imported: '{{createdCount}} added, {{updatedCount}} updated.',
+  problems: {
+    missing_cell: 'Row {{rowNumber}} needs a tag and a name.',
+    duplicate_tag: 'Row {{rowNumber}} repeats a tag.',
+    too_long: 'Row {{rowNumber}} has a cell that is too long.',
+    too_many_rows: 'Row {{rowNumber}} is past the limit of 5,000 rows.',
+    unclosed_quote: 'Row {{rowNumber}} has a misplaced quotation mark.',
+  },
+  emptyTitle: 'No equipment yet',
+  emptyMessage:
+    'Paste your equipment list, so that each form and action names the machine it is about.',
+};
 
-export const fr: typeof en = {};
+export const fr: typeof en = {
+  tag: 'Repère',
+  tagHint: 'Unique dans le projet, par exemple P-101.',
+  location: 'Emplacement',
+  search: 'Repère, nom ou emplacement',
+  add: 'Ajouter un équipement',
+  edit: 'Modifier l’équipement',
+  showForms: 'Voir ses formulaires',
+  showActions: 'Voir ses actions',
+  retire: 'Mettre hors service',
+  restore: 'Remettre en service',
+  statuses: { in_service: 'En service', retired: 'Hors service' },
+  paste: 'Coller depuis un tableur',
+  rows: 'Lignes',
+  rowsHint:
+    'Repère, nom et emplacement, dans cet ordre ou sous des en-têtes. Un repère connu met à jour son équipement.',
+  importRows_zero: 'Importer',
+  importRows_one: 'Importer {{count}} ligne',
+  importRows_other: 'Importer {{count}} lignes',
+  imported: 'Ajouts : {{createdCount}}. Mises à jour : {{updatedCount}}.',
+  problems: {
+    missing_cell: 'Il faut un repère et un nom à la ligne {{rowNumber}}.',
+    duplicate_tag: 'La ligne {{rowNumber}} répète un repère.',
+    too_long: 'La ligne {{rowNumber}} contient une cellule trop longue.',
+    too_many_rows: 'La ligne {{rowNumber}} dépasse la limite de 5 000 lignes.',
+    unclosed_quote: 'La ligne {{rowNumber}} contient un guillemet mal placé.',
+  },
+  emptyTitle: 'Aucun équipement pour le moment',
+  emptyMessage:
+    'Collez votre liste d’équipements pour que chaque formulaire et chaque action désigne sa machine.',
+};

@@ -1,3 +1,71 @@
-export const en = {};
+export const en = {
+  description: 'Reusable sequences of inspections, ready to apply to any project.',
+  plan: 'Control plan',
+  newPlan: 'New plan',
+  search: 'Search plans',
+  steps: 'Steps',
+  stepsHint:
+    'Each step becomes a form, assigned to the member with that role who has the fewest drafts. Day 0 is the day the plan starts.',
+  stepNumber: 'Step {{number}}',
+  removeStep: 'Remove step {{number}}',
+  responsible: 'Responsible role',
+  day: 'Day',
+  dayNumber: 'Day {{day}}',
+  dayTooEarly: 'Use day {{day}} or later.',
+  lastStep: 'Last step',
+  updated: 'Updated',
+  applyPlan: 'Apply a control plan',
+  applyToProject: 'Apply to a project',
+  apply: 'Apply',
+  applyHint:
+    'Each step becomes an execution step and an assigned form. The plan’s templates are added to the project.',
+  startDate: 'Start date (day 0)',
+  dueTime: 'Due at (project time)',
+  noPlanFound: 'No plan found. Create one under Control plans.',
+  templateUnavailable:
+    'This plan uses a template that is no longer available. Edit the plan first.',
+  applied_one: '{{count}} step created.',
+  applied_other: '{{count}} steps created.',
+  unassigned_one: '{{count}} form is unassigned, because no member has its role.',
+  unassigned_other: '{{count}} forms are unassigned, because no member has their role.',
+  deleteMessage: 'Projects keep the steps and forms that this plan created.',
+  emptyTitle: 'No control plan yet',
+  emptyMessage:
+    'Create a plan to list the inspections of a job once, with who does each and on which day.',
+};
 
-export const fr: typeof en = {};
+export const fr: typeof en = {
+  description: 'Des suites d’inspections réutilisables, à appliquer à n’importe quel projet.',
+  plan: 'Plan de contrôle',
+  newPlan: 'Nouveau plan',
+  search: 'Rechercher un plan',
+  steps: 'Étapes',
+  stepsHint:
+    'Chaque étape devient un formulaire, attribué au membre de ce rôle qui a le moins de brouillons. Le jour 0 est celui où le plan commence.',
+  stepNumber: 'Étape {{number}}',
+  removeStep: 'Retirer l’étape {{number}}',
+  responsible: 'Rôle responsable',
+  day: 'Jour',
+  dayNumber: 'Jour {{day}}',
+  dayTooEarly: 'Jour {{day}} au plus tôt.',
+  lastStep: 'Dernière étape',
+  updated: 'Modifié le',
+  applyPlan: 'Appliquer un plan de contrôle',
+  applyToProject: 'Appliquer à un projet',
+  apply: 'Appliquer',
+  applyHint:
+    'Chaque étape devient une étape d’exécution et un formulaire attribué. Les modèles du plan sont ajoutés au projet.',
+  startDate: 'Date de début (jour 0)',
+  dueTime: 'Échéance (heure du projet)',
+  noPlanFound: 'Aucun plan trouvé. Créez-en un dans Plans de contrôle.',
+  templateUnavailable:
+    'Ce plan utilise un modèle qui n’est plus disponible. Modifiez d’abord le plan.',
+  applied_one: '{{count}} étape créée.',
+  applied_other: '{{count}} étapes créées.',
+  unassigned_one: '{{count}} formulaire n’est pas attribué, car aucun membre n’a ce rôle.',
+  unassigned_other: '{{count}} formulaires ne sont pas attribués, car aucun membre n’a ce rôle.',
+  deleteMessage: 'Les projets gardent les étapes et les formulaires créés par ce plan.',
+  emptyTitle: 'Aucun plan de contrôle pour le moment',
+  emptyMessage:
+    'Créez un plan pour décrire une seule fois les inspections d’un chantier, avec leur responsable et leur jour.',
+};

@@ -5,6 +5,7 @@ import {
   type RejectionCode,
   type ValueChange,
 } from '@rondel/domain';
+import { sql } from 'drizzle-orm';
 import {
   bigint,
   boolean,
@@ -98,6 +99,9 @@ export const auditEvents = pgTable(
     uniqueIndex().on(table.streamId, table.sequence),
     index().on(table.entityId),
     index().on(table.orgId, table.receivedAt),
+    index('audit_events_administrative_index')
+      .on(table.orgId, table.receivedAt)
+      .where(sql`${table.entityName} is not null`),
   ],
 );
 

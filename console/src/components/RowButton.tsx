@@ -1,0 +1,24 @@
+import { Anchor, Text } from '@mantine/core';
+import type { ReactNode } from 'react';
+
+interface RowButtonProps {
+  label: string;
+  detail?: string | null;
+  onClick: () => void;
+}
+
+/** The counterpart of `RowLink` for a record that opens in a dialog. */
+export function RowButton({ label, detail, onClick }: RowButtonProps): ReactNode {
+  return (
+    <div>
+      <Anchor component="button" type="button" size="sm" fw={600} ta="left" onClick={onClick}>
+        {label}
+      </Anchor>
+      {detail && (
+        <Text fz={13} c="dimmed">
+          {detail}
+        </Text>
+      )}
+    </div>
+  );
+}

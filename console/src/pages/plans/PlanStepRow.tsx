@@ -1,0 +1,94 @@
+import { ActionIcon, Avatar, Group, NumberInput, Paper, Select, TextInput } from '@mantine/core';
+import type { UseFormReturnType } from '@mantine/form';
+import type { ControlPlanStep } from '@rondel/api-client';
+import { MAX_DUE_DAYS, MAX_NAME_LENGTH, ROLES } from '@rondel/domain';
+import { Trash2 } from 'lucide-react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MoveButtons } from '@console/components/MoveButtons';
+import { buildSelectOptions, useOptions } from '@console/hooks/useOptions';
+
+export interface PlanValues {
+  name: string;
+  /** `key` identifies a row while it is edited and moved. */
+  steps: (ControlPlanStep & { key: string })[];
+}
+
+export function PlanStepRow({
+  form,
+  index,
+}: {
+  form: UseFormReturnType<PlanValues>;
+  index: number;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { templates } = useOptions();
+  const { steps } = form.values;
+  const name = t('plans.stepNumber', { number: index + 1 });
+  const offeredTemplates = templates.filter(
+    ({ id, isNestedOnly, isRetired }) =>
+      id === steps[index]?.templateId || (!isNestedOnly && !isRetired),
+  );
+  return (
+    <Paper
+      role="group"
+      aria-label={name}
+      withBorder
+      radius="lg"
+      p="sm"
+      bg="var(--rondel-input-fill)"
+    >
+      <Group gap="sm" align="flex-start">
+        <Avatar aria-hidden variant="filled" color="primary" size={28} mt={30}>
+          {index + 1}
+        </Avatar>
+        <TextInput
+          label={t('projects.steps.title')}
+          flex="3 1 180px"
+          maxLength={MAX_NAME_LENGTH}
+          {...form.getInputProps(`steps.${index}.title`)}
+        />
+        <Select
+          label={t('projects.template')}
+          flex="3 1 180px"
+          searchable
+          allowDeselect={false}
+          nothingFoundMessage={t('projects.noPublishedTemplate')}
+          data={buildSelectOptions(offeredTemplates)}
+          {...form.getInputProps(`steps.${index}.templateId`)}
+        />
+        <Select
+          label={t('plans.responsible')}
+          w={160}
+          allowDeselect={false}
+          data={ROLES.map(role => ({ value: role, label: t(`common.roles.${role}`) }))}
+          {...form.getInputProps(`steps.${index}.role`)}
+        />
+        <NumberInput
+          label={t('plans.day')}
+          w={110}
+          min={0}
+          max={MAX_DUE_DAYS}
+          allowDecimal={false}
+          allowNegative={false}
+          {...form.getInputProps(`steps.${index}.dayOffset`)}
+        />
+        <Group gap={0} mt={30} wrap="nowrap">
+          <MoveButtons
+            name={name}
+            index={index}
+            itemCount={steps.length}
+            onMove={to => form.reorderListItem('steps', { from: index, to })}
+          />
+          <ActionIcon
+            aria-label={t('plans.removeStep', { number: index + 1 })}
+            disabled={steps.length === 1}
+            onClick={() => form.removeListItem('steps', index)}
+          >
+            <Trash2 size={16} />
+          </ActionIcon>
+        </Group>
+      </Group>
+    </Paper>
+  );
+}
