@@ -1,0 +1,44 @@
+import { parse } from 'node:path';
+import { importChecklist } from './checklist/import-checklist.js';
+import { ImportContext } from './import-context.js';
+import type { ImportOptions, ImportResult } from './imports.schemas.js';
+import { readSheets } from './readers/read-sheets.js';
+import { joinCells } from './readers/source-sheet.js';
+import { importXlsForm } from './xlsform/import-xlsform.js';
+import { findXlsForm } from './xlsform/xlsform-sheets.js';
+
+export interface ImportTask {
+  fileName: string;
+  content: Uint8Array;
+  options: ImportOptions;
+}
+
+/** Throws `ImportRefusal` for a file that cannot be read. Top-level templates come first in the result. */
+export async function importFile({
+  fileName,
+  content,
+  options,
+}: ImportTask): Promise<ImportResult> {
+  const sheets = await readSheets(fileName, Buffer.from(content));
+  const context = new ImportContext(options);
+  const baseName = parse(fileName).name.replaceAll('_', ' ').trim() || context.titles.section;
+  const xlsForm = findXlsForm(sheets);
+  if (xlsForm) {
+    importXlsForm(context, xlsForm, baseName);
+  } else {
+    for (const { name, rows, imageRows = [] } of sheets) {
+      importChecklist(context, rows, (sheets.length > 1 && name?.trim()) || baseName);
+      imageRows.forEach(row => context.addWarning('image_skipped', row, joinCells(row)));
+    }
+  }
+
+  const { templates, warnings } = context.result;
+  const sheetNames = sheets.map(sheet => sheet.name);
+  templates.sort((first, second) => Number(first.isNestedOnly) - Number(second.isNestedOnly));
+  warnings.sort(
+    (first, second) =>
+      sheetNames.indexOf(first.sheetName) - sheetNames.indexOf(second.sheetName) ||
+      first.row - second.row,
+  );
+  return context.result;
+}
