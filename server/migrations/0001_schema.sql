@@ -550,6 +550,7 @@ CREATE INDEX "schedules_project_id_index" ON "schedules" USING btree ("project_i
 CREATE UNIQUE INDEX "audit_events_stream_id_sequence_index" ON "audit_events" USING btree ("stream_id","sequence");--> statement-breakpoint
 CREATE INDEX "audit_events_entity_id_index" ON "audit_events" USING btree ("entity_id");--> statement-breakpoint
 CREATE INDEX "audit_events_org_id_received_at_index" ON "audit_events" USING btree ("org_id","received_at");--> statement-breakpoint
+CREATE INDEX "audit_events_administrative_index" ON "audit_events" USING btree ("org_id","received_at") WHERE "audit_events"."entity_name" is not null;--> statement-breakpoint
 CREATE INDEX "streams_org_id_index" ON "streams" USING btree ("org_id");--> statement-breakpoint
 CREATE INDEX "sync_cursors_auth_session_id_index" ON "sync_cursors" USING btree ("auth_session_id");--> statement-breakpoint
 CREATE INDEX "sync_entries_stream_id_version_index" ON "sync_entries" USING btree ("stream_id","version");--> statement-breakpoint
