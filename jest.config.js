@@ -6,15 +6,27 @@ const sharedOptions = {
   ],
 };
 
+const nodeOptions = {
+  ...sharedOptions,
+  // Without the `node` condition, @rondel/domain resolves to its source.
+  testEnvironmentOptions: { customExportConditions: [] },
+};
+
 module.exports = {
   testTimeout: 60_000,
   projects: [
     {
-      ...sharedOptions,
+      ...nodeOptions,
+      displayName: 'servers',
+      // These need PostgreSQL and a built server.
+      testMatch: ['**/test/{contract,simulation}/*.test.ts'],
+      // Global lookups in Jest's sandbox would otherwise take a third of the simulation's time.
+      sandboxInjectedGlobals: ['Array', 'JSON', 'Object'],
+    },
+    {
+      ...nodeOptions,
       displayName: 'logic',
-      testMatch: ['**/*.test.ts'],
-      // Without the `node` condition, @rondel/domain resolves to its source.
-      testEnvironmentOptions: { customExportConditions: [] },
+      testMatch: ['**/*.test.ts', '!**/test/{contract,simulation}/*'],
       moduleNameMapper: { '^@console/(.*)$': '<rootDir>/console/src/$1' },
     },
     {
