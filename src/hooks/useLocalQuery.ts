@@ -1,5 +1,10 @@
 import { NavigationContext } from '@react-navigation/native';
-import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  CancelledError,
+  keepPreviousData,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useCallback, useContext, useSyncExternalStore } from 'react';
 import type { Executor } from '@/database/LocalDatabase';
 import { useSession } from './useSession';
@@ -43,7 +48,11 @@ export function useLocalQuery<Data, Selection = Data>(
   const { database } = useSession();
   return useQuery({
     queryKey: [options.isImmutable ? 'immutable' : LOCAL_QUERY_KEY, ...options.key],
-    queryFn: () => database.runRead(options.read),
+    // A later commit cancels a queued read. Skipping it keeps fast typing from building a backlog.
+    queryFn: ({ signal }) =>
+      database.runRead(db =>
+        signal.aborted ? Promise.reject(new CancelledError()) : options.read(db),
+      ),
     select: options.select,
     enabled: options.isEnabled,
     placeholderData: options.keepsPreviousData ? keepPreviousData : undefined,

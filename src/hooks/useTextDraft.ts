@@ -1,7 +1,7 @@
+import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { findTextDraft, saveTextDraft, type TextDraft } from '@/database/queries/textDrafts';
+import { findTextDraft, type TextDraft, updateTextDraft } from '@/database/queries/textDrafts';
 import { useWriteErrorToast } from './useLocalMutation';
-import { useLocalQuery } from './useLocalQuery';
 import { useSession } from './useSession';
 
 const EMPTY_DRAFT: TextDraft = { text: '', photo: null };
@@ -15,15 +15,23 @@ export interface TextDraftState extends TextDraft {
 export function useTextDraft(key: string): TextDraftState {
   const { database } = useSession();
   const showWriteError = useWriteErrorToast();
-  const storedDraft = useLocalQuery({ key: ['textDraft', key], read: db => findTextDraft(db, key) }).data;
   const [edits, setEdits] = useState<Partial<TextDraft>>({});
+  const initialDraft = useQuery({
+    queryKey: ['textDraft', key],
+    queryFn: () => database.runRead(db => findTextDraft(db, key)),
+    gcTime: 0,
+  }).data;
 
   function updateDraft(update: Partial<TextDraft>): void {
     setEdits(current => ({ ...current, ...update }));
-    database
-      .runWrite(async db => saveTextDraft(db, key, { ...EMPTY_DRAFT, ...(await findTextDraft(db, key)), ...update }))
-      .catch(showWriteError);
+    database.runWrite(db => updateTextDraft(db, key, update)).catch(showWriteError);
   }
 
-  return { ...EMPTY_DRAFT, ...storedDraft, ...edits, updateDraft, clearDraft: () => updateDraft(EMPTY_DRAFT) };
+  return {
+    ...EMPTY_DRAFT,
+    ...initialDraft,
+    ...edits,
+    updateDraft,
+    clearDraft: () => updateDraft(EMPTY_DRAFT),
+  };
 }

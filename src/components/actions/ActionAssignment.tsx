@@ -30,7 +30,9 @@ function PropertyCard({ label, value, onEdit }: PropertyCardProps): ReactNode {
   return (
     <Card onPress={onEdit} style={styles.property}>
       <Row isSpread>
-        <AppText variant="detail" color="mutedText">{label}</AppText>
+        <AppText variant="detail" color="mutedText">
+          {label}
+        </AppText>
         {onEdit && <Pencil size={14} color={colors.mutedText} />}
       </Row>
       <AppText weight="medium">{value}</AppText>
@@ -45,8 +47,17 @@ function DueDateForm({ action, onSaved }: { action: ActionItem; onSaved: () => v
   const isInPast = dueAt <= useNow();
   return (
     <>
-      <DueField dueAt={dueAt} error={isInPast ? t('actions.dueInPast') : null} onChange={setDueAt} />
-      <Button label={t('common.save')} isDisabled={isInPast} isLoading={update.isPending} onPress={() => update.mutate({ dueAt }, { onSuccess: onSaved })} />
+      <DueField
+        dueAt={dueAt}
+        error={isInPast && dueAt !== action.dueAt ? t('actions.dueInPast') : null}
+        onChange={setDueAt}
+      />
+      <Button
+        label={t('common.save')}
+        isDisabled={isInPast}
+        isLoading={update.isPending}
+        onPress={() => update.mutate({ dueAt }, { onSuccess: onSaved })}
+      />
     </>
   );
 }
@@ -62,10 +73,17 @@ export function ActionAssignment({ action }: { action: ActionItem }): ReactNode 
   const members = useProjectMembers(action.projectId);
   const update = useUpdateAction(action);
   const canEdit = hasLeadRights(useCurrentUser().role) && action.status !== 'verified';
-  const needsAssignee = isActionOpen(action) && members.length > 0 && !members.some(({ id }) => id === action.assigneeId);
+  const needsAssignee =
+    isActionOpen(action) &&
+    members.length > 0 &&
+    !members.some(({ id }) => id === action.assigneeId);
 
   async function reassignAction(): Promise<void> {
-    const assigneeId = await pickMember({ title: t('actions.reassign'), members, selectedValue: action.assigneeId });
+    const assigneeId = await pickMember({
+      title: t('actions.reassign'),
+      members,
+      selectedValue: action.assigneeId,
+    });
     if (assigneeId) {
       update.mutate({ assigneeId });
     }
@@ -81,7 +99,9 @@ export function ActionAssignment({ action }: { action: ActionItem }): ReactNode 
   return (
     <>
       {needsAssignee && (
-        <Banner tone="warning" icon={UserRoundX} onPress={canEdit ? reassignAction : undefined}>{t('actions.assigneeLeft')}</Banner>
+        <Banner tone="warning" icon={UserRoundX} onPress={canEdit ? reassignAction : undefined}>
+          {t('actions.assigneeLeft')}
+        </Banner>
       )}
       <Row canWrap style={styles.properties}>
         <PropertyCard
@@ -89,7 +109,11 @@ export function ActionAssignment({ action }: { action: ActionItem }): ReactNode 
           value={action.assigneeId ? getUserName(action.assigneeId) : t('common.unassigned')}
           onEdit={canEdit ? reassignAction : undefined}
         />
-        <PropertyCard label={t('actions.due')} value={formatDayTime(action.dueAt, now)} onEdit={canEdit ? moveDueDate : undefined} />
+        <PropertyCard
+          label={t('actions.due')}
+          value={formatDayTime(action.dueAt, now)}
+          onEdit={canEdit ? moveDueDate : undefined}
+        />
       </Row>
     </>
   );

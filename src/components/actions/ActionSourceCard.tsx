@@ -1,6 +1,6 @@
 import { type ActionItem, getPhotos, type SourceAnswer } from '@rondel/domain';
 import FileCheck from 'lucide-react-native/icons/file-check';
-import Flag from 'lucide-react-native/icons/flag';
+import X from 'lucide-react-native/icons/x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
@@ -29,10 +29,18 @@ function SourceAnswerSection({ sourceAnswer }: { sourceAnswer: SourceAnswer }): 
   const { fieldLabel, fieldType, unit, value, authorId, differsFromForm } = sourceAnswer;
   return (
     <View style={styles.answer}>
-      <AppText role="heading" variant="overline" color="mutedText">{t('actions.sourceAnswer')}</AppText>
+      <AppText role="heading" variant="overline" color="mutedText">
+        {t('actions.sourceAnswer')}
+      </AppText>
       <Row isSpread canWrap>
-        <AppText weight="medium" style={styles.label}>{fieldLabel}</AppText>
-        <Tag label={formatAnswer({ type: fieldType, unit: unit ?? undefined }, value)} tone="danger" icon={Flag} />
+        <AppText weight="medium" style={styles.label}>
+          {fieldLabel}
+        </AppText>
+        <Tag
+          label={formatAnswer({ type: fieldType, unit: unit ?? undefined }, value)}
+          tone="danger"
+          icon={value === 'no' ? X : TriangleAlert}
+        />
       </Row>
       <PhotoGrid photos={getPhotos(value)} />
       {differsFromForm && (
@@ -62,7 +70,9 @@ export function ActionSourceCard({ action }: { action: ActionItem }): ReactNode 
         <ListRow
           title={sourceAnswer?.templateName ?? t('actions.openForm')}
           leading={<FileCheck size={18} color={colors.text} />}
-          onPress={() => navigation.push('Form', { submissionId, fieldId: sourceFieldId ?? undefined })}
+          onPress={() =>
+            navigation.push('Form', { submissionId, fieldId: sourceFieldId ?? undefined })
+          }
         />
       )}
       {equipment && (
@@ -78,6 +88,12 @@ export function ActionSourceCard({ action }: { action: ActionItem }): ReactNode 
 
 const useStyles = createStyles(({ colors }) => ({
   card: { gap: 0, paddingVertical: 0 },
-  answer: { gap: Spacing.sm, paddingTop: Spacing.lg, paddingBottom: Spacing.md, borderBottomWidth: 1, borderBottomColor: colors.border },
+  answer: {
+    gap: Spacing.sm,
+    paddingTop: Spacing.lg,
+    paddingBottom: Spacing.md,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
   label: { flexGrow: 1, flexShrink: 1, flexBasis: '60%' },
 }));

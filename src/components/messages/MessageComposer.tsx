@@ -2,7 +2,7 @@ import { MAX_TEXT_LENGTH, type MessageTarget } from '@rondel/domain';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { Radius, Spacing, TOUCH_TARGET_SIZE } from '@/constants/layout';
@@ -37,7 +37,8 @@ export function MessageComposer({ projectId, target, onSend }: MessageComposerPr
   const user = useCurrentUser();
   const colleagues = useProjectMembers(projectId).filter(({ id }) => id !== user.id);
   const draft = useTextDraft(`message:${target.targetId}:${target.fieldId ?? ''}`);
-  const send = useSendMessage(projectId);
+  const send = useSendMessage(projectId, draft.clearDraft);
+  const inputRef = useRef<TextInput>(null);
   const text = draft.text.trim();
   const isTooLong = text.length > MAX_TEXT_LENGTH;
   const canSend = (text !== '' || draft.photo !== null) && !isTooLong && !send.isPending;
@@ -47,7 +48,11 @@ export function MessageComposer({ projectId, target, onSend }: MessageComposerPr
       title: t('messages.addPhoto'),
       options: [
         { value: 'camera', label: t('media.sources.camera'), leading: <IconTile icon={Camera} /> },
-        { value: 'gallery', label: t('media.sources.gallery'), leading: <IconTile icon={Images} /> },
+        {
+          value: 'gallery',
+          label: t('media.sources.gallery'),
+          leading: <IconTile icon={Images} />,
+        },
       ],
     });
     if (!source) {
@@ -59,24 +64,38 @@ export function MessageComposer({ projectId, target, onSend }: MessageComposerPr
     }
   }
 
+  function insertMention(name: string): void {
+    draft.updateDraft({ text: completeMention(draft.text, name) });
+    inputRef.current?.focus();
+  }
+
   function sendMessage(): void {
     const mentionedUserIds = listMentionedUserIds(text, colleagues);
     onSend();
-    send.mutate({ ...target, text, photo: draft.photo, mentionedUserIds }, { onSuccess: draft.clearDraft });
+    send.mutate({ ...target, text, photo: draft.photo, mentionedUserIds });
   }
 
   return (
     <View style={styles.composer}>
-      <MentionPicker candidates={listMentionCandidates(draft.text, colleagues)} onSelect={name => draft.updateDraft({ text: completeMention(draft.text, name) })} />
+      <MentionPicker
+        candidates={listMentionCandidates(draft.text, colleagues)}
+        onSelect={insertMention}
+      />
       <PhotoAccessNotice source={picker.deniedSource} />
       <DraftPhoto draft={draft} />
       <InlineError message={isTooLong ? t('common.tooLong', { max: MAX_TEXT_LENGTH }) : null} />
       <View style={styles.controls}>
-        <Touchable aria-label={t('messages.addPhoto')} disabled={picker.isImporting || draft.photo !== null} onPress={attachPhoto} style={[styles.outline, styles.button]}>
+        <Touchable
+          aria-label={t('messages.addPhoto')}
+          disabled={picker.isImporting || draft.photo !== null}
+          onPress={attachPhoto}
+          style={[styles.outline, styles.button]}
+        >
           <Camera size={20} color={colors.text} />
         </Touchable>
         <View style={[styles.outline, styles.frame]}>
           <TextInput
+            ref={inputRef}
             multiline
             aria-label={t('messages.write')}
             placeholder={t('messages.write')}
@@ -87,7 +106,12 @@ export function MessageComposer({ projectId, target, onSend }: MessageComposerPr
             onChangeText={typedText => draft.updateDraft({ text: typedText })}
             style={styles.input}
           />
-          <Touchable aria-label={t('messages.send')} disabled={!canSend} onPress={sendMessage} style={styles.button}>
+          <Touchable
+            aria-label={t('messages.send')}
+            disabled={!canSend}
+            onPress={sendMessage}
+            style={styles.button}
+          >
             <SendHorizontal size={20} color={canSend ? colors.brand : colors.text} />
           </Touchable>
         </View>
@@ -97,10 +121,25 @@ export function MessageComposer({ projectId, target, onSend }: MessageComposerPr
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  composer: { gap: Spacing.sm, paddingHorizontal: Spacing.lg, paddingTop: Spacing.sm, paddingBottom: Spacing.md },
+  composer: {
+    gap: Spacing.sm,
+    paddingHorizontal: Spacing.lg,
+    paddingTop: Spacing.sm,
+    paddingBottom: Spacing.md,
+  },
   controls: { flexDirection: 'row', alignItems: 'flex-end', gap: Spacing.sm },
-  outline: { borderWidth: 1, borderColor: colors.strongBorder, borderRadius: Radius.sheet, backgroundColor: colors.surface },
-  button: { width: TOUCH_TARGET_SIZE, height: TOUCH_TARGET_SIZE, alignItems: 'center', justifyContent: 'center' },
+  outline: {
+    borderWidth: 1,
+    borderColor: colors.strongBorder,
+    borderRadius: Radius.sheet,
+    backgroundColor: colors.surface,
+  },
+  button: {
+    width: TOUCH_TARGET_SIZE,
+    height: TOUCH_TARGET_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   frame: { flex: 1, flexDirection: 'row', alignItems: 'flex-end' },
   input: {
     flex: 1,

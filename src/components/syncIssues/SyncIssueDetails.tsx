@@ -27,10 +27,16 @@ function IssueHeading({ title, subjectName, at, explanation }: IssueHeadingProps
   return (
     <>
       <View>
-        <AppText role="heading" variant="cardTitle">{title}</AppText>
-        <AppText variant="detail" color="mutedText">{subjectName ? `${subjectName} · ${time}` : time}</AppText>
+        <AppText role="heading" variant="cardTitle">
+          {title}
+        </AppText>
+        <AppText variant="detail" color="mutedText">
+          {subjectName ? `${subjectName} · ${time}` : time}
+        </AppText>
       </View>
-      <Banner tone="danger" icon={TriangleAlert}>{explanation}</Banner>
+      <Banner tone="danger" icon={TriangleAlert}>
+        {explanation}
+      </Banner>
     </>
   );
 }
@@ -45,6 +51,12 @@ export function ChangeIssueDetails({ issue }: { issue: ChangeIssue }): ReactNode
     if (code === 'forbidden' && issue.canRetry) {
       return t('syncIssues.noAccess');
     }
+    const isWorkUpdate =
+      change.type === 'action.transition' &&
+      ['in_progress', 'done'].includes(change.payload.status);
+    if (code === 'forbidden' && isWorkUpdate) {
+      return t('syncIssues.actionReassigned');
+    }
     const reason = t(`common.rejections.${code}`);
     const isInHistory = code === 'submission_locked' && change.type === 'submission.answer';
     return isInHistory ? `${reason} ${t('syncIssues.answersInHistory')}` : reason;
@@ -52,8 +64,18 @@ export function ChangeIssueDetails({ issue }: { issue: ChangeIssue }): ReactNode
 
   return (
     <>
-      <IssueHeading title={t(`syncIssues.changes.${change.type}`)} subjectName={issue.subjectName} at={change.updatedAt} explanation={getExplanation()} />
-      <ChangeList key={issue.id} event={{ ...content, at: change.updatedAt }} template={template} equipment={equipment} />
+      <IssueHeading
+        title={t(`syncIssues.changes.${change.type}`)}
+        subjectName={issue.subjectName}
+        at={change.updatedAt}
+        explanation={getExplanation()}
+      />
+      <ChangeList
+        key={issue.id}
+        event={{ ...content, at: change.updatedAt }}
+        template={template}
+        equipment={equipment}
+      />
       {content.note ? <AppText selectable>{content.note}</AppText> : null}
       <AnswerMedia value={content.media} />
     </>

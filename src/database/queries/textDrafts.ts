@@ -1,5 +1,5 @@
 import type { Photo } from '@rondel/domain';
-import { eq } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import { textDrafts } from '../deviceTables';
 import type { Executor } from '../LocalDatabase';
 
@@ -9,14 +9,22 @@ export interface TextDraft {
 }
 
 export async function findTextDraft(db: Executor, key: string): Promise<TextDraft | null> {
-  const [draft] = await db.select({ text: textDrafts.text, photo: textDrafts.photo }).from(textDrafts).where(eq(textDrafts.key, key));
+  const [draft] = await db
+    .select({ text: textDrafts.text, photo: textDrafts.photo })
+    .from(textDrafts)
+    .where(eq(textDrafts.key, key));
   return draft ?? null;
 }
 
-/** Saving an empty draft deletes it. */
-export async function saveTextDraft(db: Executor, key: string, draft: TextDraft): Promise<void> {
-  await db.delete(textDrafts).where(eq(textDrafts.key, key));
-  if (draft.text !== '' || draft.photo !== null) {
-    await db.insert(textDrafts).values({ key, ...draft });
-  }
+/** A draft that `update` leaves empty is deleted. */
+export async function updateTextDraft(
+  db: Executor,
+  key: string,
+  update: Partial<TextDraft>,
+): Promise<void> {
+  await db
+    .insert(textDrafts)
+    .values({ key, text: '', ...update })
+    .onConflictDoUpdate({ target: textDrafts.key, set: update });
+  await db.delete(textDrafts).where(and(eq(textDrafts.text, ''), isNull(textDrafts.photo)));
 }

@@ -7,8 +7,8 @@ export const en = {
   markAllRead: 'Mark all as read',
   emptyTitle: 'No notifications',
   emptyMessage: 'Assignments, deadlines and mentions will appear here.',
-  askTitle: 'Turn on alerts',
-  askMessage: 'Get a reminder before your work is due, even offline.',
+  askTitle: 'Allow alerts on this phone',
+  askMessage: 'Get deadline reminders, even offline.',
   deniedTitle: 'Alerts are blocked on this phone',
   deniedMessage: 'Your inbox still fills at each sync. Allow notifications in Settings.',
   kinds: {
@@ -34,8 +34,8 @@ export const fr: typeof en = {
   markAllRead: 'Tout marquer comme lu',
   emptyTitle: 'Aucune notification',
   emptyMessage: 'Les attributions, les échéances et les mentions apparaîtront ici.',
-  askTitle: 'Activer les alertes',
-  askMessage: 'Recevez un rappel avant chaque échéance, même hors ligne.',
+  askTitle: 'Autoriser les alertes sur ce téléphone',
+  askMessage: 'Recevez vos rappels, même hors ligne.',
   deniedTitle: 'Les alertes sont bloquées sur ce téléphone',
   deniedMessage:
     'Vos notifications arrivent toujours à chaque synchronisation. Autorisez les alertes dans les réglages.',

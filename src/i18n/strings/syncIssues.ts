@@ -12,7 +12,11 @@ export const en = {
       countersign: 'Countersignature not accepted',
       archive: 'Form not archived',
     },
-    action: { create: 'Action not raised', transition: 'Status not changed', update: 'Action not updated' },
+    action: {
+      create: 'Action not raised',
+      transition: 'Status not changed',
+      update: 'Action not updated',
+    },
     message: { create: 'Message not sent' },
     notification: { read: 'Notifications not marked as read' },
     favourite: { set: 'Favourite not saved' },
@@ -21,15 +25,22 @@ export const en = {
   },
   photoUpload: 'Photo not uploaded',
   signatureUpload: 'Signature image not uploaded',
-  answersInHistory: 'Answers that differ are kept in its History. Open the form to start a correction.',
+  answersInHistory:
+    'Answers that differ are kept in its History. Open the form to start a correction.',
   noAccess: 'You do not have access to this project. Ask your administrator, then try again.',
   fileMissing: 'The file is no longer on this phone. Open the item and add it again.',
   fileRefused: 'The server could not accept this file. Open the item and add it again.',
+  actionReassigned:
+    'This action was given to someone else. Anything you wrote is kept in its messages.',
   openAction: 'Open the action',
   dismiss: 'Dismiss',
   dismissTitle: 'Dismiss this item?',
   dismissMessage: 'It leaves this list without being sent. Copy anything you still need first.',
-  retryResults: { synced: 'Sent', local: 'Queued. It will be sent at the next sync.', conflict: 'The server still does not accept this.' },
+  retryResults: {
+    synced: 'Sent',
+    local: 'Queued. It will be sent at the next sync.',
+    conflict: 'The server still does not accept this.',
+  },
   emptyTitle: 'Nothing needs your attention',
   emptyMessage: 'If the server ever refuses a change, it waits here with everything you entered.',
 };
@@ -48,7 +59,11 @@ export const fr: typeof en = {
       countersign: 'Contresignature non acceptée',
       archive: 'Formulaire non archivé',
     },
-    action: { create: 'Action non créée', transition: 'Statut non modifié', update: 'Action non modifiée' },
+    action: {
+      create: 'Action non créée',
+      transition: 'Statut non modifié',
+      update: 'Action non modifiée',
+    },
     message: { create: 'Message non envoyé' },
     notification: { read: 'Notifications non marquées comme lues' },
     favourite: { set: 'Favori non enregistré' },
@@ -57,15 +72,25 @@ export const fr: typeof en = {
   },
   photoUpload: 'Photo non envoyée',
   signatureUpload: 'Image de signature non envoyée',
-  answersInHistory: 'Les réponses qui diffèrent sont conservées dans son historique. Ouvrez le formulaire pour le corriger.',
+  answersInHistory:
+    'Les réponses qui diffèrent sont conservées dans son historique. Ouvrez le formulaire pour le corriger.',
   noAccess: 'Vous n’avez pas accès à ce projet. Demandez à votre administrateur, puis réessayez.',
   fileMissing: 'Le fichier n’est plus sur ce téléphone. Ouvrez l’élément et ajoutez-le de nouveau.',
-  fileRefused: 'Le serveur n’a pas pu accepter ce fichier. Ouvrez l’élément et ajoutez-le de nouveau.',
+  fileRefused:
+    'Le serveur n’a pas pu accepter ce fichier. Ouvrez l’élément et ajoutez-le de nouveau.',
+  actionReassigned:
+    'Cette action a été confiée à quelqu’un d’autre. Ce que vous avez écrit reste dans ses messages.',
   openAction: 'Ouvrir l’action',
   dismiss: 'Ignorer',
   dismissTitle: 'Ignorer cet élément\u00A0?',
-  dismissMessage: 'Il quittera cette liste sans être envoyé. Copiez d’abord ce dont vous avez besoin.',
-  retryResults: { synced: 'Envoyé', local: 'En attente. L’envoi se fera à la prochaine synchronisation.', conflict: 'Le serveur refuse toujours cet élément.' },
+  dismissMessage:
+    'Il quittera cette liste sans être envoyé. Copiez d’abord ce dont vous avez besoin.',
+  retryResults: {
+    synced: 'Envoyé',
+    local: 'En attente. L’envoi se fera à la prochaine synchronisation.',
+    conflict: 'Le serveur refuse toujours cet élément.',
+  },
   emptyTitle: 'Rien à examiner',
-  emptyMessage: 'Si le serveur refuse une modification, elle attend ici avec tout ce que vous avez saisi.',
+  emptyMessage:
+    'Si le serveur refuse une modification, elle attend ici avec tout ce que vous avez saisi.',
 };
