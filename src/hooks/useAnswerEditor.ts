@@ -2,7 +2,8 @@ import type { Answers, Submission } from '@rondel/domain';
 import { useQueryClient } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { useStore } from 'zustand';
-import { readFormDetails } from '@/database/queries/formDetails';
+import type { FormDetails } from '@/database/queries/formDetails';
+import { findRecord } from '@/database/queries/records';
 import {
   type AnswerEditor,
   createAnswerEditorStore,
@@ -32,8 +33,11 @@ export function useAnswerEditor({ id, answers: storedAnswers }: Submission): Edi
       writeAnswer: async (fieldId, update, localEdit) => {
         await changes.saveAnswer(id, fieldId, update, localEdit);
         // The refetch after a commit cannot be awaited, and the old value would show until it ends.
-        const details = await database.runRead(db => readFormDetails(db, id));
-        queryClient.setQueryData([LOCAL_QUERY_KEY, ...getFormDetailsKey(id)], details);
+        const submission = await database.runRead(db => findRecord(db, 'submissions', id));
+        queryClient.setQueriesData<FormDetails | null>(
+          { queryKey: [LOCAL_QUERY_KEY, ...getFormDetailsKey(id)] },
+          details => details && submission && { ...details, submission },
+        );
       },
       onRejection: showWriteError,
     }),

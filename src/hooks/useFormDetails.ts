@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useId, useMemo } from 'react';
 import {
   buildFormDetails,
   type FormDetails,
@@ -23,7 +23,8 @@ export function getFormDetailsKey(submissionId: string): unknown[] {
 /** Reads the form from the phone, or else from the server. */
 export function useFormDetails(submissionId: string): FormDetailsResult {
   const localQuery = useLocalQuery({
-    key: getFormDetailsKey(submissionId),
+    // Each mount has its own cache entry, so a reopened form never shows outdated answers.
+    key: [...getFormDetailsKey(submissionId), useId()],
     read: db => readFormDetails(db, submissionId),
   });
   const isRemote = localQuery.data === null;

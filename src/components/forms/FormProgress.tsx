@@ -55,10 +55,15 @@ export function FormProgress({ form, sections, onJumpToNext }: FormProgressProps
           onPress={() => onJumpToNext(listIncompleteFields(form).map(({ field }) => field.id))}
           style={styles.jump}
         >
-          <AppText variant="detail" weight="semibold" color="brand" maxFontSizeMultiplier={1.2}>
+          <AppText
+            variant="detail"
+            weight="semibold"
+            color="secondaryText"
+            maxFontSizeMultiplier={1.2}
+          >
             {t('forms.nextUnanswered')}
           </AppText>
-          <ArrowDown size={16} color={colors.brand} />
+          <ArrowDown size={16} color={colors.secondaryText} />
         </Touchable>
       )}
     </Row>

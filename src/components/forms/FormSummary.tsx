@@ -16,6 +16,7 @@ import { IconLabel } from '../common/IconLabel';
 import { Row } from '../common/Row';
 import { SyncTag } from '../common/SyncTag';
 import { SubmissionStatusTag } from '../submissions/SubmissionStatusTag';
+import { SubmissionTime } from '../submissions/SubmissionTime';
 import { useFormContext } from './FormContext';
 import { FormEquipment } from './FormEquipment';
 import { ConflictBanner, ExcludedAnswersBanner } from './MergeBanners';
@@ -69,6 +70,7 @@ function StatusCard({ details }: SummaryProps): ReactNode {
       <ComplianceFigures details={details} />
       <Row isSpread canWrap>
         <PersonLabel details={details} />
+        <SubmissionTime summary={submission} />
       </Row>
     </Card>
   );
@@ -79,6 +81,10 @@ export function FormSummary({ details }: SummaryProps): ReactNode {
   const { submission, ancestors } = details;
   const { canEdit } = useFormContext();
   const { hasUnreviewedConflict } = useUnreviewedConflicts(details);
+  const inheritsEquipment =
+    submission.itemKey === '' &&
+    submission.equipmentId === null &&
+    ancestors.some(form => form.equipmentId !== null);
   return (
     <View style={styles.summary}>
       {!canEdit && <StatusCard details={details} />}
@@ -86,12 +92,13 @@ export function FormSummary({ details }: SummaryProps): ReactNode {
         <Row gap="md" canWrap>
           <IconLabel icon={FileText} label={formatReference(submission.id)} />
           {ancestors.length === 0 && <PersonLabel details={details} />}
+          {submission.dueAt !== null && <SubmissionTime summary={submission} />}
         </Row>
       )}
       <StatusBanners details={details} />
       <ExcludedAnswersBanner details={details} />
       {!hasUnreviewedConflict && <ConflictBanner details={details} />}
-      <FormEquipment equipmentId={submission.equipmentId} />
+      {!inheritsEquipment && <FormEquipment equipmentId={submission.equipmentId} />}
     </View>
   );
 }

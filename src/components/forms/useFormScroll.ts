@@ -89,6 +89,7 @@ export function useFormScroll(
       },
       onScrollBeginDrag: () => {
         chosenSectionId.current = undefined;
+        setHighlightedFieldId(undefined);
       },
       onViewableItemsChanged: ({ viewableItems }) => {
         const sectionIds = viewableItems.flatMap(({ item }) => item?.sectionId ?? []);

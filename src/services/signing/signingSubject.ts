@@ -11,7 +11,7 @@ import {
   type TemplateVersion,
 } from '@rondel/domain';
 import { eq } from 'drizzle-orm';
-import { NIL as NIL_ID } from 'uuid';
+import { NIL as NIL_ID, v4 as generateId } from 'uuid';
 import type { Executor } from '@/database/LocalDatabase';
 import {
   findRecord,
@@ -20,7 +20,7 @@ import {
   listRecordsById,
 } from '@/database/queries/records';
 import { submissions } from '@/database/recordTables';
-import { evaluateChange } from '../changes/evaluateChange';
+import { evaluateChanges } from '../changes/evaluateChanges';
 import type { SessionContext } from '../SessionContext';
 
 export interface SigningRequest {
@@ -102,15 +102,17 @@ async function readForms(
   });
 }
 
-/** Runs the signing handler on `form` without saving its result. */
+/** Runs the signing handler on `forms` without saving its result. */
 async function listPlannedActions(
   db: Executor,
   { user, clock, deviceId }: SigningContext,
-  form: SubjectForm,
+  forms: SubjectForm[],
 ): Promise<ActionItem[]> {
-  const input = buildSignatureInput('sign', form, { mediaId: NIL_ID, deviceId });
-  const { records } = await evaluateChange(db, user, buildChange(input, NIL_ID, clock.getNow()));
-  return records.actions ?? [];
+  const drawing = { mediaId: NIL_ID, deviceId };
+  const changes = forms.map(form =>
+    buildChange(buildSignatureInput('sign', form, drawing), generateId(), clock.getNow()),
+  );
+  return (await evaluateChanges(db, user, changes)).records.actions ?? [];
 }
 
 /** Returns null when the forms are not on this phone. */
@@ -129,12 +131,7 @@ export async function readSigningSubject(
     ...form,
     content: shownContent ?? form.content,
   }));
-  const plannedActions: ActionItem[] = [];
-  for (const form of forms) {
-    if (mode !== 'countersign' && listRuleMatches(template, form.content.answers).length > 0) {
-      plannedActions.push(...(await listPlannedActions(db, context, form)));
-    }
-  }
+  const plannedActions = mode === 'countersign' ? [] : await listPlannedActions(db, context, forms);
   return { mode, rootSubmissionId, template, forms, plannedActions };
 }
 
