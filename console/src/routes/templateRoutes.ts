@@ -8,6 +8,10 @@ export const templateRoutes: RouteObject[] = [
     },
   },
   {
+    path: 'templates/import',
+    lazy: { Component: async () => (await import('@console/pages/imports/ImportPage')).ImportPage },
+  },
+  {
     path: 'templates/:templateId',
     lazy: {
       Component: async () => (await import('@console/pages/builder/BuilderPage')).BuilderPage,

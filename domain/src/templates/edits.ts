@@ -1,33 +1,13 @@
-import { MAX_NAME_LENGTH } from '../limits.ts';
-import type {
-  ActionRule,
-  Condition,
-  Field,
-  FieldType,
-  Section,
-  TemplateContent,
-} from '../records/template.ts';
+import type { Condition, Field, FieldType, Section, TemplateContent } from '../records/template.ts';
 import { buildDefaultCondition } from './condition-support.ts';
 import { findField } from './fields.ts';
 
 // Every edit returns a new template and reuses the field objects that it did not change.
 
-const DEFAULT_DUE_DAYS = 3;
-
 /** The gap before `fields[index]` of a section. An `index` of `fields.length` is the section's end. */
 export interface FieldPosition {
   sectionId: string;
   index: number;
-}
-
-export function createRule(id: string, condition: Condition, actionTitle: string): ActionRule {
-  return {
-    id,
-    ...condition,
-    actionTitle: actionTitle.slice(0, MAX_NAME_LENGTH),
-    dueDays: DEFAULT_DUE_DAYS,
-    assigneeRole: 'operator',
-  };
 }
 
 export function mapFields(
@@ -41,12 +21,15 @@ export function mapFields(
   return { ...template, sections };
 }
 
-export function updateField(
+export function updateFields(
   template: TemplateContent,
-  fieldId: string,
+  fieldIds: string[],
   changes: Partial<Field>,
 ): TemplateContent {
-  return mapFields(template, field => (field.id === fieldId ? { ...field, ...changes } : field));
+  const changedIds = new Set(fieldIds);
+  return mapFields(template, field =>
+    changedIds.has(field.id) ? { ...field, ...changes } : field,
+  );
 }
 
 export function updateSection(
@@ -61,9 +44,17 @@ export function updateSection(
 }
 
 /** Drops the settings of the previous type. Rules stay, and are reported if they no longer fit. */
-export function convertField(field: Field, type: FieldType): Field {
-  const { id, label, required, helpText, visibleIf } = field;
-  return type === field.type ? field : { id, label, type, required, helpText, visibleIf };
+export function changeFieldTypes(
+  template: TemplateContent,
+  fieldIds: string[],
+  type: FieldType,
+): TemplateContent {
+  const changedIds = new Set(fieldIds);
+  return mapFields(template, field => {
+    const { id, label, required, helpText, visibleIf } = field;
+    const isChanged = changedIds.has(id) && field.type !== type;
+    return isChanged ? { id, label, type, required, helpText, visibleIf } : field;
+  });
 }
 
 export function findFieldPosition(
@@ -207,7 +198,7 @@ export function renameOption(
 ): TemplateContent {
   const options = [...(findField(template, fieldId)?.options ?? [])];
   const [previousText = ''] = options.splice(optionIndex, 1, text);
-  const renamed = updateField(template, fieldId, { options });
+  const renamed = updateFields(template, [fieldId], { options });
   if (previousText === '' || options.includes(previousText)) {
     return renamed;
   }

@@ -4,3 +4,4 @@ export * from './fields.ts';
 export * from './limits.ts';
 export * from './nesting.ts';
 export * from './problems.ts';
+export * from './rule-edits.ts';

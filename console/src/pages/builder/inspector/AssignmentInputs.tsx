@@ -1,13 +1,11 @@
 import { NumberInput, Select, SimpleGrid, Text } from '@mantine/core';
-import { type ActionRule, MAX_DUE_DAYS, ROLES } from '@rondel/domain';
+import { MAX_DUE_DAYS, ROLES, type RuleAssignment } from '@rondel/domain';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-export type Assignment = Pick<ActionRule, 'dueDays' | 'assigneeRole'>;
-
 interface AssignmentInputsProps {
-  assignment: Assignment;
-  onChange: (changes: Partial<Assignment>) => void;
+  assignment: RuleAssignment;
+  onChange: (changes: Partial<RuleAssignment>) => void;
 }
 
 export function AssignmentInputs({ assignment, onChange }: AssignmentInputsProps): ReactNode {

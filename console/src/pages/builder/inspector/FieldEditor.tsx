@@ -1,12 +1,10 @@
 import { ActionIcon, Select, Textarea, Tooltip } from '@mantine/core';
 import {
-  convertField,
+  changeFieldTypes,
   duplicateField,
   type Field,
   FIELD_TYPES,
-  type FieldType,
   listFields,
-  mapFields,
   MAX_TEXT_LENGTH,
   removeFields,
 } from '@rondel/domain';
@@ -59,12 +57,6 @@ export function FieldEditor({ field }: { field: Field }): ReactNode {
   const getMessage = useProblemMessages({ fieldId: field.id });
   const fields = listFields(draft);
 
-  function changeType(type: FieldType): void {
-    editDraft(current =>
-      mapFields(current, other => (other.id === field.id ? convertField(other, type) : other)),
-    );
-  }
-
   return (
     <Panel title={t('builder.field.heading')} actions={<FieldActions field={field} />}>
       <Textarea
@@ -80,7 +72,7 @@ export function FieldEditor({ field }: { field: Field }): ReactNode {
         data={FIELD_TYPES.map(type => ({ value: type, label: t(`builder.fieldTypes.${type}`) }))}
         maxDropdownHeight={320}
         value={field.type}
-        onChange={type => type && changeType(type)}
+        onChange={type => type && editDraft(current => changeFieldTypes(current, [field.id], type))}
       />
       <Textarea
         label={t('builder.field.helpText')}

@@ -4,7 +4,7 @@ import {
   MAX_NAME_LENGTH,
   MAX_OPTION_COUNT,
   renameOption,
-  updateField,
+  updateFields,
 } from '@rondel/domain';
 import { type ClipboardEvent, type ReactNode, useRef } from 'react';
 import { flushSync } from 'react-dom';
@@ -25,7 +25,7 @@ export function OptionsEditor({ field }: { field: Field }): ReactNode {
   const options = field.options ?? [];
 
   function setOptions(nextOptions: string[]): void {
-    editDraft(draft => updateField(draft, field.id, { options: nextOptions }));
+    editDraft(draft => updateFields(draft, [field.id], { options: nextOptions }));
   }
 
   function insertOption(index: number): void {

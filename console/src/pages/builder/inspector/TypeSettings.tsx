@@ -9,6 +9,7 @@ import {
   MAX_ITEMS_PER_FIELD,
   MAX_TEXT_LENGTH,
   MAX_UNIT_LENGTH,
+  setFailingValues,
 } from '@rondel/domain';
 import { Camera } from 'lucide-react';
 import type { ReactNode } from 'react';
@@ -30,7 +31,6 @@ function TernarySettings({ field }: TypeSettingsProps): ReactNode {
   const { t } = useTranslation();
   const { locale } = useFormatters();
   const { draft, editDraft } = useBuilder();
-  const applyChanges = useFieldUpdate(field.id);
   const failingAnswer = buildDefaultCondition(field).value;
   const hasFollowUp = listFields(draft).some(
     ({ type, visibleIf }) =>
@@ -49,7 +49,9 @@ function TernarySettings({ field }: TypeSettingsProps): ReactNode {
         label={t('builder.field.failingValue')}
         data={FAILING_VALUES.map(value => ({ value, label: t(`builder.failingValues.${value}`) }))}
         value={field.failingValue ?? 'no'}
-        onChange={failingValue => failingValue && applyChanges({ failingValue })}
+        onChange={value =>
+          value && editDraft(current => setFailingValues(current, [field.id], value))
+        }
       />
       {!hasFollowUp && (
         <Button variant="default" leftSection={<Camera size={16} />} onClick={addFollowUp}>

@@ -1,4 +1,4 @@
-import { type Field, updateField } from '@rondel/domain';
+import { type Field, updateFields } from '@rondel/domain';
 import { useBuilder } from '../BuilderContext';
 
 /** Returns a function that edits the field. Repeated edits of one property are one undo step. */
@@ -6,7 +6,7 @@ export function useFieldUpdate(fieldId: string): (changes: Partial<Field>) => vo
   const { editDraft } = useBuilder();
   return changes =>
     editDraft(
-      draft => updateField(draft, fieldId, changes),
+      draft => updateFields(draft, [fieldId], changes),
       `${fieldId}.${Object.keys(changes).join()}`,
     );
 }
