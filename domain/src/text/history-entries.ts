@@ -50,7 +50,7 @@ export function formatAnswerChange(
   };
 }
 
-/** Words the `events` that belong to one of `forms` or `actions`, and leaves out the others. */
+/** Words the `events` that belong to one of `forms` or `actions`, oldest first. */
 export function listHistoryEntries(
   { events, forms, actions }: HistorySource,
   locale: Locale,
@@ -60,14 +60,19 @@ export function listHistoryEntries(
   for (const { submission, title, template } of forms) {
     subjects.set(submission.id, { title, fields: indexFields(template) });
   }
-  return events.flatMap(event => {
+  // Events arrive in the order that phones synced, which is not the order of the work.
+  const sortedEvents = [...events].sort(
+    (first, second) => Date.parse(first.at) - Date.parse(second.at),
+  );
+  return sortedEvents.flatMap(event => {
     const subject = subjects.get(event.entityId);
     if (!subject) {
       return [];
     }
     const hasTwoAuthors = event.kind === 'conflict_resolved' || event.kind === 'answers_excluded';
     const getAuthorName = hasTwoAuthors ? formatters.getUserName : null;
-    const changes = event.changes.map(change => ({
+    // The title of a status change already names the new status.
+    const changes = (event.kind === 'status_changed' ? [] : event.changes).map(change => ({
       field: change.field,
       ...(hasAnswerChanges(event.kind)
         ? formatAnswerChange(change, subject.fields?.get(change.field), locale, getAuthorName)

@@ -26,6 +26,7 @@ function listMediaIds(data: ReportData): string[] {
   return [
     ...data.detail.submissions.flatMap(submission => listAnswerMediaIds(submission.answers)),
     ...data.detail.signatures.map(signature => signature.mediaId),
+    ...data.detail.messages.flatMap(message => message.photo?.mediaId ?? []),
   ];
 }
 

@@ -1,4 +1,4 @@
-import { and, desc, eq, gt, isNull, lt } from 'drizzle-orm';
+import { and, desc, eq, gt, gte, isNull, lt } from 'drizzle-orm';
 import { auditEvents } from '../database/schema/streams.js';
 import { submissions } from '../database/schema/submissions.js';
 import { hashAuditRow } from '../records/hashes.js';
@@ -63,8 +63,11 @@ export async function verifyChain(
     : { reason: 'event_altered', submissionId: null, sequence: previous.sequence };
 }
 
-/** Finds the first `signed` event whose form is no longer in the project. */
-export async function findMissingForm({ db, head }: VerificationContext): Promise<Mismatch | null> {
+/** Finds the first `signed` event from `firstSequence` on whose form is no longer in the project. */
+export async function findMissingForm(
+  { db, head }: VerificationContext,
+  firstSequence: number,
+): Promise<Mismatch | null> {
   const [event] = await db
     .select({ submissionId: auditEvents.entityId, sequence: auditEvents.sequence })
     .from(auditEvents)
@@ -75,6 +78,7 @@ export async function findMissingForm({ db, head }: VerificationContext): Promis
     .where(
       and(
         eq(auditEvents.streamId, head.id),
+        gte(auditEvents.sequence, firstSequence),
         eq(auditEvents.kind, 'signed'),
         isNull(submissions.id),
       ),

@@ -5,6 +5,7 @@ import {
   type Submission,
 } from '@rondel/domain';
 import { and, eq, gt, inArray, type SQL } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
 import { hash } from 'node:crypto';
 import { media } from '../database/schema/media.js';
 import { auditEvents } from '../database/schema/streams.js';
@@ -18,11 +19,14 @@ import type { Mismatch } from './verification.schemas.js';
 
 const FORM_BATCH_SIZE = 200;
 
+const parents = alias(submissions, 'parents');
+
 type Reason = Mismatch['reason'];
 
 interface StoredForm {
   submission: Submission;
   contentHash: string | null;
+  parentRootId: string | null;
   requiresCountersign: boolean | null;
   signatures: Signature[];
   /** The form's `signed` and `countersigned` events. */
@@ -37,11 +41,13 @@ async function readForms(
     .select({
       submission: recordColumns.submissions,
       contentHash: submissions.contentHash,
+      parentRootId: parents.rootSubmissionId,
       requiresCountersign: templateVersions.requiresCountersign,
     })
     .from(submissions)
     .leftJoin(templateVersions, isFormTemplate)
-    .where(condition)
+    .leftJoin(parents, eq(parents.id, submissions.parentSubmissionId))
+    .where(and(eq(submissions.projectId, head.id), condition))
     .orderBy(submissions.id)
     .limit(FORM_BATCH_SIZE);
   const ids = rows.map(row => row.submission.id);
@@ -77,10 +83,18 @@ function hasSignatureTrace({ submission, ...form }: StoredForm): boolean {
   );
 }
 
-function verifyContent({ submission, contentHash, events }: StoredForm): Reason | null {
+function verifyContent({
+  submission,
+  contentHash,
+  parentRootId,
+  events,
+}: StoredForm): Reason | null {
   const actualHash = hashSignedContent(submission);
   const chainedHash = events.find(event => event.kind === 'signed')?.contentHash;
-  return actualHash === contentHash && actualHash === chainedHash ? null : 'content_altered';
+  const isInParentTree = submission.rootSubmissionId === (parentRootId ?? submission.id);
+  return isInParentTree && actualHash === contentHash && actualHash === chainedHash
+    ? null
+    : 'content_altered';
 }
 
 function verifySignatures(form: StoredForm): Reason | null {
@@ -90,10 +104,10 @@ function verifySignatures(form: StoredForm): Reason | null {
     return event?.signatureHash === (signature && hashSignature(signature));
   });
   const lacksCountersignature =
-    form.requiresCountersign &&
-    form.submission.status === 'signed' &&
-    form.signatures.length < SIGNATURE_ROLES.length;
-  return areChained && !lacksCountersignature ? null : 'signature_altered';
+    form.requiresCountersign && form.signatures.length < SIGNATURE_ROLES.length;
+  const expectedStatus = lacksCountersignature ? 'submitted' : 'signed';
+  const hasExpectedStatus = [expectedStatus, 'archived'].includes(form.submission.status);
+  return areChained && hasExpectedStatus ? null : 'signature_altered';
 }
 
 async function verifyMedia(
@@ -122,10 +136,10 @@ async function verifyMedia(
   return null;
 }
 
-/** Verifies the content, signatures and media of the signed forms that match `condition`. */
+/** Verifies the content, signatures and media of the project's signed forms that match `condition`. */
 export async function verifyForms(
   context: VerificationContext,
-  condition: SQL,
+  condition?: SQL,
 ): Promise<Mismatch | null> {
   let forms: StoredForm[] = [];
   do {

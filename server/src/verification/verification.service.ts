@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, min } from 'drizzle-orm';
+import { and, eq, inArray, min, or, type SQL } from 'drizzle-orm';
 import { Database, READ_ONLY_SNAPSHOT } from '../database/database.js';
 import { requireRow } from '../database/queries.js';
 import { auditEvents, streams } from '../database/schema/streams.js';
@@ -9,7 +9,7 @@ import { readAvailableContent } from '../media/read-available-content.js';
 import { findMissingForm, verifyChain } from './chain-verification.js';
 import { verifyForms } from './form-verification.js';
 import type { VerificationContext } from './verification-context.js';
-import type { Mismatch, Verification } from './verification.schemas.js';
+import type { Verification } from './verification.schemas.js';
 
 @Injectable()
 export class VerificationService {
@@ -32,30 +32,28 @@ export class VerificationService {
         .where(and(eq(submissions.id, submissionId), eq(submissions.orgId, orgId)))
         .groupBy(submissions.id),
     );
-    return this.runVerification(
-      orgId,
-      projectId,
-      async context =>
-        (await verifyChain(context, firstSequence ?? 1)) ??
-        (await verifyForms(context, eq(submissions.rootSubmissionId, rootId))),
+    // Also follows parent ids, so that altering a nested form's root id does not hide it.
+    const childIds = this.database.db
+      .select({ id: submissions.id })
+      .from(submissions)
+      .where(and(eq(submissions.projectId, projectId), eq(submissions.parentSubmissionId, rootId)));
+    const isInTree = or(
+      eq(submissions.rootSubmissionId, rootId),
+      eq(submissions.parentSubmissionId, rootId),
+      inArray(submissions.parentSubmissionId, childIds),
     );
+    return this.runVerification(orgId, projectId, firstSequence ?? 1, isInTree);
   }
 
   verifyProject(orgId: string, projectId: string): Promise<Verification> {
-    return this.runVerification(
-      orgId,
-      projectId,
-      async context =>
-        (await verifyChain(context, 1)) ??
-        (await findMissingForm(context)) ??
-        (await verifyForms(context, eq(submissions.projectId, projectId))),
-    );
+    return this.runVerification(orgId, projectId, 1);
   }
 
   private runVerification(
     orgId: string,
     projectId: string,
-    findMismatch: (context: VerificationContext) => Promise<Mismatch | null>,
+    firstSequence: number,
+    formCondition?: SQL,
   ): Promise<Verification> {
     return this.database.runTransaction(async db => {
       const verifiedAt = new Date().toISOString();
@@ -72,12 +70,16 @@ export class VerificationService {
         pendingMediaCount: 0,
         eventCount: 0,
       };
-      const mismatch = await findMismatch({
+      const context: VerificationContext = {
         db,
         head,
         counts,
         readFile: row => readAvailableContent(this.mediaService, row),
-      });
+      };
+      const mismatch =
+        (await verifyChain(context, firstSequence)) ??
+        (await findMissingForm(context, firstSequence)) ??
+        (await verifyForms(context, formCondition));
       return {
         ...counts,
         mismatch,

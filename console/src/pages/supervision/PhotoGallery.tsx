@@ -6,6 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { MediaImage } from './MediaImage';
 import classes from './Records.module.css';
 
+const THUMBNAIL_HEIGHT_PX = 140;
+
 function Markup({ photo }: { photo: Photo }): ReactNode {
   const { t } = useTranslation();
   const pathData = photo.markupPaths?.join(' ');
@@ -103,7 +105,14 @@ export function PhotoGallery({ photos, alt }: PhotoGalleryProps): ReactNode {
             setIsOpen(true);
           }}
         >
-          <MediaImage mediaId={photo.mediaId} alt={alt} w={160} h={120}>
+          <MediaImage
+            mediaId={photo.mediaId}
+            alt={alt}
+            w={(THUMBNAIL_HEIGHT_PX * photo.width) / photo.height}
+            h={THUMBNAIL_HEIGHT_PX}
+            miw={100}
+            maw={260}
+          >
             <Markup photo={photo} />
           </MediaImage>
         </UnstyledButton>

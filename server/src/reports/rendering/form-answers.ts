@@ -19,14 +19,12 @@ import {
 } from './blocks.js';
 import { buildText } from './fonts.js';
 import { buildNestedSignatures } from './form-signatures.js';
-import { buildPhoto, buildSignatureImage } from './image-blocks.js';
+import { buildPhotoLines, buildSignatureImage } from './image-blocks.js';
 import type { RenderContext } from './render-context.js';
 import { buildFormStatus } from './status-texts.js';
 
 const COLUMN_WIDTHS = [48, 37, 15];
 const INDENT_PT = 10;
-const PHOTOS_PER_ROW = 3;
-const PHOTO_EDGE_PT = 158;
 
 type Row = TableCell[];
 
@@ -36,17 +34,6 @@ function buildWideRow(depth: number, stack: Content[], fillColor?: string): Row 
     [{ stack, marginLeft: depth * INDENT_PT }],
     fillColor,
   );
-}
-
-function buildPhotoRows(context: RenderContext, entry: OutlineEntry, depth: number): Row[] {
-  const photos = getPhotos(entry.value);
-  return Array.from({ length: Math.ceil(photos.length / PHOTOS_PER_ROW) }, (_, rowIndex) => {
-    const columns = photos
-      .slice(rowIndex * PHOTOS_PER_ROW, (rowIndex + 1) * PHOTOS_PER_ROW)
-      .map(photo => ({ width: PHOTO_EDGE_PT, stack: [buildPhoto(context, photo, PHOTO_EDGE_PT)] }));
-    const label = rowIndex === 0 ? buildText(entry.field.label, { marginBottom: 4 }) : [];
-    return buildWideRow(depth, [label, { columns, columnGap: 6, marginBottom: 2 }]);
-  });
 }
 
 function buildAnswer(
@@ -105,7 +92,9 @@ function buildItemRows(context: RenderContext, item: FormOutline, depth: number)
 function buildEntryRows(context: RenderContext, entry: OutlineEntry, depth: number): Row[] {
   const { field, value, result, items } = entry;
   if (getPhotos(value).length > 0) {
-    return buildPhotoRows(context, entry, depth);
+    return buildPhotoLines(context, field.label, getPhotos(value)).map(line =>
+      buildWideRow(depth, line),
+    );
   }
   const resultText = result ? context.strings.results[result] : '';
   const answerRow: Row = [

@@ -142,6 +142,9 @@ export function buildFormReport(context: RenderContext, data: FormReportData): R
   const checks = summarizeOutlineChecks(outline);
   const actions = listOutlineActions(outline, detail.actions).map(action => ({
     ...action,
+    photos: detail.messages.flatMap(({ targetId, photo }) =>
+      targetId === action.id && photo ? photo : [],
+    ),
     assigneeName: userNames.get(action.assigneeId ?? '') ?? null,
     equipment: detail.equipment.find(({ id }) => id === action.equipmentId) ?? null,
   }));

@@ -1,7 +1,11 @@
 import { getMarkupLayers, LIGHT_PALETTE, type Photo } from '@rondel/domain';
 import type { Content } from 'pdfmake/interfaces.js';
 import { SMALL_TEXT } from './blocks.js';
+import { buildText } from './fonts.js';
 import type { RenderContext } from './render-context.js';
+
+const PHOTOS_PER_LINE = 3;
+const PHOTO_EDGE_PT = 158;
 
 interface Size {
   width: number;
@@ -40,16 +44,34 @@ function buildMarkupSvg(photo: Photo, paths: string[]): string {
     <g fill="none" stroke-linecap="round" stroke-linejoin="round">${layers.join('')}</g></svg>`;
 }
 
-/** Fits `photo` into a square of `edge` points and draws its mark-up over it. */
-export function buildPhoto(context: RenderContext, photo: Photo, edge: number): Content {
+/** Draws the mark-up over the image. */
+function buildPhoto(context: RenderContext, photo: Photo): Content {
+  const box = { width: PHOTO_EDGE_PT, height: PHOTO_EDGE_PT };
   const { mediaId, markupPaths = [] } = photo;
   const image = context.images.get(mediaId);
   if (!image) {
-    return buildPlaceholder(context, mediaId, { width: edge, height: edge * 0.72 });
+    return buildPlaceholder(context, mediaId, fitSize(photo, box));
   }
-  const size = fitSize(image, { width: edge, height: edge });
+  const size = fitSize(image, box);
   const markup = { svg: buildMarkupSvg(photo, markupPaths), ...size, marginTop: -size.height };
   return [{ image: mediaId, ...size }, markupPaths.length > 0 ? markup : []];
+}
+
+/** Returns the content of one table row for each line of photos. The first carries `label`. */
+export function buildPhotoLines(
+  context: RenderContext,
+  label: string,
+  photos: Photo[],
+): Content[][] {
+  return Array.from({ length: Math.ceil(photos.length / PHOTOS_PER_LINE) }, (_, index) => {
+    const columns = photos
+      .slice(index * PHOTOS_PER_LINE, (index + 1) * PHOTOS_PER_LINE)
+      .map(photo => ({ width: PHOTO_EDGE_PT, stack: [buildPhoto(context, photo)] }));
+    return [
+      index === 0 ? buildText(label, { marginBottom: 4 }) : [],
+      { columns, columnGap: 6, marginBottom: 2 },
+    ];
+  });
 }
 
 export function buildSignatureImage(
