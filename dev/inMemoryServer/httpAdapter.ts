@@ -52,10 +52,8 @@ function buildErrorReply(error: unknown): Reply {
 
 /** Bodies pass through JSON, so a client never shares an object with the server. */
 async function encodeBody({ body }: Reply, config: InternalAxiosRequestConfig): Promise<unknown> {
-  if (body instanceof Blob) {
-    return config.responseType === 'arraybuffer' ? body.arrayBuffer() : body;
-  }
-  return body ? JSON.stringify(body) : '';
+  const content = body instanceof Blob ? body : (JSON.stringify(body) ?? '');
+  return config.responseType === 'arraybuffer' ? new Blob([content]).arrayBuffer() : content;
 }
 
 export function createHttpAdapter(routes: Routes): AxiosAdapter {

@@ -3,6 +3,7 @@ import type { SqliteConnection, SqliteDriver } from '@/platform/sqlite';
 import { Emitter } from '@/utils/Emitter';
 import { SerialQueue } from '@/utils/SerialQueue';
 import { migrateDatabase } from './migrate';
+import migrations from './migrations/statements.json';
 
 /** Valid only inside the `runRead` or `runWrite` callback that received it. */
 export type Executor = SqliteRemoteDatabase;
@@ -29,7 +30,7 @@ export class LocalDatabase {
       await connection.executeQuery('pragma journal_mode = wal', []);
       // A committed answer must survive a battery that dies.
       await connection.executeQuery('pragma synchronous = full', []);
-      await migrateDatabase(connection);
+      await migrateDatabase(connection, migrations);
     } catch (error) {
       await connection.closeDatabase();
       throw error;
@@ -44,11 +45,16 @@ export class LocalDatabase {
 
   /** Runs `write` in a transaction. It must not call `runRead` or `runWrite`. */
   async runWrite<Result>(write: (db: Executor) => PromiseLike<Result>): Promise<Result> {
-    const result = await this.queue.enqueueTask(() =>
-      this.executor.transaction(async () => write(this.executor)),
-    );
+    const result = await this.runSilentWrite(write);
     this.commits.emit();
     return result;
+  }
+
+  /** Like `runWrite` without emitting on `commits`, for data that no visible query reads. */
+  runSilentWrite<Result>(write: (db: Executor) => PromiseLike<Result>): Promise<Result> {
+    return this.queue.enqueueTask(() =>
+      this.executor.transaction(async () => write(this.executor)),
+    );
   }
 
   closeDatabase(): Promise<void> {

@@ -1,8 +1,10 @@
 import type { SqliteConnection } from '@/platform/sqlite';
-import migrations from './migrations/statements.json';
 
 /** Applies each pending migration in its own transaction. `user_version` counts the applied ones. */
-export async function migrateDatabase(connection: SqliteConnection): Promise<void> {
+export async function migrateDatabase(
+  connection: SqliteConnection,
+  migrations: string[][],
+): Promise<void> {
   const rows = await connection.executeQuery('pragma user_version', []);
   const appliedCount = Number(rows[0]?.[0]);
   for (const [index, statements] of migrations.entries()) {

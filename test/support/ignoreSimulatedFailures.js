@@ -2,7 +2,9 @@
 const logWarning = console.warn;
 console.warn = (message, ...details) => {
   if (
-    !/^(AxiosError|Error: (Simulated|Auth session ended|Media is still uploading))/.test(message)
+    !/^(AxiosError|CanceledError|Error: (Simulated|Auth session ended|Media is still uploading))/.test(
+      message,
+    )
   ) {
     logWarning(message, ...details);
   }

@@ -42,9 +42,9 @@ export class StreamWriter {
     orgId: string,
     work: (lockStream: LockProject) => Promise<Result>,
   ): Promise<Result> {
-    const changedStreamIds: string[] = [];
+    const lockedStreams = new Map<string, Stream>();
+    let hasWrites = false;
     const result = await this.database.runTransaction(async db => {
-      const lockedStreams = new Map<string, Stream>();
       const workResult = await work(async streamId => {
         const stream =
           lockedStreams.get(streamId) ?? (await Stream.acquireLock(db, orgId, streamId));
@@ -53,12 +53,15 @@ export class StreamWriter {
       });
       for (const stream of lockedStreams.values()) {
         if (await stream.flushWrites()) {
-          changedStreamIds.push(stream.id);
+          hasWrites = true;
         }
       }
       return workResult;
     });
-    this.notifier.announceChanges(changedStreamIds);
+    if (hasWrites) {
+      // A phone that has just gained a project listens only to the organisation's stream, changed or not.
+      this.notifier.announceChanges([...lockedStreams.keys()]);
+    }
     return result;
   }
 }

@@ -1,0 +1,46 @@
+import type { AuditKind, TemplateContent } from '@rondel/domain';
+import { buildField, buildRule, buildTemplateContent } from '@rondel/domain/testing';
+import { outbox } from '@/database/syncTables';
+import { createTeam } from './createTeam';
+import type { TestPhone } from './TestPhone';
+
+/** Returns a team whose operator has synced an empty draft. Answering `seal` with No raises an action. */
+export async function openDraft(overrides: Partial<TemplateContent> = {}) {
+  const fields = [
+    buildField({ id: 'seal', type: 'ternary', required: false }),
+    buildField({ id: 'pressure', type: 'number', required: false }),
+    buildField({ id: 'note', type: 'text', required: false }),
+    buildField({ id: 'photos', type: 'photo', required: false }),
+  ];
+  const team = createTeam(buildTemplateContent({ fields, rules: [buildRule()], ...overrides }));
+  const phone = await team.openPhone(team.operator);
+  const form = await phone.createForm(team);
+  await phone.syncNow();
+  const { store } = team.server;
+  return {
+    team,
+    phone,
+    form,
+    store,
+    getServerForm: () => store.getRecord('submissions', form.id),
+    listServerHistory: (kind: AuditKind) =>
+      store
+        .listRecords('auditEvents')
+        .filter(event => event.kind === kind)
+        .flatMap(event => event.changes),
+  };
+}
+
+export async function syncInOrder(...phones: TestPhone[]) {
+  for (const phone of phones) {
+    await phone.syncNow();
+  }
+}
+
+export function listOutboxRows(phone: TestPhone) {
+  return phone.session.database.runRead(db => db.select().from(outbox));
+}
+
+export async function getSyncState(phone: TestPhone, id: string) {
+  return (await phone.readSyncSummary()).syncStates[id] ?? 'synced';
+}
