@@ -27,3 +27,14 @@ export async function startForm(phone: Phone, templateName = 'Pump inspection') 
 export async function openForm(phone: Phone, text = 'Pump inspection') {
   await getFormCards(phone).filter({ hasText: text }).first().click();
 }
+
+/** From the Search tab or a project's search. */
+export async function searchForms(phone: Phone, text: string) {
+  await phone.getInput('Form name, reference or equipment').fill(text);
+}
+
+/** From a project. */
+export async function openResource(phone: Phone, name: 'Documents' | 'Equipment') {
+  await phone.getButton(/^Documents and equipment/).click();
+  await phone.screen.getByRole('dialog').getByRole('button', { name }).click();
+}

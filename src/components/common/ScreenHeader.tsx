@@ -47,6 +47,7 @@ export function ScreenHeader({
             role="heading"
             variant={isStack ? 'header' : 'title'}
             numberOfLines={2}
+            style={styles.title}
             maxFontSizeMultiplier={1.4}
           >
             {title}
@@ -86,5 +87,7 @@ const useStyles = createStyles(({ colors }) => ({
     marginHorizontal: -Spacing.xs,
   },
   titles: { flex: 1, paddingHorizontal: Spacing.xs },
+  // A capital J extends left of its text box, where it would be clipped.
+  title: { marginLeft: -Spacing.xs, paddingLeft: Spacing.xs },
   indented: { paddingLeft: Spacing.sm },
 }));

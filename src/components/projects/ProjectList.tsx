@@ -1,50 +1,48 @@
 import Factory from 'lucide-react-native/icons/factory';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { SectionList, StyleSheet, View } from 'react-native';
 import { Spacing } from '@/constants/layout';
 import type { ProjectOverview } from '@/database/queries/projects';
 import { useFavouriteProjectIds } from '@/hooks/useProjects';
+import { useSyncNow } from '@/hooks/useSync';
 import { EmptyState } from '../common/EmptyState';
-import { RecordList } from '../common/RecordList';
 import { SectionHeader } from '../common/SectionHeader';
 import { HomeTiles } from './HomeTiles';
 import { ProjectCard } from './ProjectCard';
 
-type ProjectRow =
-  | { type: 'header'; id: 'favourites' | 'allProjects' }
-  | { type: 'project'; id: string; overview: ProjectOverview; isFavourite: boolean };
-
+/** Not a `RecordList`: starring moves a card, and recycled views would keep their old focus order. */
 export function ProjectList({ overviews }: { overviews: ProjectOverview[] }): ReactNode {
   const { t } = useTranslation();
+  const sync = useSyncNow();
   const favouriteIds = useFavouriteProjectIds();
-
-  const buildSection = (isFavourite: boolean): ProjectRow[] => {
-    const rows = overviews
-      .filter(({ project }) => favouriteIds.includes(project.id) === isFavourite)
-      .map((overview): ProjectRow => ({
-        type: 'project',
-        id: overview.project.id,
-        overview,
-        isFavourite,
-      }));
-    return rows.length === 0
-      ? []
-      : [{ type: 'header', id: isFavourite ? 'favourites' : 'allProjects' }, ...rows];
-  };
+  const isFavourite = ({ project }: ProjectOverview): boolean => favouriteIds.includes(project.id);
+  const sections = [
+    { key: 'favourites', title: t('projects.favourites'), data: overviews.filter(isFavourite) },
+    {
+      key: 'others',
+      title: t('projects.allProjects'),
+      data: overviews.filter(overview => !isFavourite(overview)),
+    },
+  ];
 
   return (
-    <RecordList
-      data={[...buildSection(true), ...buildSection(false)]}
-      keyExtractor={row => row.id}
-      getItemType={row => row.type}
-      renderItem={({ item: row }) =>
-        row.type === 'header' ? (
-          <SectionHeader title={t(`projects.${row.id}`)} />
-        ) : (
-          <ProjectCard overview={row.overview} isFavourite={row.isFavourite} />
-        )
-      }
+    <SectionList
+      sections={sections.filter(section => section.data.length > 0)}
+      keyExtractor={overview => overview.project.id}
+      renderSectionHeader={({ section }) => (
+        <View style={styles.row}>
+          <SectionHeader title={section.title} />
+        </View>
+      )}
+      renderItem={({ item }) => (
+        <View style={styles.row}>
+          <ProjectCard overview={item} isFavourite={isFavourite(item)} />
+        </View>
+      )}
+      stickySectionHeadersEnabled={false}
+      refreshing={sync.isPending}
+      onRefresh={() => sync.mutate()}
       contentContainerStyle={styles.content}
       ListHeaderComponent={overviews.length > 0 ? HomeTiles : null}
       ListEmptyComponent={
@@ -58,4 +56,7 @@ export function ProjectList({ overviews }: { overviews: ProjectOverview[] }): Re
   );
 }
 
-const styles = StyleSheet.create({ content: { padding: Spacing.lg, paddingTop: Spacing.xs } });
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: Spacing.lg, paddingVertical: Spacing.xs },
+  row: { paddingBottom: Spacing.md },
+});
