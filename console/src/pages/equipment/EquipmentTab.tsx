@@ -27,6 +27,7 @@ import { Tag } from '@console/components/Tag';
 import { Toolbar } from '@console/components/Toolbar';
 import { useTableState } from '@console/hooks/useTableState';
 import { useProjectContext } from '../projects/useProjectContext';
+import { buildActionsPath, buildFormsPath } from '../supervision/listPaths';
 import { EquipmentDialog } from './EquipmentDialog';
 import { PasteEquipmentDialog } from './PasteEquipmentDialog';
 
@@ -44,7 +45,7 @@ function EquipmentMenu({
   const navigate = useNavigate();
   const update = useMutation(updateEquipmentMutation());
   const { id, projectId, isRetired } = equipment;
-  const filter = new URLSearchParams({ projectId, equipmentId: id }).toString();
+  const filter = { projectId, equipmentId: id };
   return (
     <RowActionsMenu
       name={equipment.tag}
@@ -53,12 +54,12 @@ function EquipmentMenu({
         {
           label: t('equipment.showForms'),
           icon: FileText,
-          onSelect: () => navigate(`/forms?${filter}`),
+          onSelect: () => navigate(buildFormsPath(filter)),
         },
         {
           label: t('equipment.showActions'),
           icon: ListChecks,
-          onSelect: () => navigate(`/actions?${filter}`),
+          onSelect: () => navigate(buildActionsPath(filter)),
         },
         {
           label: t(isRetired ? 'equipment.restore' : 'equipment.retire'),
