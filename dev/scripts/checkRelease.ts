@@ -7,6 +7,8 @@ import { relative, sep } from 'node:path';
 const PLATFORMS = ['android', 'ios'] as const;
 type Platform = (typeof PLATFORMS)[number];
 
+/** The bundle:* scripts set RONDEL_API_URL to this value. */
+const PLACEHOLDER_API_URL = 'https://rondel.example.com';
 const HERMES_COMPILERS: Partial<Record<NodeJS.Platform, string>> = {
   darwin: 'osx-bin/hermesc',
   linux: 'linux64-bin/hermesc',
@@ -36,6 +38,14 @@ function checkSources(platform: Platform): void {
     `The bundle contains dev code: platform=${platform}, paths=${devPaths}`,
   );
   console.log(`${platform}: ${paths.length} modules, none from dev/ or the tests`);
+}
+
+function checkApiUrl(platform: Platform): void {
+  const bundle = readFileSync(`build/${platform}/index.js`, 'utf8');
+  assert(
+    bundle.includes(PLACEHOLDER_API_URL),
+    `RONDEL_API_URL is not inlined: platform=${platform}`,
+  );
 }
 
 function compileBytecode(platform: Platform): void {
@@ -98,6 +108,7 @@ function checkNativeLibraries(): void {
 
 for (const platform of PLATFORMS) {
   checkSources(platform);
+  checkApiUrl(platform);
   compileBytecode(platform);
 }
 checkNativeLibraries();

@@ -6,6 +6,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useMediaUri } from '@/hooks/useMedia';
 import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
 import { Row } from '../common/Row';
@@ -24,6 +25,21 @@ export interface PhotoViewerProps {
   /** Without it the viewer is read-only. */
   onChange?: (update: PhotoListUpdate) => void;
   onClose: () => void;
+}
+
+function MarkupButton({ photo, onPress }: { photo: Photo; onPress: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const { status } = useMediaUri(photo.mediaId, 'photo');
+  return (
+    <Button
+      variant="secondary"
+      icon={PenLine}
+      label={t('media.markup.title')}
+      isDisabled={status !== 'ready'}
+      onPress={onPress}
+      style={styles.button}
+    />
+  );
 }
 
 export function PhotoViewer({
@@ -106,13 +122,7 @@ export function PhotoViewer({
               onPress={() => removePhoto(currentPhoto)}
               style={styles.button}
             />
-            <Button
-              variant="secondary"
-              icon={PenLine}
-              label={t('media.markup.title')}
-              onPress={() => markUpPhoto(currentPhoto)}
-              style={styles.button}
-            />
+            <MarkupButton photo={currentPhoto} onPress={() => markUpPhoto(currentPhoto)} />
           </Row>
         )
       }

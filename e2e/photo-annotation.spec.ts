@@ -1,0 +1,58 @@
+import { buildField, buildTemplateContent } from '@rondel/domain/testing';
+import { extractImages, getDocumentProxy } from 'unpdf';
+import { expect, test } from './support/fixtures';
+import { signForm } from './support/formScreens';
+import { buildJpeg, drawMark, getThumbnails, pickFromGallery } from './support/photoScreens';
+import { openProject, startForm } from './support/projectScreens';
+import { downloadReport, openConsoleForm } from './support/reports';
+import { listServerForms } from './support/serverRecords';
+
+const MARK_SELECTOR = 'path[stroke="#FF2D20"]';
+
+test('shows an upright, marked-up photo on the phone, in the console and in the report', async ({
+  organisation,
+  openPhone,
+  consolePage,
+}) => {
+  const fields = [buildField({ id: 'photos', label: 'Seal photos', type: 'photo' })];
+  const { operator, project } = await organisation.createTeam(buildTemplateContent({ fields }));
+  const phone = await openPhone(operator);
+  await openProject(phone);
+  await startForm(phone);
+  await pickFromGallery(phone, [await buildJpeg({ width: 4000, height: 3000, orientation: 6 })]);
+
+  await getThumbnails(phone).click();
+  await phone.getButton('Mark up').click();
+  await drawMark(phone, 'Draw', [
+    [0.2, 0.2],
+    [0.5, 0.1],
+    [0.8, 0.2],
+  ]);
+  await drawMark(phone, 'Arrow', [
+    [0.2, 0.9],
+    [0.5, 0.5],
+  ]);
+  await drawMark(phone, 'Arrow', [
+    [0.8, 0.9],
+    [0.6, 0.5],
+  ]);
+  await phone.getButton('Undo').click();
+  await phone.getButton('Save').click();
+  await phone.getButton('Close').click();
+  await expect(getThumbnails(phone).locator(MARK_SELECTOR)).toHaveCount(2);
+  await signForm(phone);
+  await expect.poll(() => listServerForms(project.id)).toMatchObject([{ status: 'signed' }]);
+
+  await openConsoleForm(consolePage, 'Pump inspection');
+  const consoleMarkup = consolePage.locator('svg[viewBox="0 0 1200 1600"]').first();
+  await expect(consoleMarkup.locator(MARK_SELECTOR)).toHaveAttribute(
+    'd',
+    /^M240 320Q.*M240 1440L600 800/,
+  );
+
+  const report = await getDocumentProxy(await downloadReport(consolePage));
+  const images = await extractImages(report, 1);
+  const { argsArray } = await (await report.getPage(1)).getOperatorList();
+  expect(images.map(({ width, height }) => (width / height).toFixed(2))).toContain('0.75');
+  expect(argsArray.flat()).toContain('#ff2d20');
+});
