@@ -26,6 +26,8 @@ export function useFormDetails(submissionId: string): FormDetailsResult {
     // Each mount has its own cache entry, so a reopened form never shows outdated answers.
     key: [...getFormDetailsKey(submissionId), useId()],
     read: db => readFormDetails(db, submissionId),
+    // The entry expires while another screen covers this one, which must not unmount the form.
+    keepsPreviousData: true,
   });
   const isRemote = localQuery.data === null;
   const remoteQuery = useRemoteSubmission(submissionId, isRemote);

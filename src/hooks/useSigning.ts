@@ -1,5 +1,5 @@
 import type { ActionItem } from '@rondel/domain';
-import type { UseQueryResult } from '@tanstack/react-query';
+import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useId } from 'react';
 import { listRecordsById } from '@/database/queries/records';
 import {
@@ -9,7 +9,8 @@ import {
   type SigningRequest,
   type SigningSubject,
 } from '@/services/signing/signingSubject';
-import { useLocalQuery } from './useLocalQuery';
+import { getFormDetailsKey } from './useFormDetails';
+import { LOCAL_QUERY_KEY, useLocalQuery } from './useLocalQuery';
 import { useSession } from './useSession';
 
 /** Reads the forms once for each mount, so that a sync cannot change what the user is signing. */
@@ -35,10 +36,20 @@ export function useHasSubjectChanged(subject: SigningSubject): boolean {
 /** Returns a function that signs all the forms of a subject, or none. */
 export function useSignatureWriter(): (subject: SigningSubject, mediaId: string) => Promise<void> {
   const { changes, deviceId } = useSession();
-  return ({ mode, forms }, mediaId) =>
-    changes.submitChanges(
+  const queryClient = useQueryClient();
+  return async ({ mode, forms }, mediaId) => {
+    await changes.submitChanges(
       forms.map(form => buildSignatureInput(mode, form, { mediaId, deviceId })),
     );
+    // The covered form screen is refreshed now, so that it never reappears with its signed answers editable.
+    const { id, parentSubmissionId } = forms[0]?.submission ?? {};
+    const coveredFormId = mode === 'sign_items' ? parentSubmissionId : id;
+    if (coveredFormId) {
+      await queryClient.refetchQueries({
+        queryKey: [LOCAL_QUERY_KEY, ...getFormDetailsKey(coveredFormId)],
+      });
+    }
+  };
 }
 
 /** The stored actions of a signed `subject`, whose assignees the server may since have replaced. */

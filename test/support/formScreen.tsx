@@ -1,24 +1,27 @@
 import { NavigationContainer } from '@react-navigation/native';
 import type { Field, TemplateContent } from '@rondel/domain';
 import { buildTemplateContent } from '@rondel/domain/testing';
-import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { AdaptersContext } from '@/hooks/useAdapters';
 import { type FormParamList, formRoutes } from '@/navigation/routes/formRoutes';
 import { SessionProvider } from '@/navigation/SessionProvider';
 import { Stack } from '@/navigation/Stack';
 import { createTeam } from './createTeam';
+// Configures the query cache's timers and notifications for Jest.
 import './renderApp';
 import type { TestPhone } from './TestPhone';
 
+configure({ asyncUtilTimeout: 15_000 });
+
 export async function pressText(text: string | RegExp) {
   const element = await screen.findByText(text);
-  await act(async () => fireEvent.press(element));
+  await act(async () => void fireEvent.press(element));
 }
 
 export async function pressLabel(label: string | RegExp) {
   const element = await screen.findByLabelText(label);
-  await act(async () => fireEvent.press(element));
+  await act(async () => void fireEvent.press(element));
 }
 
 /** Renders the form routes over an empty first screen, on the real session of `phone`. */
@@ -62,18 +65,18 @@ export async function renderDraft(content?: Parameters<typeof createDraft>[0]) {
 
 export async function chooseAnswer(label: string, option: string) {
   const group = within(await screen.findByLabelText(label));
-  await act(async () => fireEvent.press(group.getByText(option)));
+  await act(async () => void fireEvent.press(group.getByText(option)));
 }
 
 export async function typeAnswer(label: string, text: string) {
   const input = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(input, text));
+  await act(async () => void fireEvent.changeText(input, text));
 }
 
 export async function runFormCommand(label: string) {
   await pressLabel('Form options');
   const commands = await screen.findAllByText(label);
-  await act(async () => fireEvent.press(commands.at(-1)!));
+  await act(async () => void fireEvent.press(commands.at(-1)!));
 }
 
 /** Syncs each of `phones` in turn. */

@@ -71,7 +71,13 @@ export function FormProgress({ form, sections, onJumpToNext }: FormProgressProps
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: TOUCH_TARGET_SIZE, marginTop: -Spacing.md, marginBottom: -Spacing.sm },
+  // The row is as tall as a touch target and overlaps its neighbours, so it lets their taps through.
+  row: {
+    minHeight: TOUCH_TARGET_SIZE,
+    marginTop: -Spacing.md,
+    marginBottom: -Spacing.sm,
+    pointerEvents: 'box-none',
+  },
   bar: { flex: 1 },
   jump: {
     minHeight: TOUCH_TARGET_SIZE,

@@ -1,5 +1,5 @@
 import { type FormContent, listVisibleSections } from '@rondel/domain';
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
@@ -50,11 +50,11 @@ export function FormView({ details, edits, requestedFieldId }: FormViewProps): R
     ],
     [actions, canEdit, sections, t],
   );
-  const resumedFieldId = findLastEditedFieldId(submission, useCurrentUser().id);
-  const scroll = useFormScroll(rows, {
-    requestedFieldId,
-    resumedFieldId: canEdit ? resumedFieldId : undefined,
-  });
+  const userId = useCurrentUser().id;
+  const [resumedFieldId] = useState(() =>
+    canEdit ? findLastEditedFieldId(submission, children, userId) : undefined,
+  );
+  const scroll = useFormScroll(rows, { requestedFieldId, resumedFieldId });
   const { submitForm, isSubmitAttempted } = useSubmitForm(
     submission,
     form,

@@ -46,13 +46,21 @@ export function findNextFieldId(
     .find(fieldId => candidateIds.has(fieldId));
 }
 
-/** Returns the field that `userId` edited last, on any of their phones. */
+/** Returns the field that `userId` edited last, on any phone. An edit to a child counts for its field. */
 export function findLastEditedFieldId(
-  { editStamps }: Submission,
+  submission: Submission,
+  children: Submission[],
   userId: string,
 ): string | undefined {
-  const [lastEdit] = Object.entries(editStamps)
-    .filter(([, stamp]) => stamp.authorId === userId)
-    .sort(([, first], [, second]) => (first.editedAt < second.editedAt ? 1 : -1));
-  return lastEdit?.[0];
+  const ownEdits = Object.entries(submission.editStamps).map(([fieldId, stamp]) => ({
+    fieldId,
+    ...stamp,
+  }));
+  const childEdits = children.flatMap(({ parentFieldId, editStamps }) =>
+    Object.values(editStamps).map(stamp => ({ fieldId: parentFieldId ?? undefined, ...stamp })),
+  );
+  const [lastEdit] = [...ownEdits, ...childEdits]
+    .filter(edit => edit.authorId === userId)
+    .sort((first, second) => (first.editedAt < second.editedAt ? 1 : -1));
+  return lastEdit?.fieldId;
 }

@@ -66,6 +66,7 @@ export function useFormScroll(
     jumpToSection: sectionId => {
       chosenSectionId.current = sectionId;
       setCurrentSectionId(sectionId);
+      setHighlightedFieldId(undefined);
       scrollToRow(rows.findIndex(row => row.sectionId === sectionId));
     },
     jumpToNextField: fieldIds => {

@@ -20,7 +20,13 @@ function LoadedForm({ details, fieldId, ...access }: LoadedFormProps): ReactNode
   const edits = useAnswerEditor(details.submission);
   return (
     <FormProvider details={details} editor={edits.editor} {...access}>
-      <FormView details={details} edits={edits} requestedFieldId={fieldId} />
+      {/* The key restarts the view at the top, where the status is, once the form locks. */}
+      <FormView
+        key={String(details.isEditable)}
+        details={details}
+        edits={edits}
+        requestedFieldId={fieldId}
+      />
     </FormProvider>
   );
 }
@@ -40,7 +46,7 @@ export function FormScreen({ route }: ScreenProps<'Form'>): ReactNode {
   }
   return (
     <LoadedForm
-      key={submissionId}
+      key={details.submission.id}
       details={details}
       fieldId={fieldId}
       isReadOnly={isReadOnly || isRemote}

@@ -1,0 +1,161 @@
+import { buildField, buildRule, buildTemplateContent } from '@rondel/domain/testing';
+import { expect, test } from '../support/fixtures';
+import {
+  chooseAnswer,
+  countersignForm,
+  drawSignature,
+  getFieldCard,
+  getFormProgress,
+  openNestedForm,
+  runFormCommand,
+  signForm,
+} from '../support/formScreens';
+import type { Phone } from '../support/Phone';
+import { openForm, openProject, startForm } from '../support/projectScreens';
+import { listServerActions, listServerForms } from '../support/serverRecords';
+
+const SEAL = 'Is the seal tight?';
+
+async function startDraft(phone: Phone) {
+  await openProject(phone);
+  await startForm(phone);
+  return phone;
+}
+
+test('creates one action for No, Yes, No and two signatures', async ({
+  organisation,
+  openPhone,
+}) => {
+  const { operator, lead, project } = await organisation.createTeam(
+    buildTemplateContent({ rules: [buildRule()], requiresCountersign: true }),
+  );
+  const phone = await startDraft(await openPhone(operator));
+
+  for (const option of ['No', 'Yes', 'No']) {
+    await chooseAnswer(phone, SEAL, option);
+  }
+  await signForm(phone);
+  const leadPhone = await openPhone(lead);
+  await openProject(leadPhone);
+  await openForm(leadPhone);
+  await countersignForm(leadPhone);
+
+  await expect.poll(() => listServerForms(project.id)).toMatchObject([{ status: 'signed' }]);
+  expect(await listServerActions(project.id)).toHaveLength(1);
+});
+
+test('signs the complete items of a round with one drawing', async ({
+  organisation,
+  openPhone,
+}) => {
+  const nestedTemplateId = await organisation.admin.publishTemplate(
+    buildTemplateContent({ name: 'Valve check', isNestedOnly: true }),
+  );
+  const field = buildField({
+    id: 'valves',
+    label: 'Valves',
+    type: 'nested',
+    isRepeating: true,
+    nestedTemplateId,
+  });
+  const { operator, project } = await organisation.createTeam(
+    buildTemplateContent({ fields: [field] }),
+  );
+  const phone = await startDraft(await openPhone(operator));
+
+  await phone.getButton('Add item').click();
+  for (const nextPosition of ['Item 2 of 2', 'Item 3 of 3']) {
+    await chooseAnswer(phone, SEAL, 'Yes');
+    await phone.getButton('Next item').click();
+    await expect(phone.getText(nextPosition)).toBeVisible();
+  }
+  await runFormCommand(phone, 'Discard item');
+  await phone.getButton('Discard').click();
+  await phone.getButton('Sign 2 complete items').click();
+  await drawSignature(phone);
+  await phone.getButton('Sign 2 items').click();
+  await phone.getButton('Done').click();
+
+  await expect(getFormProgress(phone)).toHaveText('1 of 1');
+  await expect
+    .poll(async () => (await listServerForms(project.id)).map(form => form.status))
+    .toEqual(['draft', 'signed', 'signed', 'archived']);
+});
+
+test('returns from the third level by the breadcrumb', async ({ organisation, openPhone }) => {
+  const buildParent = (name: string, label: string, nestedTemplateId: string) =>
+    buildTemplateContent({
+      name,
+      fields: [buildField({ label, type: 'nested', nestedTemplateId })],
+    });
+  const glandId = await organisation.admin.publishTemplate(
+    buildTemplateContent({ name: 'Gland check' }),
+  );
+  const valveId = await organisation.admin.publishTemplate(
+    buildParent('Valve check', 'Stem gland', glandId),
+  );
+  const { operator } = await organisation.createTeam(
+    buildParent('Pump inspection', 'Discharge valve', valveId),
+  );
+  const phone = await startDraft(await openPhone(operator));
+  await openNestedForm(phone, 'Discharge valve');
+  await openNestedForm(phone, 'Stem gland');
+  await expect(phone.getButton('Valve check')).toBeVisible();
+
+  await phone.getButton('Pump inspection').click();
+
+  await expect(getFieldCard(phone, 'Discharge valve')).toContainText('0 of 1 · not signed yet');
+});
+
+test('jumps from the incomplete list to the last of 500 fields', async ({
+  organisation,
+  openPhone,
+}) => {
+  const fields = Array.from({ length: 500 }, (_, index) =>
+    buildField({ id: `check${index}`, label: `Check ${index + 1}`, required: index === 499 }),
+  );
+  const { operator } = await organisation.createTeam(buildTemplateContent({ fields }));
+  const phone = await startDraft(await openPhone(operator));
+
+  await phone.getButton('Submit').click();
+  await phone.getButton(/^Check 500/).click();
+
+  await expect(getFieldCard(phone, 'Check 500')).toBeInViewport();
+});
+
+test('stores the picked day in a time zone behind UTC', async ({ organisation, openPhone }) => {
+  const field = buildField({ id: 'service', label: 'Next service', type: 'date' });
+  const { operator, project } = await organisation.createTeam(
+    buildTemplateContent({ fields: [field] }),
+  );
+  const phone = await startDraft(await openPhone(operator, { timezoneId: 'Pacific/Honolulu' }));
+
+  await phone.getButton('Next service, Choose a date').click();
+  await phone.screen.getByRole('dialog').getByLabel('Next service').fill('2027-03-01');
+  await phone.getButton('Done').click();
+
+  await expect(phone.getButton('Next service, 1 Mar 2027')).toBeVisible();
+  await expect
+    .poll(() => listServerForms(project.id))
+    .toMatchObject([{ answers: { service: '2027-03-01' } }]);
+});
+
+test('stores a third party’s signature without locking the form', async ({
+  organisation,
+  openPhone,
+}) => {
+  const field = buildField({ id: 'owner', label: 'Area owner', type: 'signature' });
+  const { operator, project } = await organisation.createTeam(
+    buildTemplateContent({ fields: [field] }),
+  );
+  const phone = await startDraft(await openPhone(operator));
+
+  await phone.getButton('Collect signature').click();
+  await phone.getInput('Name of the person signing').fill('Site Contractor');
+  await drawSignature(phone);
+  await phone.getButton('Save signature').click();
+
+  await expect
+    .poll(() => listServerForms(project.id))
+    .toMatchObject([{ status: 'draft', answers: { owner: { name: 'Site Contractor' } } }]);
+});
