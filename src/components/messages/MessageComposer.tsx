@@ -41,7 +41,8 @@ export function MessageComposer({ projectId, target, onSend }: MessageComposerPr
   const inputRef = useRef<TextInput>(null);
   const text = draft.text.trim();
   const isTooLong = text.length > MAX_TEXT_LENGTH;
-  const canSend = (text !== '' || draft.photo !== null) && !isTooLong && !send.isPending;
+  const isBusy = send.isPending || picker.isImporting;
+  const canSend = (text !== '' || draft.photo !== null) && !isTooLong && !isBusy;
 
   async function attachPhoto(): Promise<void> {
     const source = await selectOption<PhotoSource>({
