@@ -199,7 +199,7 @@ export function renameOption(
   const options = [...(findField(template, fieldId)?.options ?? [])];
   const [previousText = ''] = options.splice(optionIndex, 1, text);
   const renamed = updateFields(template, [fieldId], { options });
-  if (previousText === '' || options.includes(previousText)) {
+  if (options.includes(previousText)) {
     return renamed;
   }
   const renameValue = <Item extends Condition>(item: Item): Item =>

@@ -17,7 +17,7 @@ const WARNING_MESSAGES: Record<WarningCode, string> = {
   image_skipped: 'Image was not imported',
   no_header: 'No header row was recognised, so the label column was inferred',
   no_questions: 'Sheet has no questions',
-  section_assumed: 'Row has no type and was read as a section',
+  section_assumed: 'Row looks like a heading and was read as a section',
   unknown_type: 'Type is not recognised, so it was inferred',
   missing_options: 'Choice field has no options',
   invalid_tolerance: 'Tolerance is unreadable, so no rule was created',
@@ -49,6 +49,12 @@ export class ImportContext {
     const value = text.slice(0, MAX_NAME_LENGTH);
     const message = `${WARNING_MESSAGES[code]}: row=${rowNumber}, value=${value}`;
     this.result.warnings.push({ code, sheetName, row: rowNumber, value, message });
+  }
+
+  reportNoQuestions([firstRow]: SourceRow[], name: string): void {
+    if (firstRow) {
+      this.addWarning('no_questions', firstRow, name);
+    }
   }
 
   /** Returns `text` within `maxLength`, with a warning when it had to be cut. */

@@ -1,9 +1,10 @@
 import { parse } from 'node:path';
 import { importChecklist } from './checklist/import-checklist.js';
+import { hasHeaderRow } from './checklist/split-tables.js';
 import { ImportContext } from './import-context.js';
 import type { ImportOptions, ImportResult } from './imports.schemas.js';
 import { readSheets } from './readers/read-sheets.js';
-import { joinCells } from './readers/source-sheet.js';
+import { joinCells, type SourceSheet } from './readers/source-sheet.js';
 import { importXlsForm } from './xlsform/import-xlsform.js';
 import { findXlsForm } from './xlsform/xlsform-sheets.js';
 
@@ -11,6 +12,19 @@ export interface ImportTask {
   fileName: string;
   content: Uint8Array;
   options: ImportOptions;
+}
+
+/** Beside sheets that have a header row, one without it holds notes or look-up lists. */
+function importSheets(context: ImportContext, sheets: SourceSheet[], baseName: string): void {
+  const headedSheets = sheets.filter(sheet => hasHeaderRow(sheet.rows));
+  const checklistSheets = headedSheets.length > 0 ? headedSheets : sheets;
+  for (const { name, rows, imageRows = [] } of checklistSheets) {
+    importChecklist(context, rows, (checklistSheets.length > 1 && name?.trim()) || baseName);
+    imageRows.forEach(row => context.addWarning('image_skipped', row, joinCells(row)));
+  }
+  for (const { name, rows } of sheets.filter(sheet => !checklistSheets.includes(sheet))) {
+    context.reportNoQuestions(rows, name ?? baseName);
+  }
 }
 
 /** Throws `ImportRefusal` for a file that cannot be read. Top-level templates come first in the result. */
@@ -26,10 +40,7 @@ export async function importFile({
   if (xlsForm) {
     importXlsForm(context, xlsForm, baseName);
   } else {
-    for (const { name, rows, imageRows = [] } of sheets) {
-      importChecklist(context, rows, (sheets.length > 1 && name?.trim()) || baseName);
-      imageRows.forEach(row => context.addWarning('image_skipped', row, joinCells(row)));
-    }
+    importSheets(context, sheets, baseName);
   }
 
   const { templates, warnings } = context.result;

@@ -1,4 +1,4 @@
-import { ActionIcon, Button, Drawer, Modal, Text, Tooltip } from '@mantine/core';
+import { ActionIcon, Button, Drawer, Text, Tooltip } from '@mantine/core';
 import { useDisclosure, useHotkeys } from '@mantine/hooks';
 import { History, type LucideIcon, Redo2, Settings2, Undo2, Upload } from 'lucide-react';
 import type { ReactNode } from 'react';
@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { VersionHistory } from '@console/pages/templates/VersionHistory';
 import type { SaveState } from './draft/DraftSaver';
 import type { DraftHistory } from './draft/useDraftHistory';
-import { SettingsForm } from './SettingsForm';
+import { SettingsDialog } from './SettingsDialog';
 
 interface ToolbarIconProps {
   label: string;
@@ -84,13 +84,7 @@ export function BuilderToolbar({
       >
         {t('builder.publish.open')}
       </Button>
-      <Modal
-        opened={isSettingsOpen}
-        onClose={settingsDialog.close}
-        title={t('builder.settings.title')}
-      >
-        <SettingsForm onClose={settingsDialog.close} />
-      </Modal>
+      {isSettingsOpen && <SettingsDialog onClose={settingsDialog.close} />}
       <Drawer
         position="right"
         opened={isVersionsOpen}

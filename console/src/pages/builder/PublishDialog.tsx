@@ -1,4 +1,4 @@
-import { Alert, Modal, Stack, Text, Textarea } from '@mantine/core';
+import { Alert, Text, Textarea } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import type { Template } from '@rondel/api-client';
 import { publishTemplateMutation } from '@rondel/api-client/queries';
@@ -7,7 +7,7 @@ import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showSuccessToast } from '@console/api/apiErrors';
-import { FormActions } from '@console/components/FormActions';
+import { FormDialog } from '@console/components/FormDialog';
 import { describeTemplateError } from './describeTemplateError';
 
 interface PublishDialogProps {
@@ -30,41 +30,33 @@ export function PublishDialog({ template, onPublished, onClose }: PublishDialogP
     },
     onError: error => setErrorMessage(describeTemplateError(error)),
   });
-  const submitForm = form.onSubmit(({ changeNote }) =>
-    publication.mutate({
-      path: { id: template.id },
-      body: { revision: template.revision, changeNote },
-    }),
-  );
   return (
-    <Modal
-      opened
-      onClose={onClose}
-      closeOnClickOutside={!form.isDirty()}
+    <FormDialog
       title={t('builder.publish.title', { version })}
+      submitLabel={t('builder.publish.open')}
+      isSubmitting={publication.isPending}
+      onSubmit={({ changeNote }) =>
+        publication.mutate({
+          path: { id: template.id },
+          body: { revision: template.revision, changeNote },
+        })
+      }
+      form={form}
+      onClose={onClose}
     >
-      <form onSubmit={submitForm}>
-        <Stack>
-          <Text size="sm">
-            {t(version === 1 ? 'builder.publish.firstMessage' : 'builder.publish.message')}
-          </Text>
-          <Textarea
-            data-autofocus
-            label={t('builder.publish.changeNote')}
-            description={t('builder.publish.changeNoteDescription')}
-            autosize
-            minRows={3}
-            maxLength={MAX_TEXT_LENGTH}
-            {...form.getInputProps('changeNote')}
-          />
-          {errorMessage && <Alert color="danger">{errorMessage}</Alert>}
-          <FormActions
-            submitLabel={t('builder.publish.open')}
-            isSubmitting={publication.isPending}
-            onCancel={onClose}
-          />
-        </Stack>
-      </form>
-    </Modal>
+      <Text size="sm">
+        {t(version === 1 ? 'builder.publish.firstMessage' : 'builder.publish.message')}
+      </Text>
+      <Textarea
+        data-autofocus
+        label={t('builder.publish.changeNote')}
+        description={t('builder.publish.changeNoteDescription')}
+        autosize
+        minRows={3}
+        maxLength={MAX_TEXT_LENGTH}
+        {...form.getInputProps('changeNote')}
+      />
+      {errorMessage && <Alert color="danger">{errorMessage}</Alert>}
+    </FormDialog>
   );
 }

@@ -1,4 +1,4 @@
-import { ActionIcon, Button, Group, Menu, Modal, Tooltip } from '@mantine/core';
+import { ActionIcon, Button, Group, Menu, Tooltip } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import {
   changeFieldTypes,
@@ -14,7 +14,7 @@ import {
 import { ChevronDown, Flag, Trash2 } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BulkRuleForm } from './BulkRuleForm';
+import { BulkRuleDialog } from './BulkRuleDialog';
 import type { BulkEdit } from './reviewRows';
 
 interface BulkMenuProps {
@@ -109,20 +109,16 @@ export function BulkActions({
           <Trash2 size={14} />
         </ActionIcon>
       </Tooltip>
-      <Modal
-        opened={isRuleOpen}
-        onClose={ruleDialog.close}
-        title={t('imports.rule.title', { count: checkFields.length })}
-      >
-        <BulkRuleForm
-          sampleLabel={checkFields[0]?.label ?? ''}
-          onCancel={ruleDialog.close}
+      {isRuleOpen && (
+        <BulkRuleDialog
+          fields={checkFields}
+          onClose={ruleDialog.close}
           onSubmit={settings => {
             onEdit((template, fieldIds) => setFailureRules(template, fieldIds, settings));
             ruleDialog.close();
           }}
         />
-      </Modal>
+      )}
     </Group>
   );
 }

@@ -42,16 +42,24 @@ export function ImportPage(): ReactNode {
     index: 0,
   });
   const file = files[index];
-  const showNextFile = (): void => setQueue({ files, index: index + 1 });
+
+  async function showNextFile(): Promise<void> {
+    if (files.length > 1 && index === files.length - 1) {
+      await navigate('/templates');
+    } else {
+      setQueue({ files, index: index + 1 });
+    }
+  }
 
   async function finishFile(templates: Template[]): Promise<void> {
     const [firstTemplate, secondTemplate] = templates.filter(({ draft }) => !draft.isNestedOnly);
     showSuccessToast(t('imports.created', { count: templates.length }));
-    if (index + 1 < files.length) {
-      showNextFile();
+    if (files.length > 1) {
+      await showNextFile();
     } else {
-      const opensBuilder = files.length === 1 && firstTemplate && !secondTemplate;
-      await navigate(opensBuilder ? `/templates/${firstTemplate.id}` : '/templates');
+      await navigate(
+        firstTemplate && !secondTemplate ? `/templates/${firstTemplate.id}` : '/templates',
+      );
     }
   }
 

@@ -11,6 +11,7 @@ import { Page } from '@console/components/Page';
 import { Panel } from '@console/components/Panel';
 import { QueryView } from '@console/components/QueryView';
 import { Tag } from '@console/components/Tag';
+import { UnsavedChangesGuard } from '@console/components/UnsavedChangesGuard';
 import { ColumnMapping } from './ColumnMapping';
 import { describeImportError } from './describeImportError';
 import { FieldReview } from './FieldReview';
@@ -120,6 +121,7 @@ export function ImportReview({
           )}
         </QueryView>
       )}
+      <UnsavedChangesGuard hasChanges={() => undoEdit !== undefined && !creation.isPending} />
     </Page>
   );
 }

@@ -1,4 +1,4 @@
-import { ActionIcon, Drawer, Menu } from '@mantine/core';
+import { Drawer } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import type { TemplateSummary } from '@rondel/api-client';
 import {
@@ -7,12 +7,13 @@ import {
   retireTemplateMutation,
 } from '@rondel/api-client/queries';
 import { useMutation } from '@tanstack/react-query';
-import { Archive, ArchiveRestore, Copy, Ellipsis, History } from 'lucide-react';
+import { Archive, ArchiveRestore, Copy, History } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNavigate } from 'react-router';
 import { showSuccessToast } from '@console/api/apiErrors';
 import { askConfirmation } from '@console/components/askConfirmation';
+import { RowActionsMenu } from '@console/components/RowActionsMenu';
 import { buildCopyName } from './buildCopyName';
 import { VersionHistory } from './VersionHistory';
 
@@ -46,44 +47,29 @@ export function TemplateMenu({ template }: { template: TemplateSummary }): React
 
   return (
     <>
-      <Menu position="bottom-end" shadow="md">
-        <Menu.Target>
-          <ActionIcon
-            aria-label={t('common.optionsFor', { name })}
-            loading={duplication.isPending || retirement.isPending || restoration.isPending}
-          >
-            <Ellipsis size={18} />
-          </ActionIcon>
-        </Menu.Target>
-        <Menu.Dropdown>
-          <Menu.Item
-            leftSection={<Copy size={16} />}
-            onClick={() => duplication.mutate({ path, body: { name: buildCopyName(name) } })}
-          >
-            {t('templates.duplicate')}
-          </Menu.Item>
-          <Menu.Item leftSection={<History size={16} />} onClick={versionsDrawer.open}>
-            {t('templates.versions.title')}
-          </Menu.Item>
-          <Menu.Divider />
-          {template.retiredAt ? (
-            <Menu.Item
-              leftSection={<ArchiveRestore size={16} />}
-              onClick={() => restoration.mutate({ path })}
-            >
-              {t('templates.restore')}
-            </Menu.Item>
-          ) : (
-            <Menu.Item
-              color="danger"
-              leftSection={<Archive size={16} />}
-              onClick={confirmRetirement}
-            >
-              {t('templates.retire')}
-            </Menu.Item>
-          )}
-        </Menu.Dropdown>
-      </Menu>
+      <RowActionsMenu
+        name={name}
+        actions={[
+          {
+            label: t('templates.duplicate'),
+            icon: Copy,
+            onSelect: () => duplication.mutate({ path, body: { name: buildCopyName(name) } }),
+          },
+          { label: t('templates.versions.title'), icon: History, onSelect: versionsDrawer.open },
+          template.retiredAt
+            ? {
+                label: t('templates.restore'),
+                icon: ArchiveRestore,
+                onSelect: () => restoration.mutate({ path }),
+              }
+            : {
+                label: t('templates.retire'),
+                icon: Archive,
+                isDestructive: true,
+                onSelect: confirmRetirement,
+              },
+        ]}
+      />
       <Drawer position="right" opened={isVersionsOpen} onClose={versionsDrawer.close} title={name}>
         <VersionHistory templateId={template.id} />
       </Drawer>

@@ -1,4 +1,4 @@
-import { Button, Group, Modal, Text } from '@mantine/core';
+import { Button, Group, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import type { TemplateSummary } from '@rondel/api-client';
 import { listTemplatesOptions } from '@rondel/api-client/queries';
@@ -17,7 +17,7 @@ import { SearchFilter, SelectFilter } from '@console/components/TableFilters';
 import { Tag } from '@console/components/Tag';
 import { useFormatters } from '@console/hooks/useFormatters';
 import { useTableState } from '@console/hooks/useTableState';
-import { NewTemplateForm } from './NewTemplateForm';
+import { NewTemplateDialog } from './NewTemplateDialog';
 import { TemplateMenu } from './TemplateMenu';
 import { TemplateStatusTag } from './TemplateStatusTag';
 
@@ -144,9 +144,7 @@ export function TemplatesPage(): ReactNode {
           }
         />
       </Panel>
-      <Modal opened={isCreateOpen} onClose={createDialog.close} title={t('templates.new')}>
-        <NewTemplateForm onCancel={createDialog.close} />
-      </Modal>
+      {isCreateOpen && <NewTemplateDialog onClose={createDialog.close} />}
     </Page>
   );
 }

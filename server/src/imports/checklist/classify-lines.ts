@@ -1,9 +1,10 @@
-import { listFilledCells, toSingleLine } from '../readers/source-sheet.js';
+import { toSingleLine } from '../readers/source-sheet.js';
 import { toKeyword } from '../vocabulary.js';
 import { type ChecklistLine, getCell } from './checklist-line.js';
 import { readLabelHints } from './label-hints.js';
 
 const MAX_INFERRED_HEADING_LENGTH = 80;
+const FOOTER_PATTERN = /^(total|page \d+( ?(of|sur|\/) ?\d+)?) ?:?$/i;
 
 /** `assumed_heading` is a heading on weak evidence, which the result mentions. */
 type LineKind = 'question' | 'heading' | 'assumed_heading' | 'skipped';
@@ -20,10 +21,22 @@ interface SheetStyle {
   usesHeadingStyle: boolean;
 }
 
+export function isHeadingLine({ kind }: ClassifiedLine): boolean {
+  return kind === 'heading' || kind === 'assumed_heading';
+}
+
+/** True for an unused column that has text in every row, headings included. */
+function isFilledDown({ table, roles }: ChecklistLine, columnIndex: number): boolean {
+  const isUnused = roles[columnIndex] === 'ignored' || roles[columnIndex] === 'answer';
+  return isUnused && table !== undefined && table.rows.every(row => row.cells[columnIndex]);
+}
+
 /** Returns the row's text when it has only one, apart from its number. */
 export function getLoneText(line: ChecklistLine): string | undefined {
   const texts = line.table
-    ? listFilledCells(line.row).filter(cell => cell !== line.numbering)
+    ? line.row.cells.filter(
+        (cell, index) => cell !== '' && cell !== line.numbering && !isFilledDown(line, index),
+      )
     : [line.label];
   const [text = ''] = texts;
   return texts.length === 1 && toKeyword(text) !== '' ? toSingleLine(text) : undefined;
@@ -43,48 +56,51 @@ function isParentNumber(line: ChecklistLine, next: ChecklistLine | undefined): b
   );
 }
 
+/** Judges a row that has only a label by its wording and by the row after it. */
+function inferHeadingKind(
+  line: ChecklistLine,
+  next: ChecklistLine,
+  style: SheetStyle,
+): LineKind | undefined {
+  const { label } = line;
+  const { type, mayBeHeading } = readLabelHints(label);
+  if (label.length > MAX_INFERRED_HEADING_LENGTH || (type && !mayBeHeading)) {
+    return undefined;
+  }
+  const standsOut = isUpperCase(label) && !style.usesUpperCase;
+  if (line.hasMarker) {
+    return standsOut && line.numbering && !next.numbering ? 'heading' : undefined;
+  }
+  const opensList = next.hasMarker || (line.precedesHeader && !line.table);
+  if ((opensList && !label.endsWith('.')) || (mayBeHeading && !next.label.endsWith(':'))) {
+    return 'heading';
+  }
+  return standsOut || (line.table && getCell(next, 'type')) ? 'assumed_heading' : undefined;
+}
+
 function findHeadingKind(
   line: ChecklistLine,
   next: ChecklistLine | undefined,
   style: SheetStyle,
 ): LineKind | undefined {
   const text = getLoneText(line);
-  if (!text || text.endsWith('?')) {
+  if (!text || text.endsWith('?') || FOOTER_PATTERN.test(text)) {
     return undefined;
   }
   if (line.table && line.label === '') {
     // A heading that is merged across the table has its text before the label column.
-    const isBeforeLabel = line.row.cells.length <= line.roles.indexOf('label');
+    const isBeforeLabel =
+      line.row.cells.findIndex(cell => toSingleLine(cell) === text) < line.roles.indexOf('label');
     return isBeforeLabel || getCell(line, 'section') ? 'heading' : undefined;
   }
   if ((line.isHeading && !style.usesHeadingStyle) || isParentNumber(line, next)) {
     return 'heading';
   }
-  const hints = readLabelHints(text);
-  if (
-    line.roles.includes('section') ||
-    text.length > MAX_INFERRED_HEADING_LENGTH ||
-    (hints.type && !hints.mayBeHeading)
-  ) {
-    return undefined;
-  }
-  if (line.hasMarker) {
-    return isUpperCase(text) && !style.usesUpperCase && next?.numbering === '' && line.numbering
-      ? 'heading'
-      : undefined;
-  }
-  const isHeading =
-    (isUpperCase(text) && !style.usesUpperCase) ||
-    (hints.mayBeHeading && next !== undefined && !next.label.endsWith(':')) ||
-    (!text.endsWith('.') && (next?.hasMarker || (line.precedesHeader && !line.table)));
-  if (isHeading) {
-    return 'heading';
-  }
-  return line.table && next && getCell(next, 'type') ? 'assumed_heading' : undefined;
+  return next && !line.roles.includes('section') ? inferHeadingKind(line, next, style) : undefined;
 }
 
 function isQuestion(line: ChecklistLine, style: SheetStyle): boolean {
-  if (toKeyword(line.label) === '') {
+  if (toKeyword(line.label) === '' || FOOTER_PATTERN.test(line.label)) {
     return false;
   }
   if (line.table || line.hasMarker || line.label.endsWith('?')) {

@@ -1,4 +1,4 @@
-import { MAX_NAME_LENGTH, normalizeSearchText } from '@rondel/domain';
+import { normalizeSearchText } from '@rondel/domain';
 import type { ImportContext } from '../import-context.js';
 import {
   joinCells,
@@ -9,48 +9,14 @@ import {
 import { type SectionHeading, TemplateAssembler } from '../template-assembler.js';
 import { addQuestion } from './add-question.js';
 import { getSetting, readLines } from './checklist-line.js';
-import { type ClassifiedLine, classifyLines, getLoneText } from './classify-lines.js';
-import { readLabelHints } from './label-hints.js';
+import {
+  type ClassifiedLine,
+  classifyLines,
+  getLoneText,
+  isHeadingLine,
+} from './classify-lines.js';
+import { findTitleLine, getTitleText } from './find-title.js';
 import { isAnswerMark, isNumbering } from './map-columns.js';
-
-function isHeadingLine({ kind }: ClassifiedLine): boolean {
-  return kind === 'heading' || kind === 'assumed_heading';
-}
-
-function getTitleText(line: ClassifiedLine): string {
-  return line.label || toSingleLine(listFilledCells(line.row)[0] ?? '');
-}
-
-/** The title is the first text above the questions, unless that text heads the first of several sections. */
-function findTitleLine(lines: ClassifiedLine[]): ClassifiedLine | undefined {
-  const index = lines.findIndex(
-    line => line.kind !== 'skipped' || !getTitleText(line).endsWith(':'),
-  );
-  const [line, next] = [lines[index], lines[index + 1]];
-  if (!line || !next || line.table || getTitleText(line).length > MAX_NAME_LENGTH) {
-    return undefined;
-  }
-  if (line.kind === 'question') {
-    const precedesBlankRow = next.row.rowNumber > line.row.rowNumber + 1;
-    const isDoubleSpaced =
-      lines.length > 2 &&
-      lines.every(({ row }, position) => row.rowNumber - 1 !== lines[position - 1]?.row.rowNumber);
-    const asksForAnswer =
-      line.hasMarker || line.label.endsWith('?') || readLabelHints(line.label).type;
-    return !asksForAnswer && ((precedesBlankRow && !isDoubleSpaced) || isHeadingLine(next))
-      ? line
-      : undefined;
-  }
-  const hasPeerHeading = lines.some(
-    other => other !== line && !other.table && isHeadingLine(other),
-  );
-  return isHeadingLine(line) &&
-    next.kind === 'question' &&
-    hasPeerHeading &&
-    !readLabelHints(next.label).type
-    ? undefined
-    : line;
-}
 
 /** Reports the text that no field took: once for a column with a heading, otherwise cell by cell. */
 function reportUnusedCells(context: ImportContext, questions: ClassifiedLine[]): void {
@@ -138,8 +104,7 @@ export function importChecklist(
     context,
     lines.filter(line => line.kind === 'question'),
   );
-  const [firstRow] = rows;
-  if (firstRow && !assembler.templateId) {
-    context.addWarning('no_questions', firstRow, defaultName);
+  if (!assembler.templateId) {
+    context.reportNoQuestions(rows, defaultName);
   }
 }

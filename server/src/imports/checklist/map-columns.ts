@@ -1,7 +1,7 @@
 import { MAX_NAME_LENGTH } from '@rondel/domain';
 import type { ImportContext } from '../import-context.js';
 import type { ColumnRole } from '../imports.schemas.js';
-import { joinCells, type SourceRow } from '../readers/source-sheet.js';
+import { joinCells, listFilledCells, type SourceRow } from '../readers/source-sheet.js';
 import { parseColumnHeading, parseFieldType, parseTernaryWord, toKeyword } from '../vocabulary.js';
 import type { SourceTable } from './split-tables.js';
 
@@ -12,6 +12,7 @@ interface Column {
   heading: string;
   /** The cells below the heading that are not blank. */
   values: string[];
+  holdsNumbering: boolean;
   role?: ColumnRole;
 }
 
@@ -28,7 +29,7 @@ export function isAnswerMark(text: string): boolean {
   );
 }
 
-function holdsMostly({ values }: Column, predicate: (value: string) => unknown): boolean {
+function holdsMostly(values: string[], predicate: (value: string) => unknown): boolean {
   return values.filter(predicate).length > values.length / 2;
 }
 
@@ -37,9 +38,7 @@ function findHighest(columns: Column[], getScore: (column: Column) => number): C
 }
 
 function findLabelColumn(columns: Column[]): Column | undefined {
-  const textColumns = columns.filter(
-    column => column.values.length > 0 && !holdsMostly(column, isNumbering),
-  );
+  const textColumns = columns.filter(column => column.values.length > 0 && !column.holdsNumbering);
   const namedColumns = textColumns.filter(column => column.role === 'label');
   const unnamedColumns = textColumns.filter(column => column.role === undefined);
   return (
@@ -50,20 +49,20 @@ function findLabelColumn(columns: Column[]): Column | undefined {
 }
 
 function inferRole(column: Column, isBeforeLabel: boolean): ColumnRole {
-  const { role, heading } = column;
+  const { role, heading, values } = column;
   // Before the label, `No` and `Item` usually head the row numbers.
   const mayBeNumbering =
     role === undefined || role === 'label' || parseTernaryWord(heading) === 'no';
-  if (isBeforeLabel && mayBeNumbering && holdsMostly(column, isNumbering)) {
+  if (isBeforeLabel && mayBeNumbering && column.holdsNumbering) {
     return 'numbering';
   }
   if (role === 'label') {
     return isBeforeLabel ? 'section' : 'helpText';
   }
-  if (role === undefined && holdsMostly(column, isAnswerMark)) {
+  if (role === undefined && holdsMostly(values, isAnswerMark)) {
     return heading === '' ? 'answer' : 'ignored';
   }
-  return role ?? (holdsMostly(column, parseFieldType) ? 'type' : 'ignored');
+  return role ?? (holdsMostly(values, parseFieldType) ? 'type' : 'ignored');
 }
 
 function inferRoles(columns: Column[]): ColumnRole[] {
@@ -86,10 +85,16 @@ function assignRole(roles: ColumnRole[], columnIndex: number, role: ColumnRole):
 
 function readColumns({ header, rows }: SourceTable): Column[] {
   const columnCount = Math.max(header?.cells.length ?? 0, ...rows.map(row => row.cells.length));
+  const fullRows = rows.filter(row => listFilledCells(row).length > 1);
   return Array.from({ length: columnCount }, (_, index) => {
     const heading = header?.cells[index] ?? '';
     const values = rows.flatMap(row => row.cells[index] || []);
-    return { heading, values, role: parseColumnHeading(heading) };
+    // Merged section headings also land in the number column, so rows of one cell do not count.
+    const holdsNumbering = holdsMostly(
+      fullRows.flatMap(row => row.cells[index] || []),
+      isNumbering,
+    );
+    return { heading, values, holdsNumbering, role: parseColumnHeading(heading) };
   });
 }
 

@@ -72,7 +72,7 @@ class ToleranceReader {
     const columnLimits = this.readLimitColumns();
     const hasColumnLimit = (columnLimits.lower ?? columnLimits.upper) !== undefined;
     const { lower, upper } = hasColumnLimit ? columnLimits : this.readRange(rangeText);
-    if ((lower ?? -Infinity) > (upper ?? Infinity)) {
+    if ((lower ?? upper) === undefined || (lower ?? -Infinity) > (upper ?? Infinity)) {
       throw new ToleranceError('invalid_tolerance');
     }
     if (hasColumnLimit && rangeText) {
@@ -128,7 +128,7 @@ class ToleranceReader {
   }
 
   private readColumn(role: ColumnRole, limitPattern?: RegExp): number | undefined {
-    const { row, roles } = this.line;
+    const { row, roles, label } = this.line;
     const text = getSetting(this.line, role);
     if (text === '') {
       return undefined;
@@ -137,7 +137,7 @@ class ToleranceReader {
       return this.readQuantity((limitPattern && matchLimit(limitPattern, text)) ?? text);
     }
     const value = this.readQuantity(text, 'point');
-    if (this.unit === '%' && value > 0 && value <= 1) {
+    if ((this.unit ?? label).includes('%') && value > 0 && value <= 1) {
       this.context.addWarning('possible_percentage', row, text);
     }
     return value;

@@ -19,18 +19,22 @@ export function hasYesAndNo(row: SourceRow): boolean {
   return words.includes('yes') && words.includes('no');
 }
 
-/** True for a row that names a label column and is not a question or a line such as `Task: … Area: …`. */
-function isLabelledHeader(row: SourceRow, previousHeader: SourceRow | undefined): boolean {
-  const typeIndex = previousHeader?.cells.findIndex(cell => parseColumnHeading(cell) === 'type');
+/** True for a row of column headings, but not for a question or a line such as `Task: … Area: …`. */
+function isHeaderRow(row: SourceRow, previousHeader: SourceRow | undefined): boolean {
   const cells = listFilledCells(row);
-  const roles = cells.flatMap(cell => parseColumnHeading(cell) ?? []);
-  const minRoleCount = cells.some(cell => cell.endsWith(':')) ? 3 : 2;
-  return (
-    roles.includes('label') &&
-    roles.length >= minRoleCount &&
-    (!previousHeader || roles.length > cells.length / 2) &&
-    !parseFieldType(row.cells[typeIndex ?? -1] ?? '')
-  );
+  const headings = cells.filter(cell => parseColumnHeading(cell));
+  if (headings.length < (cells.some(cell => cell.endsWith(':')) ? 3 : 2)) {
+    return false;
+  }
+  const namesLabel = headings.some(cell => parseColumnHeading(cell) === 'label');
+  const isMostlyHeadings = headings.length > cells.length / 2;
+  if (previousHeader) {
+    const typeIndex = previousHeader.cells.findIndex(cell => parseColumnHeading(cell) === 'type');
+    return namesLabel && isMostlyHeadings && !parseFieldType(row.cells[typeIndex] ?? '');
+  }
+  // `Yes` and `Number` head columns, but they also fill them.
+  const certainHeadings = headings.filter(cell => !parseTernaryWord(cell) && !parseFieldType(cell));
+  return namesLabel || (isMostlyHeadings && certainHeadings.length >= 2);
 }
 
 /** Returns the section that a header such as `Brakes | Yes | No` names, as a row of its own. */
@@ -39,6 +43,20 @@ function extractHeading(header: SourceRow): BodyRow[] {
     .filter(cell => !parseColumnHeading(cell))
     .join(' ');
   return title ? [{ row: { ...header, cells: [title], isHeading: true } }] : [];
+}
+
+/** Call at a header. A lone text between a blank row and the header has left the previous table. */
+function markCaption(bodyRows: BodyRow[]): void {
+  const caption = bodyRows.at(-1);
+  if (!caption) {
+    return;
+  }
+  caption.precedesHeader = true;
+  const followsBlankRow = bodyRows.at(-2)?.row.rowNumber !== caption.row.rowNumber - 1;
+  const followsHeader = bodyRows.at(-2)?.precedesHeader ?? true;
+  if (followsBlankRow && !followsHeader && listFilledCells(caption.row).length === 1) {
+    caption.table = undefined;
+  }
 }
 
 function splitAtHeaders(rows: SourceRow[]): BodyRow[] {
@@ -54,10 +72,7 @@ function splitAtHeaders(rows: SourceRow[]): BodyRow[] {
     const key = header.cells.map(toKeyword).join();
     const startedTable = tablesByHeader.get(key) ?? { header, rows: [] };
     tablesByHeader.set(key, startedTable);
-    const previousRow = bodyRows.at(-1);
-    if (previousRow) {
-      previousRow.precedesHeader = true;
-    }
+    markCaption(bodyRows);
     return startedTable;
   }
 
@@ -66,7 +81,7 @@ function splitAtHeaders(rows: SourceRow[]): BodyRow[] {
       cell => parseColumnHeading(cell) === 'answer',
     );
     const isAnswerHeader = yesNoFlags[index] && !printsAnswers && hasAnswerColumn !== false;
-    if (isLabelledHeader(row, table?.header)) {
+    if (isHeaderRow(row, table?.header)) {
       table = startTable(row);
     } else if (isAnswerHeader) {
       bodyRows.push(...(table || repeatsHeader ? extractHeading(row) : []));
@@ -99,11 +114,14 @@ function splitWithoutHeaders(rows: SourceRow[]): BodyRow[] {
     .filter(({ row }) => row !== table.header);
 }
 
+export function hasHeaderRow(rows: SourceRow[]): boolean {
+  const bodyRows = splitAtHeaders(rows);
+  return bodyRows.length < rows.length || bodyRows.some(({ table }) => table);
+}
+
 /** Finds the tables of a sheet. Parts that repeat the same header are one table. */
 export function splitTables(rows: SourceRow[]): BodyRow[] {
-  const headedRows = splitAtHeaders(rows);
-  const hasHeader = headedRows.length < rows.length || headedRows.some(({ table }) => table);
-  const bodyRows = hasHeader ? headedRows : splitWithoutHeaders(rows);
+  const bodyRows = hasHeaderRow(rows) ? splitAtHeaders(rows) : splitWithoutHeaders(rows);
   bodyRows.forEach(({ row, table }) => table?.rows.push(row));
   return bodyRows;
 }

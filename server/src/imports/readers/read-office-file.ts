@@ -1,9 +1,10 @@
 import { MAX_IMPORT_UNPACKED_MEGABYTES } from '@rondel/domain';
-import { type Unzipped, unzipSync, zipSync } from 'fflate';
+import { strFromU8, strToU8, type Unzipped, unzipSync, zipSync } from 'fflate';
 import { ImportRefusal } from '../import-refusal.js';
 import type { SourceSheet } from './source-sheet.js';
 
 const MAX_UNPACKED_BYTES = MAX_IMPORT_UNPACKED_MEGABYTES * 1024 * 1024;
+const ERROR_CELL_PATTERN = /(<(?:\w+:)?c [^<>]*)\bt="e"/g;
 
 /** fflate never unpacks an entry beyond its declared size, so checking those sizes is enough. */
 function unpackXmlParts(content: Buffer): Unzipped {
@@ -19,16 +20,27 @@ function unpackXmlParts(content: Buffer): Unzipped {
   });
 }
 
+/** read-excel-file returns `#REF!` and other error cells as blank, which would hide a lost tolerance. */
+function retypeErrorCells(parts: Unzipped): Unzipped {
+  const worksheets = Object.entries(parts)
+    .filter(([name]) => name.startsWith('xl/worksheets/'))
+    .map(([name, xml]) => [name, strToU8(strFromU8(xml).replace(ERROR_CELL_PATTERN, '$1t="str"'))]);
+  return { ...parts, ...Object.fromEntries(worksheets) };
+}
+
+/** The parsers unpack without a limit, so they get an archive of the checked parts only. */
+function packParts(parts: Unzipped): Buffer {
+  return Buffer.from(zipSync(parts, { level: 0 }));
+}
+
 async function readParts(parts: Unzipped): Promise<SourceSheet[]> {
-  // The parsers unpack without a limit, so they get an archive of the checked parts only.
-  const archive = Buffer.from(zipSync(parts, { level: 0 }));
   if ('xl/workbook.xml' in parts) {
     const { readWorkbook } = await import('./read-workbook.js');
-    return readWorkbook(archive);
+    return readWorkbook(packParts(retypeErrorCells(parts)));
   }
   if (Object.keys(parts).some(name => name.startsWith('word/'))) {
     const { readWordDocument } = await import('./read-word-document.js');
-    return [await readWordDocument(archive)];
+    return [await readWordDocument(packParts(parts))];
   }
   throw new ImportRefusal('unsupported_format');
 }

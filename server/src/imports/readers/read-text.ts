@@ -8,6 +8,7 @@ const PREVIEW_ROW_COUNT = 50;
 const MIN_HEADING_COUNT = 2;
 /** Excel's optional first line, such as `sep=;`. */
 const DELIMITER_HINT_PATTERN = /^"?sep=."?(?=[\r\n])/i;
+const CODE_FENCE_PATTERN = /^```\w*$/gm;
 
 function decodeText(content: Buffer): string {
   try {
@@ -62,6 +63,7 @@ function splitCells(text: string, delimiter: string | undefined): string[][] {
 export function readText(content: Buffer, isCsv: boolean): SourceSheet {
   const text = decodeText(content)
     .replace(DELIMITER_HINT_PATTERN, '')
+    .replace(CODE_FENCE_PATTERN, '')
     .replace(/\r*\n|\r/g, '\n');
   if (text.includes('\0')) {
     throw new ImportRefusal('not_utf8');

@@ -101,7 +101,7 @@ class SurveyImporter {
       .join(': ');
     if (!questionType) {
       this.context.addWarning(
-        values.has('type') ? 'unsupported_type' : 'row_skipped',
+        values.has('type') && values.size > 1 ? 'unsupported_type' : 'row_skipped',
         row,
         description || joinCells(row),
       );
@@ -170,14 +170,15 @@ function reportUnusedContent(context: ImportContext, { survey, otherSheets }: Xl
     }
   }
   ignoredHeadings.forEach(heading => context.addWarning('column_ignored', survey.header, heading));
-  for (const firstRow of otherSheets.flatMap(sheet => sheet.rows.slice(0, 1))) {
-    context.addWarning('no_questions', firstRow, firstRow.sheetName ?? '');
-  }
+  otherSheets.forEach(({ name, rows }) => context.reportNoQuestions(rows, name ?? ''));
 }
 
 /** Groups become sections, and repeats become nested templates. */
 export function importXlsForm(context: ImportContext, form: XlsForm, defaultName: string): void {
   const nodes = buildSurveyTree(context, form.survey.records);
-  new SurveyImporter(context, form.choices).addTemplate(form.title ?? defaultName, nodes, 1);
+  const name = form.title ?? defaultName;
+  if (!new SurveyImporter(context, form.choices).addTemplate(name, nodes, 1)) {
+    context.reportNoQuestions([form.survey.header], name);
+  }
   reportUnusedContent(context, form);
 }
