@@ -87,12 +87,13 @@ function matchFormSearch(orgId: string, search: string): Condition {
 function buildAncestorCondition(view: FormView): Condition {
   const excludedStatuses =
     view === 'completed' || view === 'failed' ? ['draft', 'archived'] : ['archived'];
-  return or(
-    isNull(submissions.parentSubmissionId),
-    sql`not exists (
-      select from submissions ancestor
-      where ancestor.id in (submissions.parent_submission_id, submissions.root_submission_id)
-        and (ancestor.status in ${excludedStatuses} or ancestor.superseded_by_id is not null))`,
+  const isCounted = (ancestorId: SQL): SQL => sql`not exists (
+    select from submissions ancestor
+    where ancestor.id = ${ancestorId}
+      and (ancestor.status in ${excludedStatuses} or ancestor.superseded_by_id is not null))`;
+  return and(
+    isCounted(sql`submissions.parent_submission_id`),
+    isCounted(sql`nullif(submissions.root_submission_id, submissions.id)`),
   );
 }
 

@@ -32,17 +32,27 @@ export class VerificationService {
         .where(and(eq(submissions.id, submissionId), eq(submissions.orgId, orgId)))
         .groupBy(submissions.id),
     );
+    const selectFormIds = async (condition: SQL | undefined): Promise<string[]> => {
+      const rows = await this.database.db
+        .select({ id: submissions.id })
+        .from(submissions)
+        .where(and(eq(submissions.projectId, projectId), condition));
+      return rows.map(row => row.id);
+    };
     // Also follows parent ids, so that altering a nested form's root id does not hide it.
-    const childIds = this.database.db
-      .select({ id: submissions.id })
-      .from(submissions)
-      .where(and(eq(submissions.projectId, projectId), eq(submissions.parentSubmissionId, rootId)));
-    const isInTree = or(
-      eq(submissions.rootSubmissionId, rootId),
-      eq(submissions.parentSubmissionId, rootId),
-      inArray(submissions.parentSubmissionId, childIds),
+    const childIds = await selectFormIds(eq(submissions.parentSubmissionId, rootId));
+    const treeIds = await selectFormIds(
+      or(
+        eq(submissions.rootSubmissionId, rootId),
+        inArray(submissions.parentSubmissionId, [rootId, ...childIds]),
+      ),
     );
-    return this.runVerification(orgId, projectId, firstSequence ?? 1, isInTree);
+    return this.runVerification(
+      orgId,
+      projectId,
+      firstSequence ?? 1,
+      inArray(submissions.id, treeIds),
+    );
   }
 
   verifyProject(orgId: string, projectId: string): Promise<Verification> {

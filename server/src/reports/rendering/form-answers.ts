@@ -25,6 +25,8 @@ import { buildFormStatus } from './status-texts.js';
 
 const COLUMN_WIDTHS = [48, 37, 15];
 const INDENT_PT = 10;
+/** Longer text gets the table's full width. */
+const MAX_COLUMN_TEXT_LENGTH = 120;
 
 type Row = TableCell[];
 
@@ -95,6 +97,10 @@ function buildEntryRows(context: RenderContext, entry: OutlineEntry, depth: numb
     return buildPhotoLines(context, field.label, getPhotos(value)).map(line =>
       buildWideRow(depth, line),
     );
+  }
+  if (result === null && typeof value === 'string' && value.length > MAX_COLUMN_TEXT_LENGTH) {
+    const text = buildText(value, { color: LIGHT_PALETTE.secondaryText, marginTop: 2 });
+    return [buildWideRow(depth, [buildText(field.label), text])];
   }
   const resultText = result ? context.strings.results[result] : '';
   const answerRow: Row = [

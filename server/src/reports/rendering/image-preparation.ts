@@ -3,8 +3,8 @@ import { hash } from 'node:crypto';
 import sharp from 'sharp';
 import type { ImageTask, ReportImage } from '../report-data.js';
 
-/** Over 300 dpi at the printed size, which leaves detail to zoom into. */
-const MAX_EDGE_PX = 800;
+/** About 290 dpi at a photo's printed size. */
+const MAX_EDGE_PX = 640;
 const JPEG_QUALITY = 80;
 
 // Each file is decoded once, so libvips' operation cache would only hold memory.
@@ -16,7 +16,11 @@ async function prepareImage({ content, sha256 }: ImageTask): Promise<ReportImage
   }
   try {
     const { data, info } = await sharp(content, { autoOrient: true, failOn: 'error' })
-      .resize(MAX_EDGE_PX, MAX_EDGE_PX, { fit: 'inside', withoutEnlargement: true })
+      .resize(MAX_EDGE_PX, MAX_EDGE_PX, {
+        fit: 'inside',
+        withoutEnlargement: true,
+        kernel: 'linear',
+      })
       .flatten({ background: LIGHT_PALETTE.paper })
       .jpeg({ quality: JPEG_QUALITY })
       .toBuffer({ resolveWithObject: true });

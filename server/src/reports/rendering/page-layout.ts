@@ -7,6 +7,7 @@ import type { RenderContext } from './render-context.js';
 const SIDE_MARGIN_PT = 40;
 const LOGO_HEIGHT_PT = 26;
 const MAX_LOGO_WIDTH_PT = 100;
+const PAGE_LABEL_WIDTH_PT = 80;
 const NAME_FONT_SIZE_PT = 11;
 const MIN_NAME_WIDTH_PT = 140;
 const LINE_HEIGHT_EM = 1.4;
@@ -52,7 +53,7 @@ function buildHeader(context: RenderContext): Content {
         marginBottom: 8,
         columns: [
           buildLogo(context),
-          buildText(name, { bold: true, fontSize: 11, color, marginTop: 5 }),
+          buildText(name, { bold: true, fontSize: NAME_FONT_SIZE_PT, color, marginTop: 5 }),
           {
             ...buildText(reportHeader, { ...SMALL_TEXT, alignment: 'right', marginTop: 8 }),
             width: CONTENT_WIDTH_PT / 2,
@@ -75,7 +76,7 @@ function buildFooter(context: RenderContext, title: string, pageLabel: string): 
         marginTop: 5,
         columns: [
           buildText(title, { bold: true }),
-          { text: pageLabel, width: 80, alignment: 'right' },
+          { text: pageLabel, width: PAGE_LABEL_WIDTH_PT, alignment: 'right' },
         ],
       },
       branding.reportFooter ? buildText(branding.reportFooter) : [],
@@ -90,7 +91,9 @@ export function buildDocument(context: RenderContext, body: ReportBody): TDocume
     estimateHeight(branding.name, MIN_NAME_WIDTH_PT, NAME_FONT_SIZE_PT),
     estimateHeight(branding.reportHeader, CONTENT_WIDTH_PT / 2),
   );
-  const footerHeight = estimateHeight(branding.reportFooter, CONTENT_WIDTH_PT);
+  const footerHeight =
+    estimateHeight(body.title, CONTENT_WIDTH_PT - PAGE_LABEL_WIDTH_PT) +
+    estimateHeight(branding.reportFooter, CONTENT_WIDTH_PT);
   return {
     info: { title: body.title, author: branding.name, creator: 'Rondel' },
     language: context.locale,
@@ -99,7 +102,7 @@ export function buildDocument(context: RenderContext, body: ReportBody): TDocume
       SIDE_MARGIN_PT,
       Math.max(80, 58 + headerHeight),
       SIDE_MARGIN_PT,
-      60 + footerHeight,
+      50 + footerHeight,
     ],
     defaultStyle: { font: 'text', fontSize: 9, color: LIGHT_PALETTE.text },
     images: Object.fromEntries(
