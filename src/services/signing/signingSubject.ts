@@ -4,7 +4,6 @@ import {
   getShownContent,
   isSameContent,
   listFieldItems,
-  listRuleMatches,
   type ProjectChangeInput,
   type ShownContent,
   type Submission,
