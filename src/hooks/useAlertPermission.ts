@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import type { NotificationPermission } from '@/platform/notifier';
 import { logError } from '@/utils/logError';
 import { useAdapters } from './useAdapters';
@@ -14,9 +15,18 @@ interface AlertPermission {
 export function useAlertPermission(): AlertPermission {
   const { notifier } = useAdapters();
   const { alerts } = useSession();
-  const query = useQuery({ queryKey: ['alertPermission'], queryFn: () => notifier.getPermission(), staleTime: 0 });
+  const query = useQuery({
+    queryKey: ['alertPermission'],
+    queryFn: () => notifier.getPermission(),
+    staleTime: 0,
+  });
+  useEffect(() => alerts.refreshReminders(), [alerts, query.data]);
   return {
     permission: query.data,
-    requestPermission: () => alerts.requestPermission().then(() => query.refetch()).catch(logError),
+    requestPermission: () =>
+      alerts
+        .requestPermission()
+        .then(() => query.refetch())
+        .catch(logError),
   };
 }

@@ -1,4 +1,11 @@
-import { type AuditEvent, type AuditKind, type Equipment, findNewActionStatus, formatAuditEvent, type Tone } from '@rondel/domain';
+import {
+  type AuditEvent,
+  type AuditKind,
+  type Equipment,
+  findNewActionStatus,
+  formatAuditEvent,
+  type Tone,
+} from '@rondel/domain';
 import type { LucideIcon } from 'lucide-react-native';
 import Archive from 'lucide-react-native/icons/archive';
 import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
@@ -64,7 +71,11 @@ export function HistoryEntryRow({ entry, equipment, isLast }: HistoryEntryRowPro
   const { locale, formatTime } = useFormatters();
   const { event, template, signature, photo } = entry;
   const correctionId = event.changes.find(({ field }) => field === 'correctionId')?.newValue;
-  const byline = [event.actorName, signature && t(`common.roles.${signature.userRole}`), formatTime(event.at)];
+  const byline = [
+    event.actorName,
+    signature && t(`common.roles.${signature.userRole}`),
+    formatTime(event.at),
+  ];
   return (
     <View style={styles.row}>
       <View style={styles.rail}>
@@ -74,13 +85,21 @@ export function HistoryEntryRow({ entry, equipment, isLast }: HistoryEntryRowPro
       <Card style={styles.card}>
         <View>
           <Row isSpread canWrap gap="xs">
-            <AppText weight="semibold" style={styles.headline}>{formatAuditEvent(event, locale)}</AppText>
+            <AppText weight="semibold" style={styles.headline}>
+              {formatAuditEvent(event, locale)}
+            </AppText>
             {entry.isUnsynced && <SyncTag syncState="local" />}
           </Row>
-          <AppText variant="detail" color="mutedText">{byline.filter(Boolean).join(' · ')}</AppText>
+          <AppText variant="detail" color="mutedText">
+            {byline.filter(Boolean).join(' · ')}
+          </AppText>
         </View>
-        {entry.isNested && template && <IconLabel icon={CornerDownRight} label={template.name} />}
-        {event.isAfterAccessLoss && <IconLabel icon={UserRoundX} label={t('history.afterAccessLoss')} />}
+        {entry.nestedTitle !== null && (
+          <IconLabel icon={CornerDownRight} label={entry.nestedTitle} />
+        )}
+        {event.isAfterAccessLoss && (
+          <IconLabel icon={UserRoundX} label={t('history.afterAccessLoss')} />
+        )}
         <ChangeList key={event.id} event={event} template={template} equipment={equipment} />
         {event.note ? (
           <View style={styles.note}>
@@ -88,9 +107,15 @@ export function HistoryEntryRow({ entry, equipment, isLast }: HistoryEntryRowPro
           </View>
         ) : null}
         {photo && <AnswerMedia value={[photo]} />}
-        {signature && <AnswerMedia value={{ name: signature.userName, mediaId: signature.mediaId }} />}
+        {signature && (
+          <AnswerMedia value={{ name: signature.userName, mediaId: signature.mediaId }} />
+        )}
         {typeof correctionId === 'string' && (
-          <Button label={t('history.openCorrection')} variant="secondary" onPress={() => navigation.push('Form', { submissionId: correctionId })} />
+          <Button
+            label={t('history.openCorrection')}
+            variant="secondary"
+            onPress={() => navigation.push('Form', { submissionId: correctionId })}
+          />
         )}
       </Card>
     </View>

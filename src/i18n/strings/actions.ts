@@ -30,9 +30,8 @@ export const en = {
 
   sourceAnswer: 'Source answer',
   openForm: 'Open the form',
-  differsTitle: 'The signed form says otherwise',
-  differsMessage:
-    '{{name}} gave this answer, and the form was locked without it. Check which is right.',
+  differsTitle: 'This answer is not in the signed form',
+  differsMessage: '{{name}} gave it. Open the form to compare.',
   assignee: 'Assignee',
   due: 'Due',
   assigneeLeft: 'Nobody on the project has this action. A team lead needs to reassign it.',
@@ -102,9 +101,8 @@ export const fr: typeof en = {
 
   sourceAnswer: 'Réponse d’origine',
   openForm: 'Ouvrir le formulaire',
-  differsTitle: 'Le formulaire signé dit autre chose',
-  differsMessage:
-    '{{name}} a donné cette réponse, et le formulaire a été verrouillé sans elle. Vérifiez laquelle est juste.',
+  differsTitle: 'Réponse absente du formulaire signé',
+  differsMessage: 'Elle vient de {{name}}. Ouvrez le formulaire pour comparer.',
   assignee: 'Responsable',
   due: 'Échéance',
   assigneeLeft: 'Personne dans le projet n’a cette action. Un chef d’équipe doit la réattribuer.',

@@ -34,7 +34,7 @@ export const fr: typeof en = {
   markAllRead: 'Tout marquer comme lu',
   emptyTitle: 'Aucune notification',
   emptyMessage: 'Les attributions, les échéances et les mentions apparaîtront ici.',
-  askTitle: 'Autoriser les alertes sur ce téléphone',
+  askTitle: 'Autoriser les alertes',
   askMessage: 'Recevez vos rappels, même hors ligne.',
   deniedTitle: 'Les alertes sont bloquées sur ce téléphone',
   deniedMessage:
