@@ -29,5 +29,8 @@ export function buildReminders(
     read: false,
     createdAt,
   });
-  return [buildReminder('due_soon', addDays(dueAt, -DUE_SOON_DAYS)), buildReminder('overdue', dueAt)];
+  return [
+    buildReminder('due_soon', addDays(dueAt, -DUE_SOON_DAYS)),
+    buildReminder('overdue', dueAt),
+  ];
 }

@@ -1,7 +1,15 @@
-import { createTeamWithAction, markActionDone, openAction, openInbox } from '../support/actionScreens';
+import {
+  createTeamWithAction,
+  markActionDone,
+  openAction,
+  openInbox,
+} from '../support/actionScreens';
 import { expect, test } from '../support/fixtures';
 
-test('a reopened action gets a History entry and notifies its operator', async ({ organisation, openPhone }) => {
+test('a reopened action gets a History entry and notifies its operator', async ({
+  organisation,
+  openPhone,
+}) => {
   const team = await createTeamWithAction(organisation);
   const operatorPhone = await openPhone(team.operator);
   await openAction(operatorPhone, 'Replace the seal');
@@ -22,6 +30,8 @@ test('a reopened action gets a History entry and notifies its operator', async (
   await expect(operatorPhone.getButton('Start work')).toBeVisible();
 
   await operatorPhone.getButton('History').click();
-  await expect(operatorPhone.screen.getByLabel('Status: changed from Done to Reopened')).toBeVisible();
+  await expect(
+    operatorPhone.screen.getByLabel('Status: changed from Done to Reopened'),
+  ).toBeVisible();
   await expect(operatorPhone.getText('Still dripping under load.')).toBeVisible();
 });

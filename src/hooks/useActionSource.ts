@@ -8,13 +8,21 @@ interface ActionSource {
 }
 
 /** Names the form and the field from which an action is being raised. */
-export function useActionSource(submissionId: string | null, fieldId: string | null): ActionSource | null {
+export function useActionSource(
+  submissionId: string | null,
+  fieldId: string | null,
+): ActionSource | null {
   const query = useLocalQuery({
     key: ['actionSource', submissionId, fieldId],
     read: async db => {
       const submission = submissionId ? await findRecord(db, 'submissions', submissionId) : null;
       const template = submission && (await findSubmissionTemplate(db, submission));
-      return template && { templateName: template.name, fieldLabel: fieldId ? findField(template, fieldId)?.label : undefined };
+      return (
+        template && {
+          templateName: template.name,
+          fieldLabel: fieldId ? findField(template, fieldId)?.label : undefined,
+        }
+      );
     },
   });
   return query.data ?? null;

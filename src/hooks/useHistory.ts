@@ -5,7 +5,10 @@ import { useLocalQuery } from './useLocalQuery';
 import { useRemoteSubmission } from './useRemoteSubmission';
 
 /** The history of a form that is not on the phone comes from the server. */
-export function useHistory(entityType: 'submission' | 'action', entityId: string): UseQueryResult<History | null> {
+export function useHistory(
+  entityType: 'submission' | 'action',
+  entityId: string,
+): UseQueryResult<History | null> {
   const localQuery = useLocalQuery({
     key: ['history', entityId],
     read: async db => {
@@ -14,6 +17,10 @@ export function useHistory(entityType: 'submission' | 'action', entityId: string
     },
   });
   const isRemote = entityType === 'submission' && localQuery.data === null;
-  const remoteQuery = useRemoteSubmission(entityId, isRemote, records => records && buildHistory(records, entityId, []));
+  const remoteQuery = useRemoteSubmission(
+    entityId,
+    isRemote,
+    records => records && buildHistory(records, entityId, []),
+  );
   return isRemote ? remoteQuery : localQuery;
 }

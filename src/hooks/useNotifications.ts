@@ -1,7 +1,12 @@
 import type { ChangeInput, Notification } from '@rondel/domain';
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
-import { countUnreadNotifications, type InboxItem, listInboxItems, listUnreadNotifications } from '@/database/queries/notifications';
+import {
+  countUnreadNotifications,
+  type InboxItem,
+  listInboxItems,
+  listUnreadNotifications,
+} from '@/database/queries/notifications';
 import { useLocalMutation } from './useLocalMutation';
 import { useLocalQuery } from './useLocalQuery';
 import { useSession } from './useSession';
@@ -13,7 +18,9 @@ const MAX_IDS_PER_CHANGE = 500;
 function buildReadInputs(notifications: Pick<Notification, 'id' | 'projectId'>[]): ChangeInput[] {
   const inputs: ChangeInput[] = [];
   for (const projectId of new Set(notifications.map(notification => notification.projectId))) {
-    const ids = notifications.filter(notification => notification.projectId === projectId).map(({ id }) => id);
+    const ids = notifications
+      .filter(notification => notification.projectId === projectId)
+      .map(({ id }) => id);
     for (let index = 0; index < ids.length; index += MAX_IDS_PER_CHANGE) {
       const payload = { notificationIds: ids.slice(index, index + MAX_IDS_PER_CHANGE) };
       inputs.push({ type: 'notification.read', projectId, entityId: projectId, payload });
@@ -28,8 +35,15 @@ export function useUnreadCount(): number {
 
 export function useInbox(): { query: UseQueryResult<InboxItem[]>; loadNextPage: () => void } {
   const [limit, setLimit] = useState(PAGE_SIZE);
-  const query = useLocalQuery({ key: ['inbox', limit], read: db => listInboxItems(db, limit), keepsPreviousData: true });
-  return { query, loadNextPage: () => setLimit(query.data?.length === limit ? limit + PAGE_SIZE : limit) };
+  const query = useLocalQuery({
+    key: ['inbox', limit],
+    read: db => listInboxItems(db, limit),
+    keepsPreviousData: true,
+  });
+  return {
+    query,
+    loadNextPage: () => setLimit(query.data?.length === limit ? limit + PAGE_SIZE : limit),
+  };
 }
 
 /** The mutation takes a notification's id, or null for all of them. */

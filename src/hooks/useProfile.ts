@@ -5,5 +5,7 @@ import { useSession } from './useSession';
 
 export function useUpdateProfile(): UseMutationResult<void, Error, ProfileChange['payload']> {
   const { changes, user } = useSession();
-  return useLocalMutation(payload => changes.submitChanges([{ type: 'user.update', projectId: null, entityId: user.id, payload }]));
+  return useLocalMutation(payload =>
+    changes.submitChanges([{ type: 'user.update', projectId: null, entityId: user.id, payload }]),
+  );
 }

@@ -1,5 +1,10 @@
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
-import { dismissSyncIssue, listSyncIssues, requeueSyncIssue, type SyncIssue } from '@/database/queries/syncIssues';
+import {
+  dismissSyncIssue,
+  listSyncIssues,
+  requeueSyncIssue,
+  type SyncIssue,
+} from '@/database/queries/syncIssues';
 import { readSyncSummary, type SyncState } from '@/database/queries/syncSummary';
 import { useLocalMutation } from './useLocalMutation';
 import { useLocalQuery } from './useLocalQuery';

@@ -1,4 +1,8 @@
-import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { useAdapters } from '@/hooks/useAdapters';
 import { useMarkRead } from '@/hooks/useNotifications';
@@ -38,7 +42,12 @@ export function RootNavigator(): ReactNode {
     colors: { ...DefaultTheme.colors, background: colors.background },
   };
   return (
-    <NavigationContainer ref={navigationRef} linking={linking} theme={navigationTheme} onReady={() => setIsReady(true)}>
+    <NavigationContainer
+      ref={navigationRef}
+      linking={linking}
+      theme={navigationTheme}
+      onReady={() => setIsReady(true)}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {projectRoutes}

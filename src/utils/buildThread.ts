@@ -1,4 +1,11 @@
-import { type ActionStatus, findField, findNewActionStatus, type Message, type MessageTarget, type RecordSet } from '@rondel/domain';
+import {
+  type ActionStatus,
+  findField,
+  findNewActionStatus,
+  type Message,
+  type MessageTarget,
+  type RecordSet,
+} from '@rondel/domain';
 import { findSubject, isCommentOfEvent } from './recordSets';
 
 export interface ThreadItem {
@@ -18,7 +25,11 @@ export interface Thread {
   items: ThreadItem[];
 }
 
-export function buildThread(records: RecordSet, { targetId, fieldId }: MessageTarget, rejectedMessages: Message[]): Thread | null {
+export function buildThread(
+  records: RecordSet,
+  { targetId, fieldId }: MessageTarget,
+  rejectedMessages: Message[],
+): Thread | null {
   const subject = findSubject(records, targetId);
   if (!subject) {
     return null;
@@ -29,7 +40,9 @@ export function buildThread(records: RecordSet, { targetId, fieldId }: MessageTa
   const storedMessages = (records.messages ?? []).filter(({ id }) => !rejectedIds.has(id));
 
   const items = [...storedMessages, ...rejectedMessages]
-    .filter(message => message.targetId === targetId && (fieldId === null || message.fieldId === fieldId))
+    .filter(
+      message => message.targetId === targetId && (fieldId === null || message.fieldId === fieldId),
+    )
     .sort((first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt))
     .map(message => {
       const event = records.auditEvents?.find(candidate => isCommentOfEvent(message, candidate));

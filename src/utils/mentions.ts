@@ -11,12 +11,17 @@ export interface TextSegment {
 }
 
 /** Returns the people with a word in their name that starts with the `@…` being typed at the end of `text`. */
-export function listMentionCandidates<Member extends Person>(text: string, members: Member[]): Member[] {
+export function listMentionCandidates<Member extends Person>(
+  text: string,
+  members: Member[],
+): Member[] {
   const typedName = TRAILING_MENTION_PATTERN.exec(text)?.[1];
   if (typedName === undefined) {
     return [];
   }
-  return members.filter(({ displayName }) => normalizeSearchText(` ${displayName}`).includes(normalizeSearchText(` ${typedName}`)));
+  return members.filter(({ displayName }) =>
+    normalizeSearchText(` ${displayName}`).includes(normalizeSearchText(` ${typedName}`)),
+  );
 }
 
 export function completeMention(text: string, name: string): string {
@@ -38,8 +43,13 @@ export function splitMentions(text: string, names: string[]): TextSegment[] {
 }
 
 export function listMentionedUserIds(text: string, members: Person[]): string[] {
-  const segments = splitMentions(text, members.map(member => member.displayName));
+  const segments = splitMentions(
+    text,
+    members.map(member => member.displayName),
+  );
   return members
-    .filter(({ displayName }) => segments.some(segment => segment.isMention && segment.text === `@${displayName}`))
+    .filter(({ displayName }) =>
+      segments.some(segment => segment.isMention && segment.text === `@${displayName}`),
+    )
     .map(member => member.id);
 }

@@ -1,4 +1,10 @@
-import { type AuditEvent, getTemplateVersionId, type Message, type RecordSet, type TemplateVersion } from '@rondel/domain';
+import {
+  type AuditEvent,
+  getTemplateVersionId,
+  type Message,
+  type RecordSet,
+  type TemplateVersion,
+} from '@rondel/domain';
 
 /** A form or an action. */
 export interface Subject {
@@ -21,5 +27,11 @@ export function findSubject(records: RecordSet, subjectId: string): Subject | nu
 
 /** True when one status change wrote both `message` and `event`. */
 export function isCommentOfEvent(message: Message, event: AuditEvent): boolean {
-  return event.kind === 'status_changed' && event.entityId === message.targetId && event.at === message.createdAt && event.userId === message.authorId && (event.note ?? '') === message.text;
+  return (
+    event.kind === 'status_changed' &&
+    event.entityId === message.targetId &&
+    event.at === message.createdAt &&
+    event.userId === message.authorId &&
+    (event.note ?? '') === message.text
+  );
 }

@@ -1,4 +1,11 @@
-import { addDays, buildActionTarget, buildSubmissionTarget, type Deadline, DUE_SOON_DAYS, type Instant } from '@rondel/domain';
+import {
+  addDays,
+  buildActionTarget,
+  buildSubmissionTarget,
+  type Deadline,
+  DUE_SOON_DAYS,
+  type Instant,
+} from '@rondel/domain';
 import { and, eq, isNull, lte, type SQL, sql } from 'drizzle-orm';
 import type { Executor } from '../database/database.js';
 import { actions } from '../database/schema/actions.js';
@@ -12,7 +19,11 @@ type WorkTable = typeof actions | typeof submissions;
 export type OrganisationDeadline = Deadline & { orgId: string };
 
 function isAssigneeMembership(table: WorkTable): SQL | undefined {
-  return and(eq(projectMembers.projectId, table.projectId), eq(projectMembers.userId, table.assigneeId), isNull(projectMembers.accessLostAt));
+  return and(
+    eq(projectMembers.projectId, table.projectId),
+    eq(projectMembers.userId, table.assigneeId),
+    isNull(projectMembers.accessLostAt),
+  );
 }
 
 function needsReminder(table: WorkTable, now: Instant, projectId: string | null): SQL | undefined {
@@ -32,8 +43,16 @@ function needsReminder(table: WorkTable, now: Instant, projectId: string | null)
  * Returns the deadlines whose reminder at `now` has not been sent, in `projectId` or, when it is
  * null, in every project. Work whose assignee left the project has no deadline.
  */
-export async function listUnremindedDeadlines(db: Executor, now: Instant, projectId: string | null): Promise<OrganisationDeadline[]> {
-  const memberColumns = { orgId: projectMembers.orgId, projectId: projectMembers.projectId, assigneeId: projectMembers.userId };
+export async function listUnremindedDeadlines(
+  db: Executor,
+  now: Instant,
+  projectId: string | null,
+): Promise<OrganisationDeadline[]> {
+  const memberColumns = {
+    orgId: projectMembers.orgId,
+    projectId: projectMembers.projectId,
+    assigneeId: projectMembers.userId,
+  };
   const openActions = await db
     .select({ ...memberColumns, id: actions.id, title: actions.title, dueAt: actions.dueAt })
     .from(actions)
@@ -48,8 +67,20 @@ export async function listUnremindedDeadlines(db: Executor, now: Instant, projec
     })
     .from(submissions)
     .innerJoin(projectMembers, isAssigneeMembership(submissions))
-    .innerJoin(templateVersions, and(eq(templateVersions.templateId, submissions.templateId), eq(templateVersions.version, submissions.templateVersion)))
-    .where(and(eq(submissions.status, 'draft'), isNull(submissions.parentSubmissionId), needsReminder(submissions, now, projectId)));
+    .innerJoin(
+      templateVersions,
+      and(
+        eq(templateVersions.templateId, submissions.templateId),
+        eq(templateVersions.version, submissions.templateVersion),
+      ),
+    )
+    .where(
+      and(
+        eq(submissions.status, 'draft'),
+        isNull(submissions.parentSubmissionId),
+        needsReminder(submissions, now, projectId),
+      ),
+    );
 
   return [
     ...openActions.map(action => ({ ...action, target: buildActionTarget(action) })),

@@ -25,9 +25,20 @@ async function sendProjectReminders(stream: Stream, now: Instant): Promise<void>
   );
   await insertSentReminders(
     stream.db,
-    reminders.map(({ deadline: { orgId, assigneeId, dueAt }, notification: { targetId, kind } }) => ({ orgId, targetId, assigneeId, dueAt, kind })),
+    reminders.map(
+      ({ deadline: { orgId, assigneeId, dueAt }, notification: { targetId, kind } }) => ({
+        orgId,
+        targetId,
+        assigneeId,
+        dueAt,
+        kind,
+      }),
+    ),
   );
-  await saveNotifications(stream, reminders.map(reminder => reminder.notification));
+  await saveNotifications(
+    stream,
+    reminders.map(reminder => reminder.notification),
+  );
 }
 
 /** Creates the due-soon and overdue notifications of assigned drafts and open actions. */
@@ -42,16 +53,22 @@ export class RemindersService implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    this.jobQueue.registerCronJob('send_reminders', '* * * * *', () => this.sendReminders(new Date().toISOString()));
+    this.jobQueue.registerCronJob('send_reminders', '* * * * *', () =>
+      this.sendReminders(new Date().toISOString()),
+    );
   }
 
   /** With nothing to send, this is two indexed queries and takes no lock. */
   async sendReminders(now: Instant): Promise<void> {
     const deadlines = await listUnremindedDeadlines(this.database.db, now, null);
-    const orgIdsByProjectId = new Map(deadlines.map(({ target, orgId }) => [target.projectId, orgId]));
+    const orgIdsByProjectId = new Map(
+      deadlines.map(({ target, orgId }) => [target.projectId, orgId]),
+    );
     for (const [projectId, orgId] of orgIdsByProjectId) {
       try {
-        await this.streams.writeProject(orgId, projectId, stream => sendProjectReminders(stream, now));
+        await this.streams.writeProject(orgId, projectId, stream =>
+          sendProjectReminders(stream, now),
+        );
       } catch (error) {
         // One project's failure must not hold back the others. The next run tries it again.
         this.logger.error({ err: unwrapQueryError(error), projectId }, 'Sending reminders failed');

@@ -20,7 +20,14 @@ function sendReminders(now: string) {
 
 async function createAction() {
   const entityId = randomUUID();
-  const payload = { title: 'Refit the guard', assigneeId: operator.id, dueAt: DUE_AT, sourceSubmissionId: null, sourceFieldId: null, equipmentId: null };
+  const payload = {
+    title: 'Refit the guard',
+    assigneeId: operator.id,
+    dueAt: DUE_AT,
+    sourceSubmissionId: null,
+    sourceFieldId: null,
+    equipmentId: null,
+  };
   await lead.pushChanges({ type: 'action.create', projectId, entityId, payload });
   return entityId;
 }
@@ -88,7 +95,12 @@ describe('reminders', () => {
     const actionId = await createAction();
     await sendReminders(DUE_AT);
     const payload = { notificationIds: (await listReminders(actionId)).map(({ id }) => id) };
-    await operator.pushChanges({ type: 'notification.read', projectId, entityId: projectId, payload });
+    await operator.pushChanges({
+      type: 'notification.read',
+      projectId,
+      entityId: projectId,
+      payload,
+    });
 
     await sendReminders('2090-01-10T12:01:00.000Z');
 
@@ -132,7 +144,9 @@ describe('reminders', () => {
 
     await sendReminders(DUE_AT);
 
-    expect(await listReminders(form.id)).toMatchObject([{ kind: 'overdue', targetType: 'submission', title: 'Pump inspection' }]);
+    expect(await listReminders(form.id)).toMatchObject([
+      { kind: 'overdue', targetType: 'submission', title: 'Pump inspection' },
+    ]);
   });
 
   it('sends nothing for a signed form', async () => {

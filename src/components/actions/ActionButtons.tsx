@@ -26,34 +26,67 @@ export function ActionButtons({ action }: { action: ActionItem }): ReactNode {
     return showOverlay({
       title: t(`actions.transitions.${status}.title`),
       ignoresBackdrop: true,
-      renderContent: close => <TransitionForm action={action} status={status} onSaved={() => close()} />,
+      renderContent: close => (
+        <TransitionForm action={action} status={status} onSaved={() => close()} />
+      ),
     });
   }
 
   if (statuses.length === 0) {
     return action.status === 'done' ? (
-      <Banner tone="info" icon={Hourglass}>{t('actions.awaitingVerification')}</Banner>
+      <Banner tone="info" icon={Hourglass}>
+        {t('actions.awaitingVerification')}
+      </Banner>
     ) : (
-      <Banner tone="neutral" icon={Lock}>{t('actions.bystanderNotice')}</Banner>
+      <Banner tone="neutral" icon={Lock}>
+        {t('actions.bystanderNotice')}
+      </Banner>
     );
   }
   if (statuses.includes('verified')) {
     return (
       <Row canWrap>
-        <Button label={t('actions.reopen')} icon={RotateCcw} variant="secondary" onPress={() => askExplanation('reopened')} style={styles.button} />
-        <Button label={t('actions.verify')} icon={Check} isLoading={transition.isPending} onPress={() => transition.mutate({ status: 'verified' })} style={styles.wideButton} />
+        <Button
+          label={t('actions.reopen')}
+          icon={RotateCcw}
+          variant="secondary"
+          onPress={() => askExplanation('reopened')}
+          style={styles.button}
+        />
+        <Button
+          label={t('actions.verify')}
+          icon={Check}
+          isLoading={transition.isPending}
+          onPress={() => transition.mutate({ status: 'verified' })}
+          style={styles.wideButton}
+        />
       </Row>
     );
   }
   const canStart = statuses.includes('in_progress');
   return (
     <Row canWrap>
-      <Button label={t('actions.markDone')} icon={Check} variant={canStart ? 'secondary' : 'primary'} onPress={() => askExplanation('done')} style={styles.button} />
+      <Button
+        label={t('actions.markDone')}
+        icon={Check}
+        variant={canStart ? 'secondary' : 'primary'}
+        onPress={() => askExplanation('done')}
+        style={styles.button}
+      />
       {canStart && (
-        <Button label={t('actions.start')} icon={Play} isLoading={transition.isPending} onPress={() => transition.mutate({ status: 'in_progress' })} style={styles.wideButton} />
+        <Button
+          label={t('actions.start')}
+          icon={Play}
+          isLoading={transition.isPending}
+          onPress={() => transition.mutate({ status: 'in_progress' })}
+          style={styles.wideButton}
+        />
       )}
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ button: { flexGrow: 1, flexShrink: 1 }, wideButton: { flexGrow: 4, flexShrink: 1 } });
+const styles = StyleSheet.create({
+  button: { flexGrow: 1, flexShrink: 1 },
+  wideButton: { flexGrow: 4, flexShrink: 1 },
+});

@@ -76,7 +76,9 @@ export function ActionList({ list, fixedProjectId }: ActionListProps): ReactNode
               <SectionHeader title={t(`actions.groups.${item.status}`)} count={item.totalCount} />
             )
           }
-          ListHeaderComponent={groups.length > 0 ? <AlertPermissionBanner hidesDenial style={styles.banner} /> : null}
+          ListHeaderComponent={
+            groups.length > 0 ? <AlertPermissionBanner hidesDenial style={styles.banner} /> : null
+          }
           onEndReached={list.loadNextPage}
           ListEmptyComponent={<EmptyActionList list={list} fixedProjectId={fixedProjectId} />}
         />

@@ -10,13 +10,29 @@ import { AppText } from '../common/AppText';
 export function ActionStepper({ status }: { status: ActionStatus }): ReactNode {
   const styles = useStyles();
   const { locale } = useFormatters();
-  const steps: ActionStatus[] = [status === 'reopened' ? 'reopened' : 'open', 'in_progress', 'done', 'verified'];
+  const steps: ActionStatus[] = [
+    status === 'reopened' ? 'reopened' : 'open',
+    'in_progress',
+    'done',
+    'verified',
+  ];
   return (
     <View aria-hidden style={styles.stepper}>
       {steps.map((step, index) => (
         <View key={step} style={styles.step}>
-          <View style={[styles.bar, index <= steps.indexOf(status) && styles.reached, status === 'verified' && styles.complete]} />
-          <AppText variant="tag" weight={step === status ? 'bold' : 'regular'} color={step === status ? 'text' : 'mutedText'} maxFontSizeMultiplier={1.2}>
+          <View
+            style={[
+              styles.bar,
+              index <= steps.indexOf(status) && styles.reached,
+              status === 'verified' && styles.complete,
+            ]}
+          />
+          <AppText
+            variant="tag"
+            weight={step === status ? 'bold' : 'regular'}
+            color={step === status ? 'text' : 'mutedText'}
+            maxFontSizeMultiplier={1.2}
+          >
             {formatActionStatus(step, locale)}
           </AppText>
         </View>

@@ -24,14 +24,22 @@ export function ActionSummary({ action }: { action: ActionItem }): ReactNode {
   return (
     <View style={styles.summary}>
       {syncState === 'conflict' && (
-        <Banner tone="danger" icon={TriangleAlert} onPress={() => navigation.navigate('SyncIssues')}>{t('actions.changeRejected')}</Banner>
+        <Banner
+          tone="danger"
+          icon={TriangleAlert}
+          onPress={() => navigation.navigate('SyncIssues')}
+        >
+          {t('actions.changeRejected')}
+        </Banner>
       )}
       <Row canWrap>
         <ActionStatusTag status={action.status} />
         {isActionOpen(action) && <ActionDueTag action={action} />}
         <SyncTag syncState={syncState} />
       </Row>
-      <AppText role="heading" variant="heading">{action.title}</AppText>
+      <AppText role="heading" variant="heading">
+        {action.title}
+      </AppText>
       <ActionStepper status={action.status} />
       <ActionSourceCard action={action} />
       <ActionAssignment action={action} />

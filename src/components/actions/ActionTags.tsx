@@ -38,7 +38,8 @@ interface ActionStatusTagProps {
 export function ActionStatusTag({ status, isPast }: ActionStatusTagProps): ReactNode {
   const { t } = useTranslation();
   const { locale } = useFormatters();
-  const label = status === 'done' && !isPast ? t('actions.doneToVerify') : formatActionStatus(status, locale);
+  const label =
+    status === 'done' && !isPast ? t('actions.doneToVerify') : formatActionStatus(status, locale);
   return <Tag label={label} {...ACTION_STATUS_STYLES[status]} />;
 }
 

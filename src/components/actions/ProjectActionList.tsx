@@ -17,8 +17,18 @@ export function ProjectActionList({ projectId }: { projectId: string }): ReactNo
   const list = useActionList({ projectId });
   return (
     <Screen
-      header={<View style={styles.controls}><ActionListControls list={list} /></View>}
-      footer={<Button label={t('actions.newAction')} icon={Plus} onPress={() => navigation.navigate('NewAction', { projectId })} />}
+      header={
+        <View style={styles.controls}>
+          <ActionListControls list={list} />
+        </View>
+      }
+      footer={
+        <Button
+          label={t('actions.newAction')}
+          icon={Plus}
+          onPress={() => navigation.navigate('NewAction', { projectId })}
+        />
+      }
     >
       <ActionList list={list} fixedProjectId={projectId} />
     </Screen>

@@ -32,15 +32,37 @@ export function TransitionForm({ action, status, onSaved }: TransitionFormProps)
 
   function submitTransition(): void {
     if (comment.validateText()) {
-      transition.mutate({ status, comment: draft.text.trim(), photo: draft.photo }, { onSuccess: closeForm });
+      transition.mutate(
+        { status, comment: draft.text.trim(), photo: draft.photo },
+        { onSuccess: closeForm },
+      );
     }
   }
 
   return (
     <>
-      <TextField label={t(`actions.transitions.${status}.label`)} value={draft.text} onChangeText={text => draft.updateDraft({ text })} error={comment.error} multiline autoFocus />
-      {draft.photo ? <DraftPhoto draft={draft} /> : <PhotoButtons photoCount={0} maxCount={1} onAdd={([photo = null]) => draft.updateDraft({ photo })} />}
-      <Button label={t(`actions.transitions.${status}.submit`)} isLoading={transition.isPending} onPress={submitTransition} />
+      <TextField
+        label={t(`actions.transitions.${status}.label`)}
+        value={draft.text}
+        onChangeText={text => draft.updateDraft({ text })}
+        error={comment.error}
+        multiline
+        autoFocus
+      />
+      {draft.photo ? (
+        <DraftPhoto draft={draft} />
+      ) : (
+        <PhotoButtons
+          photoCount={0}
+          maxCount={1}
+          onAdd={([photo = null]) => draft.updateDraft({ photo })}
+        />
+      )}
+      <Button
+        label={t(`actions.transitions.${status}.submit`)}
+        isLoading={transition.isPending}
+        onPress={submitTransition}
+      />
     </>
   );
 }

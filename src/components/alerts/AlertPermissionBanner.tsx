@@ -16,7 +16,10 @@ interface AlertPermissionBannerProps {
 }
 
 /** Asks for notification permission, or points to Settings once it is denied. Draws nothing when alerts are off. */
-export function AlertPermissionBanner({ hidesDenial, style }: AlertPermissionBannerProps): ReactNode {
+export function AlertPermissionBanner({
+  hidesDenial,
+  style,
+}: AlertPermissionBannerProps): ReactNode {
   const { t } = useTranslation();
   const { device } = useAdapters();
   const { pushEnabled } = useCurrentUser();
@@ -28,9 +31,23 @@ export function AlertPermissionBanner({ hidesDenial, style }: AlertPermissionBan
   return (
     <View style={style}>
       {permission === 'denied' ? (
-        <Banner tone="warning" icon={BellOff} title={t('alerts.deniedTitle')} onPress={() => device.openSettings().catch(logError)}>{t('alerts.deniedMessage')}</Banner>
+        <Banner
+          tone="warning"
+          icon={BellOff}
+          title={t('alerts.deniedTitle')}
+          onPress={() => device.openSettings().catch(logError)}
+        >
+          {t('alerts.deniedMessage')}
+        </Banner>
       ) : (
-        <Banner tone="info" icon={BellRing} title={t('alerts.askTitle')} onPress={requestPermission}>{t('alerts.askMessage')}</Banner>
+        <Banner
+          tone="info"
+          icon={BellRing}
+          title={t('alerts.askTitle')}
+          onPress={requestPermission}
+        >
+          {t('alerts.askMessage')}
+        </Banner>
       )}
     </View>
   );

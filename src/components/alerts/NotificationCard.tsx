@@ -36,7 +36,13 @@ const KIND_STYLES: Record<NotificationKind, { icon: LucideIcon; tone: Tone }> = 
   document_published: { icon: FileText, tone: 'info' },
 };
 
-export function NotificationCard({ item, onPress }: { item: InboxItem; onPress: () => void }): ReactNode {
+export function NotificationCard({
+  item,
+  onPress,
+}: {
+  item: InboxItem;
+  onPress: () => void;
+}): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
@@ -49,12 +55,23 @@ export function NotificationCard({ item, onPress }: { item: InboxItem; onPress: 
       <IconTile icon={icon} tone={isRead ? 'neutral' : tone} />
       <View style={styles.text}>
         <Row>
-          <AppText variant="detail" weight="semibold" tone={isRead ? 'neutral' : tone} style={styles.text}>{t(`alerts.kinds.${kind}`)}</AppText>
-          <AppText variant="detail" color="mutedText">{formatTime(createdAt)}</AppText>
+          <AppText
+            variant="detail"
+            weight="semibold"
+            tone={isRead ? 'neutral' : tone}
+            style={styles.text}
+          >
+            {t(`alerts.kinds.${kind}`)}
+          </AppText>
+          <AppText variant="detail" color="mutedText">
+            {formatTime(createdAt)}
+          </AppText>
           {!isRead && <View role="img" aria-label={t('alerts.unread')} style={styles.unreadDot} />}
         </Row>
         <AppText weight={isRead ? 'regular' : 'semibold'}>{title}</AppText>
-        <AppText variant="detail" color="mutedText">{details.filter(Boolean).join(' · ')}</AppText>
+        <AppText variant="detail" color="mutedText">
+          {details.filter(Boolean).join(' · ')}
+        </AppText>
       </View>
     </Card>
   );

@@ -7,5 +7,9 @@ const SIGNATURE_PREVIEW_HEIGHT = 64;
 
 /** The photos or the drawing of an answer. Draws nothing for other answers. */
 export function AnswerMedia({ value }: { value: OptionalAnswer }): ReactNode {
-  return isSignatureAnswer(value) ? <SignatureImage {...value} height={SIGNATURE_PREVIEW_HEIGHT} /> : <PhotoGrid photos={getPhotos(value)} />;
+  return isSignatureAnswer(value) ? (
+    <SignatureImage {...value} height={SIGNATURE_PREVIEW_HEIGHT} />
+  ) : (
+    <PhotoGrid photos={getPhotos(value)} />
+  );
 }

@@ -1,4 +1,12 @@
-import { type AuditEvent, type Equipment, findField, formatPropertyChange, hasAnswerChanges, type TemplateVersion, type ValueChange } from '@rondel/domain';
+import {
+  type AuditEvent,
+  type Equipment,
+  findField,
+  formatPropertyChange,
+  hasAnswerChanges,
+  type TemplateVersion,
+  type ValueChange,
+} from '@rondel/domain';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -16,13 +24,18 @@ interface ChangeListProps {
 }
 
 /** The answers or properties that one event changed. In a recycled list, give it a `key`. */
-export function ChangeList({ event: { kind, changes, at }, template, equipment }: ChangeListProps): ReactNode {
+export function ChangeList({
+  event: { kind, changes, at },
+  template,
+  equipment,
+}: ChangeListProps): ReactNode {
   const { t } = useTranslation();
   const { locale, createMoment, formatTime, formatDateTime } = useFormatters();
   const getUserName = useUserNames();
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleChanges = isExpanded ? changes : changes.slice(0, COLLAPSED_CHANGE_COUNT);
-  const getEquipmentName = (equipmentId: string): string => equipment.find(({ id }) => id === equipmentId)?.tag ?? t('common.unavailableTitle');
+  const getEquipmentName = (equipmentId: string): string =>
+    equipment.find(({ id }) => id === equipmentId)?.tag ?? t('common.unavailableTitle');
 
   /** Edits made offline share one event, and each keeps its own time. */
   function appendEditTime(label: string, { editedAt = at }: ValueChange): string {
@@ -33,18 +46,38 @@ export function ChangeList({ event: { kind, changes, at }, template, equipment }
 
   function renderChange(change: ValueChange, index: number): ReactNode {
     if (!hasAnswerChanges(kind)) {
-      return <TextChangeRow key={index} {...formatPropertyChange(change, locale, { getUserName, getEquipmentName, formatDateTime })} />;
+      return (
+        <TextChangeRow
+          key={index}
+          {...formatPropertyChange(change, locale, {
+            getUserName,
+            getEquipmentName,
+            formatDateTime,
+          })}
+        />
+      );
     }
     const field = template ? findField(template, change.field) : undefined;
     const label = appendEditTime(field?.label ?? t('history.unknownField'), change);
-    return <ValueChangeRow key={index} field={{ type: 'text', ...field, label }} change={change} kind={kind} />;
+    return (
+      <ValueChangeRow
+        key={index}
+        field={{ type: 'text', ...field, label }}
+        change={change}
+        kind={kind}
+      />
+    );
   }
 
   return (
     <>
       {visibleChanges.map(renderChange)}
       {visibleChanges.length < changes.length && (
-        <Button label={t('history.showAllChanges', { changeCount: changes.length })} variant="secondary" onPress={() => setIsExpanded(true)} />
+        <Button
+          label={t('history.showAllChanges', { changeCount: changes.length })}
+          variant="secondary"
+          onPress={() => setIsExpanded(true)}
+        />
       )}
     </>
   );

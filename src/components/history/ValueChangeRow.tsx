@@ -1,4 +1,10 @@
-import { type AuditKind, type Field, isBlank, listValueMediaIds, type ValueChange } from '@rondel/domain';
+import {
+  type AuditKind,
+  type Field,
+  isBlank,
+  listValueMediaIds,
+  type ValueChange,
+} from '@rondel/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -64,7 +70,9 @@ export function ValueChangeRow({ field, change, kind }: ValueChangeRowProps): Re
     );
   }
   const keptMediaIds = listValueMediaIds(newValue);
-  const removedValue = Array.isArray(oldValue) ? oldValue.filter(({ mediaId }) => !keptMediaIds.includes(mediaId)) : oldValue;
+  const removedValue = Array.isArray(oldValue)
+    ? oldValue.filter(({ mediaId }) => !keptMediaIds.includes(mediaId))
+    : oldValue;
   return (
     <View style={styles.row}>
       <TextChangeRow
@@ -75,7 +83,9 @@ export function ValueChangeRow({ field, change, kind }: ValueChangeRowProps): Re
       <AnswerMedia value={newValue} />
       {listValueMediaIds(removedValue).some(mediaId => !keptMediaIds.includes(mediaId)) && (
         <>
-          <AppText variant="tag" color="mutedText">{t('history.removedPhotos')}</AppText>
+          <AppText variant="tag" color="mutedText">
+            {t('history.removedPhotos')}
+          </AppText>
           <AnswerMedia value={removedValue} />
         </>
       )}

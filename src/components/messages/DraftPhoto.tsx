@@ -11,7 +11,11 @@ import { MediaImage } from '../media/MediaImage';
 import { usePhotoViewer } from '../media/usePhotoViewer';
 
 /** The photo attached to unsent text, which can still be marked up or removed. */
-export function DraftPhoto({ draft: { photo, updateDraft } }: { draft: TextDraftState }): ReactNode {
+export function DraftPhoto({
+  draft: { photo, updateDraft },
+}: {
+  draft: TextDraftState;
+}): ReactNode {
   const { t } = useTranslation();
   const openViewer = usePhotoViewer();
   if (!photo) {
@@ -21,13 +25,26 @@ export function DraftPhoto({ draft: { photo, updateDraft } }: { draft: TextDraft
     <Row gap="xs">
       <Touchable
         aria-label={t('messages.openPhoto')}
-        onPress={() => openViewer({ photos: [photo], initialIndex: 0, onChange: update => updateDraft({ photo: update([photo])[0] ?? null }) })}
+        onPress={() =>
+          openViewer({
+            photos: [photo],
+            initialIndex: 0,
+            onChange: update => updateDraft({ photo: update([photo])[0] ?? null }),
+          })
+        }
       >
         <MediaImage photo={photo} style={styles.thumbnail} />
       </Touchable>
-      <IconButton icon={X} variant="outlined" accessibilityLabel={t('messages.removePhoto')} onPress={() => updateDraft({ photo: null })} />
+      <IconButton
+        icon={X}
+        variant="outlined"
+        accessibilityLabel={t('messages.removePhoto')}
+        onPress={() => updateDraft({ photo: null })}
+      />
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ thumbnail: { width: 72, height: 72, borderRadius: Radius.input } });
+const styles = StyleSheet.create({
+  thumbnail: { width: 72, height: 72, borderRadius: Radius.input },
+});

@@ -19,9 +19,19 @@ export function MentionPicker({ candidates, onSelect }: MentionPickerProps): Rea
     return null;
   }
   return (
-    <ScrollView keyboardShouldPersistTaps="always" style={styles.picker} contentContainerStyle={styles.content}>
+    <ScrollView
+      keyboardShouldPersistTaps="always"
+      style={styles.picker}
+      contentContainerStyle={styles.content}
+    >
       {candidates.slice(0, MAX_CANDIDATE_COUNT).map(({ id, displayName }) => (
-        <ListRow key={id} title={displayName} leading={<Avatar name={displayName} size={28} />} trailing={false} onPress={() => onSelect(displayName)} />
+        <ListRow
+          key={id}
+          title={displayName}
+          leading={<Avatar name={displayName} size={28} />}
+          trailing={false}
+          onPress={() => onSelect(displayName)}
+        />
       ))}
     </ScrollView>
   );

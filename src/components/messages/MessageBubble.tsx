@@ -36,7 +36,9 @@ export function MessageBubble({ item }: { item: ThreadItem }): ReactNode {
   const { id, authorId, text, photo, mentionedUserIds, createdAt } = item.message;
   const isMine = useCurrentUser().id === authorId;
   const isQueued = [useSyncState(id), useSyncState(photo?.mediaId ?? id)].includes('local');
-  const time = createMoment(createdAt).isSame(now, 'day') ? formatTime(createdAt) : formatDayTime(createdAt, now);
+  const time = createMoment(createdAt).isSame(now, 'day')
+    ? formatTime(createdAt)
+    : formatDayTime(createdAt, now);
   const color = isMine ? 'onPrimary' : 'text';
   const statusTag = item.newStatus && <ActionStatusTag status={item.newStatus} isPast />;
 
@@ -45,7 +47,11 @@ export function MessageBubble({ item }: { item: ThreadItem }): ReactNode {
       {!isMine && (
         <Row canWrap>
           <Avatar name={getUserName(authorId)} />
-          <AppText variant="detail" color="mutedText" style={styles.author}>{`${getUserName(authorId)} · ${time}`}</AppText>
+          <AppText
+            variant="detail"
+            color="mutedText"
+            style={styles.author}
+          >{`${getUserName(authorId)} · ${time}`}</AppText>
           {statusTag}
         </Row>
       )}
@@ -54,25 +60,44 @@ export function MessageBubble({ item }: { item: ThreadItem }): ReactNode {
         <View style={[styles.bubble, isMine ? styles.ownBubble : styles.otherBubble]}>
           <AppText selectable color={color}>
             {splitMentions(text, mentionedUserIds.map(getUserName)).map((segment, index) =>
-              segment.isMention ? <AppText key={index} weight="bold" color={color}>{segment.text}</AppText> : segment.text,
+              segment.isMention ? (
+                <AppText key={index} weight="bold" color={color}>
+                  {segment.text}
+                </AppText>
+              ) : (
+                segment.text
+              ),
             )}
           </AppText>
         </View>
       )}
       {photo && (
-        <Touchable aria-label={t('messages.openPhoto')} onPress={() => openViewer({ photos: [photo], initialIndex: 0 })}>
+        <Touchable
+          aria-label={t('messages.openPhoto')}
+          onPress={() => openViewer({ photos: [photo], initialIndex: 0 })}
+        >
           <MediaImage photo={photo} style={styles.photo} />
         </Touchable>
       )}
       {isMine && !item.isRejected && (
         <Row>
           {statusTag}
-          {isQueued ? <IconLabel icon={Clock} label={t('messages.queued')} /> : <AppText variant="detail" color="mutedText">{time}</AppText>}
+          {isQueued ? (
+            <IconLabel icon={Clock} label={t('messages.queued')} />
+          ) : (
+            <AppText variant="detail" color="mutedText">
+              {time}
+            </AppText>
+          )}
         </Row>
       )}
       {item.isRejected && (
         <View style={styles.rejection}>
-          <Banner tone="danger" icon={TriangleAlert} onPress={() => navigation.navigate('SyncIssues')}>
+          <Banner
+            tone="danger"
+            icon={TriangleAlert}
+            onPress={() => navigation.navigate('SyncIssues')}
+          >
             {t('messages.rejected')}
           </Banner>
         </View>
@@ -86,9 +111,23 @@ const useStyles = createStyles(({ colors }) => ({
   ownMessage: { alignItems: 'flex-end', paddingLeft: '14%' },
   otherMessage: { alignItems: 'flex-start', paddingRight: '8%' },
   author: { flexShrink: 1 },
-  bubble: { maxWidth: '100%', paddingHorizontal: 14, paddingVertical: 10, borderWidth: 1, borderRadius: Radius.dialog },
-  ownBubble: { borderBottomRightRadius: Radius.tag, borderColor: colors.primary, backgroundColor: colors.primary },
-  otherBubble: { borderTopLeftRadius: Radius.tag, borderColor: colors.border, backgroundColor: colors.surface },
+  bubble: {
+    maxWidth: '100%',
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+    borderWidth: 1,
+    borderRadius: Radius.dialog,
+  },
+  ownBubble: {
+    borderBottomRightRadius: Radius.tag,
+    borderColor: colors.primary,
+    backgroundColor: colors.primary,
+  },
+  otherBubble: {
+    borderTopLeftRadius: Radius.tag,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
   photo: { width: PHOTO_WIDTH, aspectRatio: 4 / 3, borderRadius: Radius.dialog },
   rejection: { alignSelf: 'stretch' },
 }));

@@ -44,7 +44,9 @@ export function MessageThread({ target, header, emptyState }: MessageThreadProps
             ListEmptyComponent={emptyState}
             contentContainerStyle={styles.content}
             keyboardDismissMode="on-drag"
-            maintainVisibleContentPosition={header || items.length === 0 ? { disabled: true } : FOLLOW_NEWEST}
+            maintainVisibleContentPosition={
+              header || items.length === 0 ? { disabled: true } : FOLLOW_NEWEST
+            }
             onContentSizeChange={revealSentMessage}
           />
           {!isReadOnly && (

@@ -8,7 +8,11 @@ import { Screen } from '../common/Screen';
  * A screen that ends in a message composer. The composer stays above the home bar, and the footer
  * is hidden while the keyboard is open so that the messages stay visible.
  */
-export function ThreadScreen({ header, footer, children }: ComponentProps<typeof Screen>): ReactNode {
+export function ThreadScreen({
+  header,
+  footer,
+  children,
+}: ComponentProps<typeof Screen>): ReactNode {
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   return (

@@ -21,12 +21,16 @@ export function IdentityCard(): ReactNode {
         <Avatar name={user.displayName} size={52} />
         <View style={styles.names}>
           <AppText variant="header">{user.displayName}</AppText>
-          <AppText variant="detail" color="mutedText">{user.email}</AppText>
+          <AppText variant="detail" color="mutedText">
+            {user.email}
+          </AppText>
         </View>
       </Row>
       <Row canWrap>
         <Tag label={t(`common.roles.${user.role}`)} tone="info" />
-        {groups.map(({ id, name }) => <Tag key={id} label={name} icon={UsersRound} />)}
+        {groups.map(({ id, name }) => (
+          <Tag key={id} label={name} icon={UsersRound} />
+        ))}
       </Row>
     </Card>
   );

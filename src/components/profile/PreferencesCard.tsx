@@ -46,7 +46,12 @@ export function PreferencesCard(): ReactNode {
 
   return (
     <Card style={styles.card}>
-      <ListRow leading={<IconTile icon={Languages} />} title={t('profile.language')} subtitle={LANGUAGE_NAMES[user.locale]} onPress={selectLanguage} />
+      <ListRow
+        leading={<IconTile icon={Languages} />}
+        title={t('profile.language')}
+        subtitle={LANGUAGE_NAMES[user.locale]}
+        onPress={selectLanguage}
+      />
       <ListRow
         leading={<IconTile icon={Bell} />}
         title={t('profile.alerts')}

@@ -10,12 +10,17 @@ export function SignOutButton({ summary }: { summary: SyncSummary }): ReactNode 
   const { t } = useTranslation();
   const { askConfirmation } = usePrompts();
   const signOut = useSignOut();
-  const unsyncedCount = summary.pendingChangeCount + summary.pendingUploadCount + summary.rejectedCount;
+  const unsyncedCount =
+    summary.pendingChangeCount + summary.pendingUploadCount + summary.rejectedCount;
 
   async function confirmSignOut(): Promise<void> {
     const isConfirmed = await askConfirmation(
       unsyncedCount === 0
-        ? { title: t('profile.signOutTitle'), message: t('profile.signOutMessage'), confirmLabel: t('profile.signOut') }
+        ? {
+            title: t('profile.signOutTitle'),
+            message: t('profile.signOutMessage'),
+            confirmLabel: t('profile.signOut'),
+          }
         : {
             title: t('profile.unsyncedTitle'),
             message: t('profile.unsyncedMessage', { count: unsyncedCount }),
@@ -28,5 +33,13 @@ export function SignOutButton({ summary }: { summary: SyncSummary }): ReactNode 
     }
   }
 
-  return <Button label={t('profile.signOut')} icon={LogOut} variant="plain" isLoading={signOut.isPending} onPress={confirmSignOut} />;
+  return (
+    <Button
+      label={t('profile.signOut')}
+      icon={LogOut}
+      variant="plain"
+      isLoading={signOut.isPending}
+      onPress={confirmSignOut}
+    />
+  );
 }

@@ -65,7 +65,11 @@ export function SyncCard({ summary }: { summary: SyncSummary }): ReactNode {
   );
 
   function showSyncResult(isComplete: boolean): void {
-    showToast(isComplete ? { tone: 'success', message: t('profile.syncComplete') } : { tone: 'info', message: t('profile.syncIncomplete') });
+    showToast(
+      isComplete
+        ? { tone: 'success', message: t('profile.syncComplete') }
+        : { tone: 'info', message: t('profile.syncIncomplete') },
+    );
   }
 
   return (
@@ -73,11 +77,23 @@ export function SyncCard({ summary }: { summary: SyncSummary }): ReactNode {
       <ListRow
         leading={<IconTile {...HEADLINE_STYLES[headline]} />}
         title={t(`profile.syncHeadlines.${headline}`)}
-        subtitle={status.lastSyncAt ? t('profile.lastSync', { time: formatDayTime(status.lastSyncAt, now) }) : t('profile.neverSynced')}
+        subtitle={
+          status.lastSyncAt
+            ? t('profile.lastSync', { time: formatDayTime(status.lastSyncAt, now) })
+            : t('profile.neverSynced')
+        }
       />
-      {hasLongFailure && <Banner tone="danger" icon={CloudAlert} title={t('profile.longFailureTitle')}>{t('profile.longFailureMessage')}</Banner>}
+      {hasLongFailure && (
+        <Banner tone="danger" icon={CloudAlert} title={t('profile.longFailureTitle')}>
+          {t('profile.longFailureMessage')}
+        </Banner>
+      )}
       {summary.rejectedCount > 0 && (
-        <Banner tone="danger" icon={TriangleAlert} onPress={() => navigation.navigate('SyncIssues')}>
+        <Banner
+          tone="danger"
+          icon={TriangleAlert}
+          onPress={() => navigation.navigate('SyncIssues')}
+        >
           {t('profile.rejectedCount', { count: summary.rejectedCount })}
         </Banner>
       )}
@@ -87,7 +103,12 @@ export function SyncCard({ summary }: { summary: SyncSummary }): ReactNode {
           { label: t('profile.pendingUploads'), value: summary.pendingUploadCount },
         ]}
       />
-      <Button label={t('profile.syncNow')} icon={RefreshCw} isLoading={sync.isPending} onPress={() => sync.mutate(undefined, { onSuccess: showSyncResult })} />
+      <Button
+        label={t('profile.syncNow')}
+        icon={RefreshCw}
+        isLoading={sync.isPending}
+        onPress={() => sync.mutate(undefined, { onSuccess: showSyncResult })}
+      />
     </Card>
   );
 }

@@ -17,11 +17,20 @@ function listNewValues(values: Record<string, AnswerValue | null | undefined>): 
 export function describeChange({ type, payload }: Change, userName: string): ChangeContent {
   switch (type) {
     case 'submission.answer': {
-      const changes = payload.edits.map(edit => ({ field: edit.fieldId, oldValue: null, newValue: edit.value }));
+      const changes = payload.edits.map(edit => ({
+        field: edit.fieldId,
+        oldValue: null,
+        newValue: edit.value,
+      }));
       return { ...NO_CONTENT, kind: 'answers_changed', changes };
     }
     case 'submission.sign':
-      return { kind: 'signed', changes: listNewValues(payload.answers), note: null, media: { name: userName, mediaId: payload.mediaId } };
+      return {
+        kind: 'signed',
+        changes: listNewValues(payload.answers),
+        note: null,
+        media: { name: userName, mediaId: payload.mediaId },
+      };
     case 'submission.countersign':
       return { ...NO_CONTENT, media: { name: userName, mediaId: payload.mediaId } };
     case 'submission.correct':
@@ -36,7 +45,12 @@ export function describeChange({ type, payload }: Change, userName: string): Cha
       return { ...NO_CONTENT, changes: listNewValues({ title, assigneeId, dueAt, equipmentId }) };
     }
     case 'action.transition':
-      return { kind: 'status_changed', changes: listNewValues({ status: payload.status }), note: payload.comment, media: payload.photo && [payload.photo] };
+      return {
+        kind: 'status_changed',
+        changes: listNewValues({ status: payload.status }),
+        note: payload.comment,
+        media: payload.photo && [payload.photo],
+      };
     case 'message.create':
       return { ...NO_CONTENT, note: payload.text, media: payload.photo && [payload.photo] };
     default:

@@ -1,4 +1,9 @@
-import { type ActionItem, getTemplateVersionId, type RecordSet, type Submission } from '@rondel/domain';
+import {
+  type ActionItem,
+  getTemplateVersionId,
+  type RecordSet,
+  type Submission,
+} from '@rondel/domain';
 import { and, eq, isNull } from 'drizzle-orm';
 import type { Executor } from '../LocalDatabase';
 import { auditEvents, equipment, messages, signatures, submissions } from '../recordTables';
@@ -14,7 +19,11 @@ export async function readActionRecords(db: Executor, action: ActionItem): Promi
 }
 
 async function readFormTreeRecords(db: Executor, submission: Submission): Promise<RecordSet> {
-  const tree = await listRecords(db, 'submissions', eq(submissions.rootSubmissionId, submission.rootSubmissionId));
+  const tree = await listRecords(
+    db,
+    'submissions',
+    eq(submissions.rootSubmissionId, submission.rootSubmissionId),
+  );
   const ids = tree.map(({ id }) => id);
   const templateIds = tree.map(form => getTemplateVersionId(form.templateId, form.templateVersion));
   return {
@@ -27,7 +36,10 @@ async function readFormTreeRecords(db: Executor, submission: Submission): Promis
 }
 
 /** Returns the audit events of a form or an action with the records that they name, or null when it is not on the phone. */
-export async function readHistoryRecords(db: Executor, entityId: string): Promise<RecordSet | null> {
+export async function readHistoryRecords(
+  db: Executor,
+  entityId: string,
+): Promise<RecordSet | null> {
   const action = await findRecord(db, 'actions', entityId);
   if (action) {
     return readActionRecords(db, action);

@@ -36,7 +36,13 @@ export async function listRejectedMessages(db: Executor, authorId: string): Prom
   const rows = await listRejectedChanges(db);
   return rows.flatMap(({ change }) =>
     change.type === 'message.create'
-      ? { ...change.payload, id: change.clientId, projectId: change.projectId, authorId, createdAt: change.updatedAt }
+      ? {
+          ...change.payload,
+          id: change.clientId,
+          projectId: change.projectId,
+          authorId,
+          createdAt: change.updatedAt,
+        }
       : [],
   );
 }

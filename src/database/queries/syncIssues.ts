@@ -44,7 +44,9 @@ export type SyncIssue = ChangeIssue | UploadIssue;
 
 /** The server stores every other outcome, and would answer a retry with it again. */
 function canRetryChange({ type }: Change, code: RejectionCode): boolean {
-  return code === 'record_not_found' || (code === 'forbidden' && MEMBER_CHANGE_TYPES.includes(type));
+  return (
+    code === 'record_not_found' || (code === 'forbidden' && MEMBER_CHANGE_TYPES.includes(type))
+  );
 }
 
 async function findIssueTarget(db: Executor, targetId: string | null): Promise<IssueTarget | null> {
@@ -90,7 +92,11 @@ async function readUploadIssue(db: Executor, upload: UploadRow): Promise<UploadI
 
 /** Returns the rejected changes that the user has not dismissed, oldest first. */
 export function listRejectedChanges(db: Executor): Promise<OutboxRow[]> {
-  return db.select().from(outbox).where(and(eq(outbox.state, 'rejected'), eq(outbox.isDismissed, false))).orderBy(outbox.sequence);
+  return db
+    .select()
+    .from(outbox)
+    .where(and(eq(outbox.state, 'rejected'), eq(outbox.isDismissed, false)))
+    .orderBy(outbox.sequence);
 }
 
 export async function listSyncIssues(db: Executor): Promise<SyncIssue[]> {
@@ -98,7 +104,10 @@ export async function listSyncIssues(db: Executor): Promise<SyncIssue[]> {
   for (const row of await listRejectedChanges(db)) {
     issues.push(await readChangeIssue(db, row));
   }
-  const rejectedUploads = await db.select().from(uploads).where(and(eq(uploads.state, 'rejected'), eq(uploads.isDismissed, false)));
+  const rejectedUploads = await db
+    .select()
+    .from(uploads)
+    .where(and(eq(uploads.state, 'rejected'), eq(uploads.isDismissed, false)));
   for (const upload of rejectedUploads) {
     issues.push(await readUploadIssue(db, upload));
   }

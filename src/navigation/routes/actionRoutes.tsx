@@ -15,8 +15,10 @@ export type ActionParamList = {
   Messages: MessageTarget;
 };
 
-export const actionRoutes = (<>
-<Stack.Screen name="Action" component={ActionScreen} />
-<Stack.Screen name="NewAction" component={NewActionScreen} />
-<Stack.Screen name="Messages" component={MessagesScreen} />
-</>);
+export const actionRoutes = (
+  <>
+    <Stack.Screen name="Action" component={ActionScreen} />
+    <Stack.Screen name="NewAction" component={NewActionScreen} />
+    <Stack.Screen name="Messages" component={MessagesScreen} />
+  </>
+);

@@ -9,8 +9,10 @@ export type ProfileParamList = {
   SyncIssues: undefined;
 };
 
-export const profileRoutes = (<>
-<Stack.Screen name="Notifications" component={NotificationsScreen} />
-<Stack.Screen name="History" component={HistoryScreen} />
-<Stack.Screen name="SyncIssues" component={SyncIssuesScreen} />
-</>);
+export const profileRoutes = (
+  <>
+    <Stack.Screen name="Notifications" component={NotificationsScreen} />
+    <Stack.Screen name="History" component={HistoryScreen} />
+    <Stack.Screen name="SyncIssues" component={SyncIssuesScreen} />
+  </>
+);

@@ -25,19 +25,31 @@ export function ActionScreen({ route, navigation }: ScreenProps<'Action'>): Reac
           subtitle={project?.name}
           actions={
             query.data && (
-              <IconButton icon={History} accessibilityLabel={t('history.title')} onPress={() => navigation.push('History', { entityType: 'action', entityId: actionId })} />
+              <IconButton
+                icon={History}
+                accessibilityLabel={t('history.title')}
+                onPress={() =>
+                  navigation.push('History', { entityType: 'action', entityId: actionId })
+                }
+              />
             )
           }
         />
       }
-      footer={query.data && query.data.status !== 'verified' && <ActionButtons action={query.data} />}
+      footer={
+        query.data && query.data.status !== 'verified' && <ActionButtons action={query.data} />
+      }
     >
       <QueryView query={query}>
         {action => (
           <MessageThread
             target={{ targetType: 'action', targetId: actionId, fieldId: null }}
             header={<ActionSummary action={action} />}
-            emptyState={<AppText variant="detail" color="mutedText">{t('messages.emptyMessage')}</AppText>}
+            emptyState={
+              <AppText variant="detail" color="mutedText">
+                {t('messages.emptyMessage')}
+              </AppText>
+            }
           />
         )}
       </QueryView>

@@ -21,7 +21,10 @@ export function ActionsScreen(): ReactNode {
   const navigation = useStackNavigation();
   const { selectOption } = usePrompts();
   const list = useActionList({ isMine: !hasLeadRights(useCurrentUser().role) });
-  const projectOptions = useNamedRecords('projects').map(({ id, name }) => ({ value: id, label: name }));
+  const projectOptions = useNamedRecords('projects').map(({ id, name }) => ({
+    value: id,
+    label: name,
+  }));
   const selectedProject = projectOptions.find(({ value }) => value === list.filters.projectId);
 
   async function filterByProject(): Promise<void> {
@@ -37,7 +40,9 @@ export function ActionsScreen(): ReactNode {
 
   async function raiseAction(): Promise<void> {
     const knownProject = projectOptions.length === 1 ? projectOptions[0] : selectedProject;
-    const projectId = knownProject?.value ?? (await selectOption({ title: t('actions.project'), options: projectOptions }));
+    const projectId =
+      knownProject?.value ??
+      (await selectOption({ title: t('actions.project'), options: projectOptions }));
     if (projectId) {
       navigation.navigate('NewAction', { projectId });
     }
@@ -45,7 +50,9 @@ export function ActionsScreen(): ReactNode {
 
   const headerActions = (
     <>
-      {projectOptions.length > 0 && <IconButton icon={Plus} accessibilityLabel={t('actions.newAction')} onPress={raiseAction} />}
+      {projectOptions.length > 0 && (
+        <IconButton icon={Plus} accessibilityLabel={t('actions.newAction')} onPress={raiseAction} />
+      )}
       <BellButton />
     </>
   );
@@ -54,7 +61,12 @@ export function ActionsScreen(): ReactNode {
       header={
         <ScreenHeader variant="tab" title={t('common.tabs.Actions')} actions={headerActions}>
           <ActionListControls list={list}>
-            <Pill label={selectedProject?.label ?? t('actions.allProjects')} trailingIcon={ChevronDown} isSelected={list.filters.projectId !== null} onPress={filterByProject} />
+            <Pill
+              label={selectedProject?.label ?? t('actions.allProjects')}
+              trailingIcon={ChevronDown}
+              isSelected={list.filters.projectId !== null}
+              onPress={filterByProject}
+            />
           </ActionListControls>
         </ScreenHeader>
       }

@@ -35,14 +35,18 @@ export function NewActionScreen({ route, navigation }: ScreenProps<'NewAction'>)
   const user = useCurrentUser();
   const projectQuery = useRecord('projects', projectId);
   const source = useActionSource(sourceSubmissionId, sourceFieldId);
-  const assignees = useProjectMembers(projectId).filter(({ id }) => hasLeadRights(user.role) || id === user.id);
+  const assignees = useProjectMembers(projectId).filter(
+    ({ id }) => hasLeadRights(user.role) || id === user.id,
+  );
   const create = useCreateAction(projectId);
 
   const draft = useTextDraft(`action:${sourceSubmissionId ?? projectId}:${sourceFieldId ?? ''}`);
   const title = useRequiredText(draft.text, MAX_NAME_LENGTH);
   const [assigneeId, setAssigneeId] = useState(hasLeadRights(user.role) ? user.id : null);
   const [equipmentId, setEquipmentId] = useState(route.params.equipmentId ?? null);
-  const [dueAt, setDueAt] = useState(() => createMoment(now).add(DEFAULT_DUE_DAYS, 'days').startOf('hour').toISOString());
+  const [dueAt, setDueAt] = useState(() =>
+    createMoment(now).add(DEFAULT_DUE_DAYS, 'days').startOf('hour').toISOString(),
+  );
   const isDueInPast = dueAt <= now;
 
   /** A user who was filling in a form returns to it. */
@@ -58,19 +62,42 @@ export function NewActionScreen({ route, navigation }: ScreenProps<'NewAction'>)
 
   function raiseAction(): void {
     if (title.validateText() && !isDueInPast) {
-      create.mutate({ title: draft.text.trim(), assigneeId, dueAt, equipmentId, sourceSubmissionId, sourceFieldId }, { onSuccess: closeScreen });
+      create.mutate(
+        {
+          title: draft.text.trim(),
+          assigneeId,
+          dueAt,
+          equipmentId,
+          sourceSubmissionId,
+          sourceFieldId,
+        },
+        { onSuccess: closeScreen },
+      );
     }
   }
 
   return (
     <Screen
       header={<ScreenHeader title={t('actions.newAction')} subtitle={projectQuery.data?.name} />}
-      footer={projectQuery.data && <Button label={t('actions.raise')} icon={Flag} isLoading={create.isPending} onPress={raiseAction} />}
+      footer={
+        projectQuery.data && (
+          <Button
+            label={t('actions.raise')}
+            icon={Flag}
+            isLoading={create.isPending}
+            onPress={raiseAction}
+          />
+        )
+      }
     >
       <QueryView query={projectQuery}>
         {() => (
           <ScrollBody>
-            {source && <Banner tone="info" icon={CornerDownRight} title={source.fieldLabel}>{source.templateName}</Banner>}
+            {source && (
+              <Banner tone="info" icon={CornerDownRight} title={source.fieldLabel}>
+                {source.templateName}
+              </Banner>
+            )}
             <Card>
               <TextField
                 label={t('actions.titleLabel')}
@@ -81,11 +108,24 @@ export function NewActionScreen({ route, navigation }: ScreenProps<'NewAction'>)
                 returnKeyType="done"
                 autoFocus
               />
-              <EquipmentField projectId={projectId} equipmentId={equipmentId} onChange={setEquipmentId} />
+              <EquipmentField
+                projectId={projectId}
+                equipmentId={equipmentId}
+                onChange={setEquipmentId}
+              />
             </Card>
             <Card>
-              <AssigneeField members={assignees} nullLabel={t('actions.anyLead')} assigneeId={assigneeId} onChange={setAssigneeId} />
-              <DueField dueAt={dueAt} error={isDueInPast ? t('actions.dueInPast') : null} onChange={setDueAt} />
+              <AssigneeField
+                members={assignees}
+                nullLabel={t('actions.anyLead')}
+                assigneeId={assigneeId}
+                onChange={setAssigneeId}
+              />
+              <DueField
+                dueAt={dueAt}
+                error={isDueInPast ? t('actions.dueInPast') : null}
+                onChange={setDueAt}
+              />
             </Card>
           </ScrollBody>
         )}

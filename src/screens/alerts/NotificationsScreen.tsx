@@ -31,8 +31,22 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
 
   return (
     <Screen
-      header={<ScreenHeader title={t('alerts.title')} subtitle={unreadCount > 0 ? t('alerts.unreadCount', { count: unreadCount }) : undefined} />}
-      footer={unreadCount > 0 && <Button label={t('alerts.markAllRead')} icon={CheckCheck} variant="secondary" onPress={() => markRead.mutate(null)} />}
+      header={
+        <ScreenHeader
+          title={t('alerts.title')}
+          subtitle={unreadCount > 0 ? t('alerts.unreadCount', { count: unreadCount }) : undefined}
+        />
+      }
+      footer={
+        unreadCount > 0 && (
+          <Button
+            label={t('alerts.markAllRead')}
+            icon={CheckCheck}
+            variant="secondary"
+            onPress={() => markRead.mutate(null)}
+          />
+        )
+      }
     >
       <QueryView query={query}>
         {items => (
@@ -41,13 +55,22 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
             keyExtractor={item => item.notification.id}
             renderItem={({ item, index }) => (
               <>
-                <DayHeader instant={item.notification.createdAt} previousInstant={items[index - 1]?.notification.createdAt} />
+                <DayHeader
+                  instant={item.notification.createdAt}
+                  previousInstant={items[index - 1]?.notification.createdAt}
+                />
                 <NotificationCard item={item} onPress={() => openItem(item)} />
               </>
             )}
             onEndReached={loadNextPage}
             ListHeaderComponent={<AlertPermissionBanner style={styles.banner} />}
-            ListEmptyComponent={<EmptyState icon={Bell} title={t('alerts.emptyTitle')} message={t('alerts.emptyMessage')} />}
+            ListEmptyComponent={
+              <EmptyState
+                icon={Bell}
+                title={t('alerts.emptyTitle')}
+                message={t('alerts.emptyMessage')}
+              />
+            }
           />
         )}
       </QueryView>

@@ -16,9 +16,19 @@ export function HistoryScreen({ route }: ScreenProps<'History'>): ReactNode {
   const { t } = useTranslation();
   const { entityType, entityId } = route.params;
   const query = useHistory(entityType, entityId);
-  const subtitleParts = [query.data?.title, entityType === 'submission' && formatReference(entityId)];
+  const subtitleParts = [
+    query.data?.title,
+    entityType === 'submission' && formatReference(entityId),
+  ];
   return (
-    <Screen header={<ScreenHeader title={t('history.title')} subtitle={subtitleParts.filter(Boolean).join(' · ')} />}>
+    <Screen
+      header={
+        <ScreenHeader
+          title={t('history.title')}
+          subtitle={subtitleParts.filter(Boolean).join(' · ')}
+        />
+      }
+    >
       <QueryView query={query}>
         {({ entries, equipment }) => (
           <RecordList
@@ -29,10 +39,20 @@ export function HistoryScreen({ route }: ScreenProps<'History'>): ReactNode {
             renderItem={({ item, index }) => (
               <>
                 <DayHeader instant={item.event.at} previousInstant={entries[index - 1]?.event.at} />
-                <HistoryEntryRow entry={item} equipment={equipment} isLast={index === entries.length - 1} />
+                <HistoryEntryRow
+                  entry={item}
+                  equipment={equipment}
+                  isLast={index === entries.length - 1}
+                />
               </>
             )}
-            ListEmptyComponent={<EmptyState icon={History} title={t('history.emptyTitle')} message={t('history.emptyMessage')} />}
+            ListEmptyComponent={
+              <EmptyState
+                icon={History}
+                title={t('history.emptyTitle')}
+                message={t('history.emptyMessage')}
+              />
+            }
           />
         )}
       </QueryView>

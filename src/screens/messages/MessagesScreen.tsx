@@ -12,10 +12,18 @@ export function MessagesScreen({ route }: ScreenProps<'Messages'>): ReactNode {
   const { t } = useTranslation();
   const { query, isReadOnly } = useThread(route.params);
   return (
-    <ThreadScreen header={<ScreenHeader title={t('messages.title')} subtitle={query.data?.title} />}>
+    <ThreadScreen
+      header={<ScreenHeader title={t('messages.title')} subtitle={query.data?.title} />}
+    >
       <MessageThread
         target={route.params}
-        emptyState={<EmptyState icon={MessageSquare} title={t('messages.emptyTitle')} message={isReadOnly ? undefined : t('messages.emptyMessage')} />}
+        emptyState={
+          <EmptyState
+            icon={MessageSquare}
+            title={t('messages.emptyTitle')}
+            message={isReadOnly ? undefined : t('messages.emptyMessage')}
+          />
+        }
       />
     </ThreadScreen>
   );

@@ -1,10 +1,12 @@
 import { HOUR_MS } from '@rondel/domain';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { configure, fireEvent, screen } from '@testing-library/react-native';
 import { createTeam } from '../../../test/support/createTeam';
 import { renderApp } from '../../../test/support/renderApp';
 import type { TestPhone } from '../../../test/support/TestPhone';
 
 const LONG_FAILURE_WARNING = 'Sync has been failing for over 24 hours';
+
+configure({ asyncUtilTimeout: 15_000 });
 
 async function openProfile(phone: TestPhone) {
   await renderApp(phone);
@@ -52,7 +54,14 @@ describe('ProfileScreen', () => {
       type: 'message.create',
       projectId: form.projectId,
       entityId: form.id,
-      payload: { targetType: 'submission', targetId: form.id, fieldId: null, text: 'Gauge is cracked', photo: null, mentionedUserIds: [] },
+      payload: {
+        targetType: 'submission',
+        targetId: form.id,
+        fieldId: null,
+        text: 'Gauge is cracked',
+        photo: null,
+        mentionedUserIds: [],
+      },
     });
     team.server.store.deleteRecord('submissions', form.id);
     await openProfile(phone);

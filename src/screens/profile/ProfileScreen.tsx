@@ -14,7 +14,11 @@ export function ProfileScreen(): ReactNode {
   const { t } = useTranslation();
   const summaryQuery = useSyncSummary();
   return (
-    <Screen header={<ScreenHeader variant="tab" title={t('common.tabs.Profile')} actions={<BellButton />} />}>
+    <Screen
+      header={
+        <ScreenHeader variant="tab" title={t('common.tabs.Profile')} actions={<BellButton />} />
+      }
+    >
       <QueryView query={summaryQuery}>
         {summary => (
           <ScrollBody>

@@ -41,30 +41,61 @@ export function SyncIssuesScreen({ navigation }: ScreenProps<'SyncIssues'>): Rea
   }
 
   function retryIssue(issue: SyncIssue): void {
-    retry.mutate(issue, { onSuccess: syncState => showToast({ tone: RETRY_TONES[syncState], message: t(`syncIssues.retryResults.${syncState}`) }) });
+    retry.mutate(issue, {
+      onSuccess: syncState =>
+        showToast({
+          tone: RETRY_TONES[syncState],
+          message: t(`syncIssues.retryResults.${syncState}`),
+        }),
+    });
   }
 
   function renderIssue({ item: issue }: { item: SyncIssue }): ReactElement {
     const { target } = issue;
     return (
       <Card>
-        {issue.kind === 'change' ? <ChangeIssueDetails issue={issue} /> : <UploadIssueDetails issue={issue} />}
-        {issue.canRetry && <Button label={t('common.tryAgain')} icon={RotateCw} onPress={() => retryIssue(issue)} />}
+        {issue.kind === 'change' ? (
+          <ChangeIssueDetails issue={issue} />
+        ) : (
+          <UploadIssueDetails issue={issue} />
+        )}
+        {issue.canRetry && (
+          <Button label={t('common.tryAgain')} icon={RotateCw} onPress={() => retryIssue(issue)} />
+        )}
         <Row canWrap>
           {target?.targetType === 'action' && (
-            <Button label={t('syncIssues.openAction')} variant="secondary" onPress={() => navigation.push('Action', { actionId: target.targetId })} style={styles.button} />
+            <Button
+              label={t('syncIssues.openAction')}
+              variant="secondary"
+              onPress={() => navigation.push('Action', { actionId: target.targetId })}
+              style={styles.button}
+            />
           )}
           {target?.targetType === 'submission' && (
-            <Button label={t('actions.openForm')} variant="secondary" onPress={() => navigation.push('Form', { submissionId: target.targetId })} style={styles.button} />
+            <Button
+              label={t('actions.openForm')}
+              variant="secondary"
+              onPress={() => navigation.push('Form', { submissionId: target.targetId })}
+              style={styles.button}
+            />
           )}
-          <Button label={t('syncIssues.dismiss')} variant="secondary" onPress={() => confirmDismissal(issue)} style={styles.button} />
+          <Button
+            label={t('syncIssues.dismiss')}
+            variant="secondary"
+            onPress={() => confirmDismissal(issue)}
+            style={styles.button}
+          />
         </Row>
       </Card>
     );
   }
 
   return (
-    <Screen header={<ScreenHeader title={t('common.needsAttention')} subtitle={t('syncIssues.subtitle')} />}>
+    <Screen
+      header={
+        <ScreenHeader title={t('common.needsAttention')} subtitle={t('syncIssues.subtitle')} />
+      }
+    >
       <QueryView query={query}>
         {issues => (
           <RecordList
@@ -72,7 +103,14 @@ export function SyncIssuesScreen({ navigation }: ScreenProps<'SyncIssues'>): Rea
             keyExtractor={issue => issue.id}
             getItemType={issue => issue.kind}
             renderItem={renderIssue}
-            ListEmptyComponent={<EmptyState icon={CloudCheck} tone="success" title={t('syncIssues.emptyTitle')} message={t('syncIssues.emptyMessage')} />}
+            ListEmptyComponent={
+              <EmptyState
+                icon={CloudCheck}
+                tone="success"
+                title={t('syncIssues.emptyTitle')}
+                message={t('syncIssues.emptyMessage')}
+              />
+            }
           />
         )}
       </QueryView>

@@ -1,4 +1,11 @@
-import { type ActionItem, addDays, buildActionTarget, buildReminders, DAY_MS, type ProfileChange } from '@rondel/domain';
+import {
+  type ActionItem,
+  addDays,
+  buildActionTarget,
+  buildReminders,
+  DAY_MS,
+  type ProfileChange,
+} from '@rondel/domain';
 import { buildAction } from '@rondel/domain/testing';
 import { randomUUID } from 'node:crypto';
 import { deriveId } from '@/utils/deriveId';
@@ -27,21 +34,33 @@ async function setUpPhone() {
     /** The measured clock offset varies by milliseconds, so this keeps only the firing day. */
     async listReminders() {
       const { scheduled } = await readAlerts();
-      return scheduled.map(({ title, timestamp }) => `${title} ${new Date(timestamp).toISOString().slice(0, 10)}`);
+      return scheduled.map(
+        ({ title, timestamp }) => `${title} ${new Date(timestamp).toISOString().slice(0, 10)}`,
+      );
     },
     async assignActions(dueTimes = [DUE_AT]) {
-      const actions = dueTimes.map(dueAt => buildAction({ id: randomUUID(), projectId, assigneeId: team.lead.id, dueAt }));
+      const actions = dueTimes.map(dueAt =>
+        buildAction({ id: randomUUID(), projectId, assigneeId: team.lead.id, dueAt }),
+      );
       team.server.store.saveRecords({ actions });
       await phone.syncNow();
       await readAlerts();
       return actions[0]!;
     },
     saveServerReminder(action: ActionItem) {
-      const deadline = { target: buildActionTarget(action), assigneeId: team.lead.id, dueAt: action.dueAt };
-      team.server.store.saveRecords({ notifications: buildReminders(deadline, deriveId).slice(0, 1) });
+      const deadline = {
+        target: buildActionTarget(action),
+        assigneeId: team.lead.id,
+        dueAt: action.dueAt,
+      };
+      team.server.store.saveRecords({
+        notifications: buildReminders(deadline, deriveId).slice(0, 1),
+      });
     },
     updateProfile(payload: ProfileChange['payload']) {
-      return phone.session.changes.submitChanges([{ type: 'user.update', projectId: null, entityId: team.lead.id, payload }]);
+      return phone.session.changes.submitChanges([
+        { type: 'user.update', projectId: null, entityId: team.lead.id, payload },
+      ]);
     },
   };
 }
@@ -65,7 +84,11 @@ describe('local reminders', () => {
     await assignActions(listDailyDueTimes(200).reverse());
 
     const reminders = await listReminders();
-    expect([reminders.length, reminders[0], reminders[49]]).toEqual([50, 'Due soon 2090-01-09', expect.stringContaining('2090-02-03')]);
+    expect([reminders.length, reminders[0], reminders[49]]).toEqual([
+      50,
+      'Due soon 2090-01-09',
+      expect.stringContaining('2090-02-03'),
+    ]);
   });
 
   it('leaves unchanged reminders alone over 20 syncs that bring later deadlines', async () => {
@@ -96,7 +119,12 @@ describe('local reminders', () => {
     const { team, phone, projectId, assignActions, listReminders } = await setUpPhone();
     const { id: entityId } = await assignActions();
 
-    await phone.submitChange({ type: 'action.update', projectId, entityId, payload: { assigneeId: team.operator.id } });
+    await phone.submitChange({
+      type: 'action.update',
+      projectId,
+      entityId,
+      payload: { assigneeId: team.operator.id },
+    });
 
     expect(await listReminders()).toEqual([]);
   });
@@ -105,7 +133,12 @@ describe('local reminders', () => {
     const { phone, projectId, assignActions, listReminders } = await setUpPhone();
     const { id: entityId } = await assignActions();
 
-    await phone.submitChange({ type: 'action.update', projectId, entityId, payload: { dueAt: '2090-03-05T12:00:00.000Z' } });
+    await phone.submitChange({
+      type: 'action.update',
+      projectId,
+      entityId,
+      payload: { dueAt: '2090-03-05T12:00:00.000Z' },
+    });
 
     expect(await listReminders()).toEqual(['Due soon 2090-03-04', 'Overdue 2090-03-05']);
   });
@@ -154,7 +187,9 @@ describe('system alerts', () => {
 
     await runBackgroundSync(phone.adapters);
 
-    expect(phone.notifier.store.getState().displayed).toMatchObject([{ title: 'Due soon', body: 'Replace the seal' }]);
+    expect(phone.notifier.store.getState().displayed).toMatchObject([
+      { title: 'Due soon', body: 'Replace the seal' },
+    ]);
   });
 
   it('does not repeat a reminder that already fired on the phone', async () => {
@@ -205,6 +240,8 @@ describe('device registration', () => {
     await phone.syncNow();
     await phone.session.alerts.waitForAlerts();
 
-    expect([...team.server.store.tables.authSessions.values()]).toMatchObject([{ pushToken: 'fake-installation-token' }]);
+    expect([...team.server.store.tables.authSessions.values()]).toMatchObject([
+      { pushToken: 'fake-installation-token' },
+    ]);
   });
 });

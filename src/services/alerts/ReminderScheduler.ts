@@ -65,14 +65,19 @@ export class ReminderScheduler {
     );
   }
 
-  private async selectReminders(deadlines: Deadline[], scheduledIds: string[]): Promise<Notification[]> {
+  private async selectReminders(
+    deadlines: Deadline[],
+    scheduledIds: string[],
+  ): Promise<Notification[]> {
     const now = this.context.clock.getNow();
     const reminders = deadlines
       .flatMap(deadline => buildReminders(deadline, deriveId))
       // Android may fire an alarm late, so a past reminder that is still pending is kept.
       .filter(({ id, createdAt }) => createdAt > now || scheduledIds.includes(id));
     const ids = reminders.map(({ id }) => id);
-    const delivered = await this.context.database.runRead(db => listRecordsById(db, 'notifications', ids));
+    const delivered = await this.context.database.runRead(db =>
+      listRecordsById(db, 'notifications', ids),
+    );
     return reminders
       .filter(({ id }) => !delivered.some(notification => notification.id === id))
       .sort((first, second) => (first.createdAt + first.id < second.createdAt + second.id ? -1 : 1))
