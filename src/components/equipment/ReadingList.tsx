@@ -3,12 +3,15 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Spacing } from '@/constants/layout';
 import type { ReadingSeries } from '@/database/queries/readings';
 import { useReadingSeries } from '@/hooks/useEquipment';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useStackNavigation } from '@/navigation/Stack';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { EmptyState } from '../common/EmptyState';
+import { ListRow } from '../common/ListRow';
 import { QueryView } from '../common/QueryView';
 import { RecordList } from '../common/RecordList';
 import { Row } from '../common/Row';
@@ -18,6 +21,7 @@ import { ReadingChart } from './ReadingChart';
 function ReadingCard({ series }: { series: ReadingSeries }): ReactNode {
   const { t } = useTranslation();
   const { formatAnswer, formatDate } = useFormatters();
+  const navigation = useStackNavigation();
   const { field, readings } = series;
   const values = readings.map(reading => reading.value);
   const [oldest] = readings;
@@ -26,7 +30,7 @@ function ReadingCard({ series }: { series: ReadingSeries }): ReactNode {
     return null;
   }
   return (
-    <Card>
+    <Card style={styles.card}>
       <Row isSpread canWrap>
         <View style={styles.titles}>
           <AppText variant="cardTitle">{field.label}</AppText>
@@ -66,6 +70,12 @@ function ReadingCard({ series }: { series: ReadingSeries }): ReactNode {
           </AppText>
         </>
       )}
+      <ListRow
+        title={t('equipment.openLatestForm')}
+        onPress={() =>
+          navigation.push('Form', { submissionId: newest.submissionId, fieldId: field.id })
+        }
+      />
     </Card>
   );
 }
@@ -92,4 +102,7 @@ export function ReadingList({ equipmentId }: { equipmentId: string }): ReactNode
   );
 }
 
-const styles = StyleSheet.create({ titles: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' } });
+const styles = StyleSheet.create({
+  card: { paddingBottom: Spacing.xs },
+  titles: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
+});

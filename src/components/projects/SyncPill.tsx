@@ -7,6 +7,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
 import { Radius, Spacing, TOUCH_TARGET_SIZE } from '@/constants/layout';
 import { useSyncStatus, useSyncSummary } from '@/hooks/useSync';
 import { useStackNavigation } from '@/navigation/Stack';
@@ -16,6 +17,9 @@ import { useTheme } from '@/theme/ThemeProvider';
 import { AppText } from '../common/AppText';
 import { Row } from '../common/Row';
 import { Touchable } from '../common/Touchable';
+
+/** A narrower screen shows the pending count without its word. */
+const MIN_FULL_LABEL_SCREEN_WIDTH = 370;
 
 type PillState = 'synced' | 'syncing' | 'waiting' | 'offline' | 'attention';
 
@@ -57,6 +61,11 @@ export function SyncPill(): ReactNode {
   const state = useSyncStatus(status => getPillState(status, pendingCount, rejectedCount));
   const { tone, icon: Icon } = APPEARANCES[state];
   const stateLabel = t(`projects.sync.${state}`);
+  const fullLabel =
+    pendingCount > 0
+      ? t('projects.sync.pending', { state: stateLabel, count: pendingCount })
+      : stateLabel;
+  const isNarrow = useWindowDimensions().width < MIN_FULL_LABEL_SCREEN_WIDTH;
 
   const openDetails = (): void =>
     state === 'attention'
@@ -64,18 +73,23 @@ export function SyncPill(): ReactNode {
       : navigation.navigate('Tabs', { screen: 'Profile' });
 
   return (
-    <Touchable testID="sync-pill" onPress={openDetails} style={styles.target}>
+    <Touchable
+      testID="sync-pill"
+      aria-label={fullLabel}
+      onPress={openDetails}
+      style={styles.target}
+    >
       <Row gap="xs" style={styles.pill}>
-        <Icon size={14} color={colors.tones[tone].text} />
+        <View>
+          <Icon size={14} color={colors.tones[tone].text} />
+        </View>
         <AppText
           variant="tag"
           color="secondaryText"
           maxFontSizeMultiplier={1.3}
           style={styles.label}
         >
-          {pendingCount > 0
-            ? t('projects.sync.pending', { state: stateLabel, count: pendingCount })
-            : stateLabel}
+          {isNarrow && pendingCount > 0 ? `${stateLabel} (${pendingCount})` : fullLabel}
         </AppText>
       </Row>
     </Touchable>

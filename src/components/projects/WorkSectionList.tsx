@@ -84,7 +84,7 @@ export function WorkSectionList({
           getItemType={row => row.type}
           renderItem={({ item }) => renderRow(item)}
           onEndReached={extendLastSection}
-          ListHeaderComponent={sections.length > 0 ? header : null}
+          ListHeaderComponent={header}
           ListHeaderComponentStyle={styles.header}
           ListEmptyComponent={emptyState}
         />
@@ -93,4 +93,4 @@ export function WorkSectionList({
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: Spacing.md, paddingBottom: Spacing.md } });
+const styles = StyleSheet.create({ header: { paddingBottom: Spacing.md } });

@@ -4,9 +4,11 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { CalendarGrid, type CalendarView } from '@/components/calendar/CalendarGrid';
 import { DayAgenda } from '@/components/calendar/DayAgenda';
 import { IconButton } from '@/components/common/IconButton';
+import { Row } from '@/components/common/Row';
 import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { SegmentedTabs } from '@/components/common/SegmentedTabs';
@@ -39,13 +41,6 @@ export function CalendarScreen(): ReactNode {
           subtitle={day.isSame(today, 'year') ? undefined : day.format('YYYY')}
           actions={
             <>
-              {date !== today && (
-                <IconButton
-                  icon={CalendarClock}
-                  accessibilityLabel={t('calendar.goToToday')}
-                  onPress={() => setChosenDate(null)}
-                />
-              )}
               <IconButton
                 icon={ChevronLeft}
                 accessibilityLabel={t(`calendar.previous.${view}`)}
@@ -59,11 +54,22 @@ export function CalendarScreen(): ReactNode {
             </>
           }
         >
-          <SegmentedTabs
-            tabs={VIEWS.map(value => ({ value, label: t(`calendar.views.${value}`) }))}
-            selectedValue={view}
-            onSelect={setView}
-          />
+          <Row gap="xs">
+            <View style={styles.views}>
+              <SegmentedTabs
+                tabs={VIEWS.map(value => ({ value, label: t(`calendar.views.${value}`) }))}
+                selectedValue={view}
+                onSelect={setView}
+              />
+            </View>
+            {date !== today && (
+              <IconButton
+                icon={CalendarClock}
+                accessibilityLabel={t('calendar.goToToday')}
+                onPress={() => setChosenDate(null)}
+              />
+            )}
+          </Row>
         </ScreenHeader>
       }
     >
@@ -78,3 +84,5 @@ export function CalendarScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ views: { flex: 1 } });

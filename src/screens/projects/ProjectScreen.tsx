@@ -15,14 +15,27 @@ import { ExecutionTimeline } from '@/components/projects/ExecutionTimeline';
 import { ProjectHeader } from '@/components/projects/ProjectHeader';
 import { WorkSectionList } from '@/components/projects/WorkSectionList';
 import { useProjectForms, useProjectOverview, useReassignmentCount } from '@/hooks/useProjects';
+import { useStackNavigation } from '@/navigation/Stack';
 import type { ScreenProps } from '@/navigation/types';
 
 const TABS = ['forms', 'actions', 'execution'] as const;
 
 function ProjectFormList({ projectId }: { projectId: string }): ReactNode {
   const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const reassignmentCount = useReassignmentCount(projectId);
+  const reassignmentNotice = (
+    <Banner
+      tone="warning"
+      icon={UserRoundX}
+      onPress={() => navigation.navigate('Reassignment', { projectId })}
+    >
+      {t('projects.reassign.notice', { count: reassignmentCount })}
+    </Banner>
+  );
   return (
     <WorkSectionList
+      header={reassignmentCount > 0 ? reassignmentNotice : undefined}
       work={useProjectForms(projectId)}
       emptyState={
         <EmptyState
@@ -45,7 +58,6 @@ export function ProjectScreen({ route, navigation }: ScreenProps<'Project'>): Re
   const { t } = useTranslation();
   const { projectId, tab = 'forms' } = route.params;
   const overviewQuery = useProjectOverview(projectId);
-  const reassignmentCount = useReassignmentCount(projectId);
   const overview = overviewQuery.data;
   const TabContent = TAB_CONTENTS[tab];
 
@@ -56,15 +68,6 @@ export function ProjectScreen({ route, navigation }: ScreenProps<'Project'>): Re
         selectedValue={tab}
         onSelect={value => navigation.setParams({ tab: value })}
       />
-      {reassignmentCount > 0 && (
-        <Banner
-          tone="warning"
-          icon={UserRoundX}
-          onPress={() => navigation.navigate('Reassignment', { projectId })}
-        >
-          {t('projects.reassign.notice', { count: reassignmentCount })}
-        </Banner>
-      )}
     </ProjectHeader>
   ) : (
     <ScreenHeader title={t('projects.project')} />

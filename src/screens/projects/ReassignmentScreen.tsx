@@ -15,15 +15,16 @@ export function ReassignmentScreen({ route }: ScreenProps<'Reassignment'>): Reac
   const { projectId } = route.params;
   const projectName = useProjectName(projectId);
   const work = useReassignmentWork(projectId);
+  const hint = (
+    <Banner tone="warning" icon={UserRoundX}>
+      {t('projects.reassign.hint')}
+    </Banner>
+  );
   return (
     <Screen header={<ScreenHeader title={t('projects.reassign.title')} subtitle={projectName} />}>
       <WorkSectionList
         work={work}
-        header={
-          <Banner tone="warning" icon={UserRoundX}>
-            {t('projects.reassign.hint')}
-          </Banner>
-        }
+        header={work.query.data?.length ? hint : undefined}
         emptyState={
           <EmptyState
             icon={CircleCheck}
