@@ -89,7 +89,7 @@ test("a signed-in phone applies the studio's settings at sync", async ({
     .locator('input[type=file]')
     .setInputFiles({ name: 'logo.png', mimeType: 'image/png', buffer: logo });
   await expect(consolePage.getByRole('button', { name: 'Remove' })).toBeVisible();
-  await consolePage.getByRole('switch', { name: 'My drafts' }).uncheck();
+  await consolePage.getByRole('switch', { name: 'My drafts' }).press('Space');
   await consolePage.getByRole('button', { name: 'Move Overdue up' }).click();
   await consolePage.getByRole('textbox', { name: 'Primary colour' }).fill('#1D4ED8');
   await consolePage.getByRole('button', { name: 'Save' }).click();

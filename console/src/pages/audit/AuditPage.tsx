@@ -43,8 +43,27 @@ export function AuditPage(): ReactNode {
     ...CATEGORIES.map(value => ({ value, label: t(`audit.categories.${value}`) })),
     ...AUDIT_ENTITY_TYPES.map(value => ({ value, label: t(`audit.entityTypes.${value}`) })),
   ];
+  const periodFilter = (
+    <DatePickerInput
+      type="range"
+      allowSingleDateInRange
+      clearable
+      aria-label={t('audit.allDates')}
+      placeholder={t('audit.allDates')}
+      valueFormat="D MMM YYYY"
+      leftSection={<Calendar size={16} />}
+      radius="xl"
+      miw={160}
+      value={[firstDay.toISODate(), lastDay.toISODate()]}
+      onChange={([from, to]) => state.setFilters({ from, to })}
+    />
+  );
   return (
-    <Page title={t('common.navigation.audit')} description={t('audit.description')}>
+    <Page
+      title={t('common.navigation.audit')}
+      description={t('audit.description')}
+      actions={periodFilter}
+    >
       <Panel>
         <Toolbar>
           <SearchFilter state={state} label={t('audit.search')} />
@@ -65,18 +84,6 @@ export function AuditPage(): ReactNode {
             name="userId"
             label={t('audit.allPeople')}
             options={buildSelectOptions(users)}
-          />
-          <DatePickerInput
-            type="range"
-            allowSingleDateInRange
-            clearable
-            aria-label={t('audit.allDates')}
-            placeholder={t('audit.allDates')}
-            valueFormat="D MMM YYYY"
-            leftSection={<Calendar size={16} />}
-            miw={190}
-            value={[firstDay.toISODate(), lastDay.toISODate()]}
-            onChange={([from, to]) => state.setFilters({ from, to })}
           />
         </Toolbar>
         <QueryView query={query}>

@@ -29,6 +29,13 @@ export function PlanStepRow({
     ({ id, isNestedOnly, isRetired }) =>
       id === steps[index]?.templateId || (!isNestedOnly && !isRetired),
   );
+  // The days stay where they are, so that they remain in order.
+  const moveStep = (targetIndex: number): void => {
+    form.reorderListItem('steps', { from: index, to: targetIndex });
+    for (const stepIndex of [index, targetIndex]) {
+      form.setFieldValue(`steps.${stepIndex}.dayOffset`, steps[stepIndex]?.dayOffset ?? 0);
+    }
+  };
   return (
     <Paper
       role="group"
@@ -74,12 +81,7 @@ export function PlanStepRow({
           {...form.getInputProps(`steps.${index}.dayOffset`)}
         />
         <Group gap={0} mt={30} wrap="nowrap">
-          <MoveButtons
-            name={name}
-            index={index}
-            itemCount={steps.length}
-            onMove={to => form.reorderListItem('steps', { from: index, to })}
-          />
+          <MoveButtons name={name} index={index} itemCount={steps.length} onMove={moveStep} />
           <ActionIcon
             aria-label={t('plans.removeStep', { number: index + 1 })}
             disabled={steps.length === 1}
