@@ -1,4 +1,5 @@
 import { ChangeRejection } from '@rondel/domain';
+import { setImmediate } from 'node:timers/promises';
 import { SyncApi } from '../support/SyncApi';
 import { TestPhone } from '../support/TestPhone';
 import type { TestServer } from '../support/testServers';
@@ -73,6 +74,8 @@ export class Simulation {
 
   async dispose() {
     await Promise.all(this.users.map(({ phone }) => phone.dispose()));
+    // SQLite's memory is freed by finalizers, which run only when the event loop turns.
+    await setImmediate();
   }
 
   private async runPhoneStep(user: SimulatedUser, step: Exclude<Step, StepOf<'toggle_removal'>>) {

@@ -4,7 +4,7 @@ import { expectInvariants } from './invariants';
 import { Simulation } from './Simulation';
 import { type Step, stepsArbitrary } from './steps';
 
-const QUICK_RUN_COUNTS = { inMemory: 30, real: 4 };
+const QUICK_RUN_COUNTS = { inMemory: 30, real: 5 };
 const RUN_TIMEOUT_MS = 60_000;
 const seed = Number(process.env.SEED ?? 1);
 

@@ -41,22 +41,22 @@ function defineStep<const Type extends string, Parameters extends object>(
 }
 
 const stepArbitrary = fc.oneof(
-  defineStep('answer', 20, {
+  defineStep('answer', 26, {
     recordIndex,
     fieldId: fc.constantFrom('seal', 'seal', 'pressure', 'note', 'cause'),
     variant: fc.constantFrom('passing', 'failing', 'failing', 'cleared'),
   }),
-  defineStep('create_form', 2, { projectIndex }),
+  defineStep('create_form', 3, { projectIndex }),
   defineStep('create_nested_form', 3, {
     recordIndex,
     fieldId: fc.constantFrom('valve', 'repairs'),
   }),
   defineStep('add_photo', 4, { recordIndex }),
   defineStep('remove_photo', 1, { recordIndex }),
-  defineStep('sign', 7, { recordIndex }),
-  defineStep('countersign', 3, { recordIndex }),
+  defineStep('sign', 4, { recordIndex }),
+  defineStep('countersign', 5, { recordIndex }),
   defineStep('archive', 1, { recordIndex }),
-  defineStep('advance_action', 8, { recordIndex }),
+  defineStep('advance_action', 12, { recordIndex }),
   defineStep('sync', 16, {
     pushFault: fault,
     pullFaults: fc.array(fault, { maxLength: 2 }),
@@ -64,7 +64,7 @@ const stepArbitrary = fc.oneof(
     isCursorLost: fc.constantFrom(false, false, false, true),
   }),
   defineStep('answer_during_sync', 3, { recordIndex }),
-  defineStep('sync_all_phones', 1, {}),
+  defineStep('sync_all_phones', 3, {}),
   defineStep('restart', 2, {}),
   defineStep('set_clock', 2, {
     offsetMs: fc.constantFrom(0, HOUR_MS, -HOUR_MS, 365 * DAY_MS, -365 * DAY_MS),

@@ -2,7 +2,7 @@
 const logWarning = console.warn;
 console.warn = (message, ...details) => {
   if (
-    !/^(AxiosError|CanceledError|Error: (Simulated|Auth session ended|Media is still uploading))/.test(
+    !/^(AxiosError|CanceledError|Error: (Simulated|Auth session ended|Media is not available))/.test(
       message,
     )
   ) {

@@ -1,3 +1,4 @@
+import { outbox } from '@/database/syncTables';
 import { createTeam } from '../support/createTeam';
 import { getSyncState, openDraft, syncInOrder } from '../support/openDraft';
 import { deliverRequest, dropRequest } from '../support/TestNetwork';
@@ -40,6 +41,19 @@ describe('after the server is restored from a backup', () => {
 
     expect(store.getRecord('submissions', form.id).answers).toEqual({ pressure: 5 });
     expect(await getSyncState(lead, form.id)).toBe('synced');
+  });
+
+  it('a late answer whose rejection the user had dismissed returns to History', async () => {
+    const { phone, lead, form, store, restoreBackup } = await createFormAfterBackup();
+    await phone.signForm(form);
+    await lead.saveAnswers(form, { pressure: 5 });
+    await syncInOrder(phone, lead);
+    await lead.session.database.runWrite(db => db.update(outbox).set({ isDismissed: true }));
+
+    restoreBackup();
+    await syncInOrder(lead, phone, lead);
+
+    expect(store.listRecords('auditEvents').at(-1)).toMatchObject({ kind: 'answers_excluded' });
   });
 
   it('a countersignature that arrives before the signature is sent again', async () => {

@@ -48,9 +48,11 @@ export async function saveOutcomes(
     .set({ state: 'acknowledged', rejectionCode: null, settledAt })
     .where(inList(outbox.clientId, appliedIds));
   for (const { clientId, code } of outcomes.filter(outcome => outcome.status === 'rejected')) {
+    // A change that is sent again stays dismissed only when it gets the same rejection.
+    const isDismissed = sql`${outbox.isDismissed} and ${outbox.rejectionCode} is ${code ?? null}`;
     await db
       .update(outbox)
-      .set({ state: 'rejected', rejectionCode: code, settledAt })
+      .set({ state: 'rejected', rejectionCode: code, settledAt, isDismissed })
       .where(eq(outbox.clientId, clientId));
   }
 }

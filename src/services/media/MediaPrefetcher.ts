@@ -1,9 +1,18 @@
 import type { RecordSet } from '@rondel/domain';
+import { isAxiosError } from 'axios';
 import { readOpenMediaRecords } from '@/database/queries/openRecords';
 import type { SessionContext } from '../SessionContext';
 import { RetryingTask } from '../sync/RetryingTask';
 import { listRecordFiles } from './listRecordFiles';
 import type { MediaLibrary } from './MediaLibrary';
+
+/** One file that the server cannot serve must not hold back the others. A failed link ends the run. */
+function skipRefusedFile(error: unknown): false {
+  if (!isAxiosError(error) || error.status !== 500) {
+    throw error;
+  }
+  return false;
+}
 
 /** Downloads the files of open work ahead of time, so that they are there without a connection. */
 export class MediaPrefetcher {
@@ -47,13 +56,13 @@ export class MediaPrefetcher {
       if (this.isStopped) {
         return;
       }
-      if (!(await this.media.cacheFile(file))) {
+      if (!(await this.media.cacheFile(file).catch(skipRefusedFile))) {
         missingCount += 1;
       }
     }
     if (missingCount > 0) {
       // No record changes when an upload finishes, so only a retry finds the file.
-      throw new Error(`Media is still uploading from other phones: fileCount=${missingCount}`);
+      throw new Error(`Media is not available yet: fileCount=${missingCount}`);
     }
     this.completedPullCount = pullCount;
   }

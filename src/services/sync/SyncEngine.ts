@@ -12,6 +12,7 @@ import { deleteLostProjects, listLostProjectIds } from '@/database/queries/store
 import { updateSyncMetadata } from '@/database/queries/syncMetadata';
 import { requeueAllUploads } from '@/database/queries/uploads';
 import { Emitter } from '@/utils/Emitter';
+import { logError } from '@/utils/logError';
 import type { SessionContext } from '../SessionContext';
 import { applyPage } from './applyPage';
 import { ChangePusher } from './ChangePusher';
@@ -58,7 +59,8 @@ export class SyncEngine {
       result = await this.pullPages();
     }
     if (result === 'complete') {
-      await this.pruner.pruneIfDue();
+      // The records have synced even if old data cannot be deleted.
+      await this.pruner.pruneIfDue().catch(logError);
     }
   }
 
