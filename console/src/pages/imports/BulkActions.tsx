@@ -30,6 +30,7 @@ function BulkMenu({ label, disabled, items, onEdit }: BulkMenuProps): ReactNode 
       <Menu.Target>
         <Button
           size="xs"
+          px={10}
           variant="default"
           rightSection={<ChevronDown size={14} />}
           disabled={disabled}
@@ -90,6 +91,7 @@ export function BulkActions({
       />
       <Button
         size="xs"
+        px={10}
         variant="default"
         leftSection={<Flag size={14} />}
         disabled={checkFields.length === 0}

@@ -45,17 +45,13 @@ function extractHeading(header: SourceRow): BodyRow[] {
   return title ? [{ row: { ...header, cells: [title], isHeading: true } }] : [];
 }
 
-/** Call at a header. A lone text between a blank row and the header has left the previous table. */
-function markCaption(bodyRows: BodyRow[]): void {
-  const caption = bodyRows.at(-1);
-  if (!caption) {
-    return;
-  }
-  caption.precedesHeader = true;
-  const followsBlankRow = bodyRows.at(-2)?.row.rowNumber !== caption.row.rowNumber - 1;
-  const followsHeader = bodyRows.at(-2)?.precedesHeader ?? true;
-  if (followsBlankRow && !followsHeader && listFilledCells(caption.row).length === 1) {
-    caption.table = undefined;
+/** A lone text between a blank row and a header belongs to the next table, not to the previous one. */
+function markRowBeforeHeader(bodyRow: BodyRow, rows: SourceRow[]): void {
+  const { row } = bodyRow;
+  const followsBlankRow = rows[rows.indexOf(row) - 1]?.rowNumber !== row.rowNumber - 1;
+  bodyRow.precedesHeader = true;
+  if (followsBlankRow && listFilledCells(row).length === 1) {
+    bodyRow.table = undefined;
   }
 }
 
@@ -72,7 +68,10 @@ function splitAtHeaders(rows: SourceRow[]): BodyRow[] {
     const key = header.cells.map(toKeyword).join();
     const startedTable = tablesByHeader.get(key) ?? { header, rows: [] };
     tablesByHeader.set(key, startedTable);
-    markCaption(bodyRows);
+    const previousRow = bodyRows.at(-1);
+    if (previousRow) {
+      markRowBeforeHeader(previousRow, rows);
+    }
     return startedTable;
   }
 

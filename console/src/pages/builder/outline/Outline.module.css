@@ -6,7 +6,8 @@
   border: 1px solid var(--rondel-border);
   border-radius: var(--mantine-radius-md);
   background: var(--rondel-surface);
-  scroll-margin: 24px;
+  content-visibility: auto;
+  contain-intrinsic-height: auto 48px;
 }
 .row:hover {
   border-color: var(--rondel-strong-border);
@@ -29,6 +30,7 @@
   flex: none;
   cursor: grab;
   touch-action: none;
+  scroll-margin: 32px;
 }
 .rowButton {
   display: flex;
@@ -39,6 +41,7 @@
   padding: 8px 10px 8px 4px;
   border-radius: var(--mantine-radius-md);
   font-size: var(--mantine-font-size-sm);
+  outline-offset: -4px;
 }
 .icon {
   display: grid;

@@ -32,6 +32,8 @@
   grid-template-columns: minmax(0, 1fr);
   gap: 8px;
   margin-bottom: 10px;
+  content-visibility: auto;
+  contain-intrinsic-height: auto 68px;
   padding: 12px;
   border: 1px solid var(--rondel-border);
   border-radius: var(--mantine-radius-lg);
