@@ -2,6 +2,7 @@ import type { Notification } from '@rondel/domain';
 import { and, count, desc, eq, sql } from 'drizzle-orm';
 import type { Executor } from '../LocalDatabase';
 import { actions, documents, notifications, submissions, templates } from '../recordTables';
+import { inList } from './records';
 
 export interface InboxItem {
   notification: Notification;
@@ -12,17 +13,20 @@ export interface InboxItem {
 const isUnread = eq(notifications.read, 0);
 
 /** Returns the newest `limit` notifications. */
-export function listInboxItems(db: Executor, limit: number): Promise<InboxItem[]> {
-  const isAvailable = sql`
-    exists (select 1 from ${actions} as target where target.id = target_id)
-    or exists (select 1 from ${submissions} as target where target.id = target_id)
-    or exists (select 1 from ${documents} as target where target.id = target_id)
-    or exists (select 1 from ${templates} as target where target.template_id = target_id)`;
-  return db
-    .select({ notification: notifications.data, isAvailable: isAvailable.mapWith(Boolean) })
+export async function listInboxItems(db: Executor, limit: number): Promise<InboxItem[]> {
+  const rows = await db
+    .select({ notification: notifications.data })
     .from(notifications)
     .orderBy(desc(notifications.createdAt), notifications.id)
     .limit(limit);
+  const targetIds = rows.map(row => row.notification.targetId);
+  const storedTargets = await db.values<[string]>(sql`
+    select id from ${actions} where ${inList(actions.id, targetIds)}
+    union select id from ${submissions} where ${inList(submissions.id, targetIds)}
+    union select id from ${documents} where ${inList(documents.id, targetIds)}
+    union select template_id from ${templates} where ${inList(templates.templateId, targetIds)}`);
+  const storedIds = new Set(storedTargets.flat());
+  return rows.map(row => ({ ...row, isAvailable: storedIds.has(row.notification.targetId) }));
 }
 
 export async function countUnreadNotifications(db: Executor): Promise<number> {

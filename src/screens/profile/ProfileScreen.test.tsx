@@ -1,4 +1,4 @@
-import { HOUR_MS } from '@rondel/domain';
+import { DAY_MS, HOUR_MS } from '@rondel/domain';
 import { configure, fireEvent, screen } from '@testing-library/react-native';
 import { createTeam } from '../../../test/support/createTeam';
 import { renderApp } from '../../../test/support/renderApp';
@@ -45,7 +45,7 @@ describe('ProfileScreen', () => {
     expect(await screen.findByText(/^1 item has not reached the server/)).toBeOnTheScreen();
   });
 
-  it('delivers a rejected message when the user tries again', async () => {
+  it('delivers a rejected message when the user regains access and tries again', async () => {
     const team = createTeam();
     const phone = await team.openPhone(team.operator);
     const form = await phone.createForm(team);
@@ -63,10 +63,13 @@ describe('ProfileScreen', () => {
         mentionedUserIds: [],
       },
     });
-    team.server.store.deleteRecord('submissions', form.id);
+    await phone.auth.signOut();
+    team.server.updateUser(team.operator.id, { groupIds: [] });
+    team.advanceClocks(15 * DAY_MS);
+    await phone.signIn(team.operator);
     await openProfile(phone);
     fireEvent.press(await screen.findByText('1 item needs your attention'));
-    team.server.store.saveRecords({ submissions: [form] });
+    team.server.updateUser(team.operator.id, { groupIds: [team.group.id] });
 
     fireEvent.press(await screen.findByText('Try again'));
 
