@@ -1,5 +1,5 @@
 import { buildField, buildTemplateContent } from '@rondel/domain/testing';
-import { extractImages, getDocumentProxy } from 'unpdf';
+import { inflateSync } from 'node:zlib';
 import { expect, test } from './support/fixtures';
 import { signForm } from './support/formScreens';
 import { buildJpeg, drawMark, getThumbnails, pickFromGallery } from './support/photoScreens';
@@ -8,6 +8,21 @@ import { downloadReport, openConsoleForm } from './support/reports';
 import { listServerForms } from './support/serverRecords';
 
 const MARK_SELECTOR = 'path[stroke="#FF2D20"]';
+/** The command that sets the stroke colour to #FF2D20. */
+const PDF_MARK_COLOR_PATTERN = /1 0\.176\d* 0\.125\d* SCN/;
+
+// unpdf cannot list a page's images or paths on Node 20.
+function listImageAspectRatios(pdf: string) {
+  return [...pdf.matchAll(/\/Width (\d+)\s+\/Height (\d+)/g)].map(([, width, height]) =>
+    (Number(width) / Number(height)).toFixed(2),
+  );
+}
+
+function readDrawingCommands(pdf: string) {
+  return [...pdf.matchAll(/\/FlateDecode\s+>>\s+stream\n(.*?)\nendstream/gs)]
+    .map(([, stream]) => inflateSync(Buffer.from(stream!, 'latin1')).toString('latin1'))
+    .join('\n');
+}
 
 test('shows an upright, marked-up photo on the phone, in the console and in the report', async ({
   organisation,
@@ -50,9 +65,7 @@ test('shows an upright, marked-up photo on the phone, in the console and in the 
     /^M240 320Q.*M240 1440L600 800/,
   );
 
-  const report = await getDocumentProxy(await downloadReport(consolePage));
-  const images = await extractImages(report, 1);
-  const { argsArray } = await (await report.getPage(1)).getOperatorList();
-  expect(images.map(({ width, height }) => (width / height).toFixed(2))).toContain('0.75');
-  expect(argsArray.flat()).toContain('#ff2d20');
+  const report = Buffer.from(await downloadReport(consolePage)).toString('latin1');
+  expect(listImageAspectRatios(report)).toContain('0.75');
+  expect(readDrawingCommands(report)).toMatch(PDF_MARK_COLOR_PATTERN);
 });
