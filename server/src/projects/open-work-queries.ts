@@ -1,4 +1,5 @@
 import { and, eq, inArray, isNotNull, isNull, notInArray, type SQL, sql } from 'drizzle-orm';
+import type { SubqueryWithSelection } from 'drizzle-orm/pg-core';
 import type { Executor } from '../database/database.js';
 import { actions } from '../database/schema/actions.js';
 import { projectMembers } from '../database/schema/projects.js';
@@ -7,26 +8,32 @@ import { templateVersions } from '../database/schema/templates.js';
 import { buildOrder, containsText, getPageOffset, type Page } from '../http/pagination.js';
 import type { OpenWorkItem, OpenWorkQuery } from './open-work.schemas.js';
 
-/** A subquery of the project's top-level drafts and open actions. */
-const selectOpenWork = (db: Executor, orgId: string, projectId: string) => {
+const draftColumns = {
+  id: submissions.id,
+  type: sql<OpenWorkItem['type']>`'submission'`.as('type'),
+  title: sql<string>`${templateVersions.name}`.as('title'),
+  assigneeId: submissions.assigneeId,
+  dueAt: submissions.dueAt,
+};
+
+const actionColumns = {
+  id: actions.id,
+  type: sql<OpenWorkItem['type']>`'action'`.as('type'),
+  title: sql<string>`${actions.title}`.as('title'),
+  assigneeId: actions.assigneeId,
+  dueAt: actions.dueAt,
+};
+
+type OpenWork = SubqueryWithSelection<typeof draftColumns, 'work'>;
+
+/** Returns a subquery of the project's top-level drafts and open actions. */
+function selectOpenWork(db: Executor, orgId: string, projectId: string): OpenWork {
   const openActions = db
-    .select({
-      id: actions.id,
-      type: sql<OpenWorkItem['type']>`'action'`.as('type'),
-      title: sql<string>`${actions.title}`.as('title'),
-      assigneeId: actions.assigneeId,
-      dueAt: actions.dueAt,
-    })
+    .select(actionColumns)
     .from(actions)
     .where(and(eq(actions.orgId, orgId), eq(actions.projectId, projectId), isNull(actions.doneAt)));
   return db
-    .select({
-      id: submissions.id,
-      type: sql<OpenWorkItem['type']>`'submission'`.as('type'),
-      title: sql<string>`${templateVersions.name}`.as('title'),
-      assigneeId: submissions.assigneeId,
-      dueAt: submissions.dueAt,
-    })
+    .select(draftColumns)
     .from(submissions)
     .innerJoin(
       templateVersions,
@@ -45,9 +52,7 @@ const selectOpenWork = (db: Executor, orgId: string, projectId: string) => {
     )
     .unionAll(openActions)
     .as('work');
-};
-
-type OpenWork = ReturnType<typeof selectOpenWork>;
+}
 
 function matchesAssignee(
   db: Executor,

@@ -15,7 +15,7 @@ import { SearchFilter, SelectFilter } from '@console/components/TableFilters';
 import { Tag } from '@console/components/Tag';
 import { Toolbar } from '@console/components/Toolbar';
 import { useFormatters } from '@console/hooks/useFormatters';
-import { buildSelectOptions, useOptions } from '@console/hooks/useOptions';
+import { buildSelectOptions } from '@console/hooks/useOptions';
 import { useTableState } from '@console/hooks/useTableState';
 import { AssigneeName } from './AssigneeName';
 import { ReassignDialog } from './ReassignDialog';
