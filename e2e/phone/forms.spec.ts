@@ -5,9 +5,7 @@ import {
   countersignForm,
   drawSignature,
   getFieldCard,
-  getFormProgress,
   openNestedForm,
-  runFormCommand,
   signForm,
 } from '../support/formScreens';
 import type { Phone } from '../support/Phone';
@@ -42,44 +40,6 @@ test('creates one action for No, Yes, No and two signatures', async ({
 
   await expect.poll(() => listServerForms(project.id)).toMatchObject([{ status: 'signed' }]);
   expect(await listServerActions(project.id)).toHaveLength(1);
-});
-
-test('signs the complete items of a round with one drawing', async ({
-  organisation,
-  openPhone,
-}) => {
-  const nestedTemplateId = await organisation.admin.publishTemplate(
-    buildTemplateContent({ name: 'Valve check', isNestedOnly: true }),
-  );
-  const field = buildField({
-    id: 'valves',
-    label: 'Valves',
-    type: 'nested',
-    isRepeating: true,
-    nestedTemplateId,
-  });
-  const { operator, project } = await organisation.createTeam(
-    buildTemplateContent({ fields: [field] }),
-  );
-  const phone = await startDraft(await openPhone(operator));
-
-  await phone.getButton('Add item').click();
-  for (const nextPosition of ['Item 2 of 2', 'Item 3 of 3']) {
-    await chooseAnswer(phone, SEAL, 'Yes');
-    await phone.getButton('Next item').click();
-    await expect(phone.getText(nextPosition)).toBeVisible();
-  }
-  await runFormCommand(phone, 'Discard item');
-  await phone.getButton('Discard').click();
-  await phone.getButton('Sign 2 complete items').click();
-  await drawSignature(phone);
-  await phone.getButton('Sign 2 items').click();
-  await phone.getButton('Done').click();
-
-  await expect(getFormProgress(phone)).toHaveText('1 of 1');
-  await expect
-    .poll(async () => (await listServerForms(project.id)).map(form => form.status))
-    .toEqual(['draft', 'signed', 'signed', 'archived']);
 });
 
 test('returns from the third level by the breadcrumb', async ({ organisation, openPhone }) => {

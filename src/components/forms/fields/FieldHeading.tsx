@@ -15,6 +15,9 @@ import { useFormContext } from '../FormContext';
 import { type Command, useCommandMenu } from '../useCommandMenu';
 import type { AnswerProps } from './AnswerProps';
 
+/** French puts a space before these marks, and a line must not break there. */
+const SPACE_BEFORE_PUNCTUATION_PATTERN = / (?=[?!:;])/g;
+
 function FieldButtons({ field, value }: AnswerProps): ReactNode {
   const { t } = useTranslation();
   const { projectId, submissionId, canEdit, isReadOnly, editor } = useFormContext();
@@ -96,7 +99,7 @@ export function FieldHeading({ field, value }: AnswerProps): ReactNode {
         accessibilityHint={isMarkedRequired ? t('fields.required') : undefined}
         style={styles.label}
       >
-        {field.label}
+        {field.label.replace(SPACE_BEFORE_PUNCTUATION_PATTERN, '\u00A0')}
         {isMarkedRequired && (
           <AppText variant="cardTitle" tone="danger">
             {'\u00A0*'}
