@@ -128,12 +128,16 @@ export const messages = sqliteTable(
   table => [index('messages_target_index').on(table.targetId, table.createdAt)],
 );
 
-export const notifications = sqliteTable('notifications', {
-  read: deriveInteger('read').notNull(),
-  targetId: deriveText('targetId').notNull(),
-  createdAt: deriveText('createdAt').notNull(),
-  ...buildProjectRecordColumns<'notifications'>(),
-});
+export const notifications = sqliteTable(
+  'notifications',
+  {
+    read: deriveInteger('read').notNull(),
+    targetId: deriveText('targetId').notNull(),
+    createdAt: deriveText('createdAt').notNull(),
+    ...buildProjectRecordColumns<'notifications'>(),
+  },
+  table => [index('notifications_created_index').on(table.createdAt, table.id)],
+);
 
 export const auditEvents = sqliteTable(
   'audit_events',

@@ -94,6 +94,7 @@ CREATE TABLE `notifications` (
 	`data` text NOT NULL
 );
 --> statement-breakpoint
+CREATE INDEX `notifications_created_index` ON `notifications` (`created_at`,`id`);--> statement-breakpoint
 CREATE TABLE `organisations` (
 	`id` text PRIMARY KEY NOT NULL,
 	`is_stale` integer DEFAULT false NOT NULL,
