@@ -183,6 +183,11 @@ describe('warnings', () => {
       'Item,Type\nHook is sound,Yes/No\n\n,Photo',
       { code: 'row_skipped', row: 4 },
     ],
+    [
+      'a note on a section row',
+      'No.,Item,Yes\n,Brakes,Weekly only\n1,Pads are sound,x',
+      { code: 'cell_ignored', row: 2, value: 'Weekly only' },
+    ],
     ['a total', 'Item,Yes,No\nHook is sound\nTotal,1,0', { code: 'row_skipped', row: 3 }],
     [
       'a section without questions',

@@ -19,9 +19,11 @@ import { findTitleLine, getTitleText } from './find-title.js';
 import { isAnswerMark, isNumbering } from './map-columns.js';
 
 /** Reports the text that no field took: once for a column with a heading, otherwise cell by cell. */
-function reportUnusedCells(context: ImportContext, questions: ClassifiedLine[]): void {
+function reportUnusedCells(context: ImportContext, lines: ClassifiedLine[]): void {
   const reportedColumns = new Set<string>();
-  for (const { row, roles, table } of questions.filter(line => line.table)) {
+  for (const line of lines.filter(({ table, kind }) => table && kind !== 'skipped')) {
+    const { row, roles, table } = line;
+    const sectionTitle = isHeadingLine(line) ? getLoneText(line) : undefined;
     for (const [index, cell] of row.cells.entries()) {
       const role = roles[index];
       const heading = table?.header?.cells[index];
@@ -30,7 +32,12 @@ function reportUnusedCells(context: ImportContext, questions: ClassifiedLine[]):
         role === 'ignored' ||
         (role === 'numbering' && !isNumbering(cell)) ||
         ((role === 'answer' || role === 'reading') && !isAnswerMark(cell));
-      if (cell === '' || !isUnused || reportedColumns.has(columnKey)) {
+      if (
+        cell === '' ||
+        toSingleLine(cell) === sectionTitle ||
+        !isUnused ||
+        reportedColumns.has(columnKey)
+      ) {
         continue;
       }
       if (table?.header && heading && (role === 'ignored' || role === 'numbering')) {
@@ -100,10 +107,7 @@ export function importChecklist(
     assembler,
     lines.filter(line => line !== titleLine),
   );
-  reportUnusedCells(
-    context,
-    lines.filter(line => line.kind === 'question'),
-  );
+  reportUnusedCells(context, lines);
   if (!assembler.templateId) {
     context.reportNoQuestions(rows, defaultName);
   }
