@@ -36,7 +36,7 @@ test("shows the original of a form's marked-up photo", async ({ organisation, co
   const viewer = consolePage.getByRole('dialog');
   await viewer.getByRole('img', { name: 'Mark-up' }).waitFor();
 
-  await viewer.getByText('Show the original').click();
+  await viewer.getByRole('switch', { name: 'Show the original' }).check();
 
   await expect(viewer.getByRole('img', { name: 'Mark-up' })).toBeHidden();
   await expect(viewer.getByRole('img', { name: 'Photo of the leak' })).toBeVisible();

@@ -39,9 +39,11 @@
 }
 .filters > * {
   flex: 1 1 140px;
+  max-width: 220px;
 }
 .filters > :first-child {
-  flex-basis: 230px;
+  flex-basis: 220px;
+  max-width: 320px;
 }
 .filters input {
   text-overflow: ellipsis;

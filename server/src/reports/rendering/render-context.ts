@@ -1,4 +1,4 @@
-import { type CalendarDate, type Instant, isCalendarDate, LANGUAGE_TAGS } from '@rondel/domain';
+import { type Instant, isCalendarDate, LANGUAGE_TAGS } from '@rondel/domain';
 import type { RenderTask } from '../report-data.js';
 import { type ReportStrings, STRINGS } from './strings.js';
 
@@ -7,7 +7,8 @@ export const NO_VALUE = '–';
 /** The formatters use the report's language and time zone, and print null as `NO_VALUE`. */
 export interface RenderContext extends RenderTask {
   strings: ReportStrings;
-  formatDate: (date: Instant | CalendarDate) => string;
+  /** Takes an instant or a calendar date. */
+  formatDate: (date: string) => string;
   formatDateTime: (instant: Instant | null) => string;
   formatPercentage: (percentage: number | null) => string;
 }
