@@ -12,23 +12,23 @@ export interface ProjectPlan {
   /** The share of days on which a form is signed. */
   formFrequency: number;
   equipment: { tag: string; name: string; location: string }[];
+  extras: ('overhaul' | 'drawing' | 'dailySchedule' | 'controlPlan')[];
 }
 
-export const PUMP_HOUSE: ProjectPlan = {
-  name: 'Pump house overhaul',
-  site: 'North plant',
-  group: 'Maintenance',
-  endDayOffset: 21,
-  templates: ['pump', 'lockout'],
-  formFrequency: 0.45,
-  equipment: [
-    { tag: 'P-101', name: 'Cooling water pump', location: 'Bay 1' },
-    { tag: 'P-102', name: 'Standby pump', location: 'Bay 2' },
-  ],
-};
-
 export const PROJECT_PLANS: ProjectPlan[] = [
-  PUMP_HOUSE,
+  {
+    name: 'Pump house overhaul',
+    site: 'North plant',
+    group: 'Maintenance',
+    endDayOffset: 21,
+    templates: ['pump', 'lockout'],
+    formFrequency: 0.45,
+    extras: ['overhaul', 'drawing'],
+    equipment: [
+      { tag: 'P-101', name: 'Cooling water pump', location: 'Bay 1' },
+      { tag: 'P-102', name: 'Standby pump', location: 'Bay 2' },
+    ],
+  },
   {
     name: 'Warehouse daily safety',
     site: 'Logistics hub',
@@ -36,6 +36,7 @@ export const PROJECT_PLANS: ProjectPlan[] = [
     endDayOffset: null,
     templates: ['forklift', 'extinguisher', 'fireRound'],
     formFrequency: 0.9,
+    extras: ['dailySchedule'],
     equipment: [
       { tag: 'FL-07', name: 'Counterbalance forklift', location: 'Dock A' },
       { tag: 'FL-12', name: 'Reach truck', location: 'High bay' },
@@ -48,6 +49,7 @@ export const PROJECT_PLANS: ProjectPlan[] = [
     endDayOffset: 45,
     templates: ['scaffold', 'lockout'],
     formFrequency: 0.05,
+    extras: ['controlPlan'],
     equipment: [{ tag: 'SC-03', name: 'Drum access scaffold', location: 'Boiler house' }],
   },
   {
@@ -57,6 +59,7 @@ export const PROJECT_PLANS: ProjectPlan[] = [
     endDayOffset: null,
     templates: ['pump', 'fireRound'],
     formFrequency: 0.2,
+    extras: [],
     equipment: [{ tag: 'P-310', name: 'Transfer pump', location: 'Bund 3' }],
   },
   {
@@ -66,6 +69,7 @@ export const PROJECT_PLANS: ProjectPlan[] = [
     endDayOffset: 12,
     templates: ['scaffold', 'extinguisher'],
     formFrequency: 0.12,
+    extras: [],
     equipment: [],
   },
 ];

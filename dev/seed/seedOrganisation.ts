@@ -5,10 +5,11 @@ import { runServerCli } from '../support/serverCli';
 import { TEST_LOGINS } from '../testLogins';
 import { FormWriter } from './FormWriter';
 import { renderSeedImages } from './images';
-import { PROJECT_PLANS, type ProjectPlan, PUMP_HOUSE } from './plant';
+import { PROJECT_PLANS, type ProjectPlan } from './plant';
 import type { SeedContext, SeededProject } from './SeedContext';
 import { markNotificationsRead, seedAssignedForms, seedOverhaul } from './seedCurrentWork';
 import { HISTORY_DAY_COUNT, seedHistory } from './seedHistory';
+import { seedControlPlan, seedDailySchedule, seedDrawing, seedEquipment } from './seedPlanning';
 import {
   buildFireRoundTemplate,
   buildPumpTemplate,
@@ -18,6 +19,13 @@ import {
   SCAFFOLD_TEMPLATE,
   VALVE_TEMPLATE,
 } from './templates';
+
+const EXTRA_SEEDERS = {
+  overhaul: seedOverhaul,
+  drawing: seedDrawing,
+  dailySchedule: seedDailySchedule,
+  controlPlan: seedControlPlan,
+};
 
 interface SeedTarget extends ServiceUrls {
   serverEnvironment: Record<string, string>;
@@ -85,11 +93,11 @@ async function seedProject(
       templateIds: plan.templates.map(name => context.templateIds[name]),
     },
   });
-  const project = { id: data.id, plan, equipmentIds: [] };
+  const project = { id: data.id, plan, equipmentIds: await seedEquipment(context, data.id, plan) };
   await seedHistory(context, project);
   await seedAssignedForms(context, project);
-  if (plan === PUMP_HOUSE) {
-    await seedOverhaul(context, project);
+  for (const extra of plan.extras) {
+    await EXTRA_SEEDERS[extra](context, project);
   }
   return project;
 }
