@@ -1,0 +1,11 @@
+import { defineConfig } from '@playwright/test';
+import testConfig from '../../playwright.config';
+
+export default defineConfig({
+  ...testConfig,
+  testDir: '.',
+  testMatch: '**/*.screenshots.ts',
+  globalSetup: './globalSetup.ts',
+  outputDir: '../../test-results',
+  timeout: 300_000,
+});
