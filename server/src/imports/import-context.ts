@@ -15,6 +15,9 @@ const WARNING_MESSAGES: Record<WarningCode, string> = {
   cell_ignored: 'Cell was not imported',
   column_ignored: 'Column was not imported',
   image_skipped: 'Image was not imported',
+  page_text_skipped: 'Page header or footer was not imported',
+  note_skipped: 'Comment, footnote or text box was not imported',
+  drop_down_skipped: 'Drop-down list was not imported',
   no_header: 'No header row was recognised, so the label column was inferred',
   no_questions: 'Sheet has no questions',
   section_assumed: 'Row looks like a heading and was read as a section',
@@ -22,7 +25,6 @@ const WARNING_MESSAGES: Record<WarningCode, string> = {
   missing_options: 'Choice field has no options',
   invalid_tolerance: 'Tolerance is unreadable, so no rule was created',
   ambiguous_number: 'Number needs the decimalSeparator option, so no rule was created',
-  possible_percentage: 'Tolerance may be a fraction that the cell displays as a percentage',
   content_truncated: 'Content exceeds its limit and was truncated',
   unsupported_type: 'Question type is unsupported',
   approximated_type: 'Question was imported as the nearest supported type',
@@ -45,7 +47,9 @@ export class ImportContext {
     this.titles = GENERATED_TITLES[options.locale];
   }
 
-  addWarning(code: WarningCode, { sheetName, rowNumber }: SourceRow, text: string): void {
+  /** `row` is null for content outside the rows, such as a page header. */
+  addWarning(code: WarningCode, row: SourceRow | null, text: string): void {
+    const { sheetName = null, rowNumber = null } = row ?? {};
     const value = text.slice(0, MAX_NAME_LENGTH);
     const message = `${WARNING_MESSAGES[code]}: row=${rowNumber}, value=${value}`;
     this.result.warnings.push({ code, sheetName, row: rowNumber, value, message });

@@ -33,7 +33,7 @@ export async function importFile({
   content,
   options,
 }: ImportTask): Promise<ImportResult> {
-  const sheets = await readSheets(fileName, Buffer.from(content));
+  const { sheets, skippedContent } = await readSheets(fileName, Buffer.from(content));
   const context = new ImportContext(options);
   const baseName = parse(fileName).name.replaceAll('_', ' ').trim() || context.titles.section;
   const xlsForm = findXlsForm(sheets);
@@ -49,7 +49,8 @@ export async function importFile({
   warnings.sort(
     (first, second) =>
       sheetNames.indexOf(first.sheetName) - sheetNames.indexOf(second.sheetName) ||
-      first.row - second.row,
+      (first.row ?? 0) - (second.row ?? 0),
   );
+  skippedContent.forEach(({ code, text }) => context.addWarning(code, null, text));
   return context.result;
 }

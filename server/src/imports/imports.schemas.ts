@@ -56,6 +56,9 @@ const importWarningSchema = z
       'cell_ignored',
       'column_ignored',
       'image_skipped',
+      'page_text_skipped',
+      'note_skipped',
+      'drop_down_skipped',
       'no_header',
       'no_questions',
       'section_assumed',
@@ -63,7 +66,6 @@ const importWarningSchema = z
       'missing_options',
       'invalid_tolerance',
       'ambiguous_number',
-      'possible_percentage',
       'content_truncated',
       'unsupported_type',
       'approximated_type',
@@ -72,7 +74,12 @@ const importWarningSchema = z
       'repeat_too_deep',
     ]),
     sheetName: z.string().nullable(),
-    row: z.int().describe('Counted from 1. In a Word document, paragraphs and table rows count.'),
+    row: z
+      .int()
+      .nullable()
+      .describe(
+        'Counted from 1. In a Word document, paragraphs and table rows count. Null outside the rows, as in a page header.',
+      ),
     value: z.string().describe('The text that the warning is about.'),
     message: z.string(),
   })

@@ -32,15 +32,23 @@ const isCompleted = and(
   isNull(submissions.supersededById),
 );
 
-/** A superseded form still counts here, because a correction does not change when the work was done. */
-function matchOccurrence(condition: Condition): Condition {
-  return and(
-    ne(submissions.status, 'archived'),
-    sql`exists (
-      select from ${scheduleOccurrences}
-      where ${scheduleOccurrences.submissionId} = ${submissions.id} and ${condition})`,
-  );
+/** An archived or superseded form still matches: neither changes whether the work was done in time. */
+function matchOccurrence(condition: Condition): SQL {
+  return sql`exists (
+    select from ${scheduleOccurrences}
+    where ${scheduleOccurrences.submissionId} = ${submissions.id} and ${condition})`;
 }
+
+/** Archiving is a draft's last update. A draft archived before it was due is cancelled, not missed. */
+const isMissed = and(
+  isNull(submissions.signedAt),
+  matchOccurrence(
+    and(
+      lte(scheduleOccurrences.dueAt, NOW),
+      or(eq(submissions.status, 'draft'), gt(submissions.updatedAt, scheduleOccurrences.dueAt)),
+    ),
+  ),
+);
 
 export const FORM_VIEW_CONDITIONS: Record<FormView, Condition> = {
   active: ne(submissions.status, 'archived'),
@@ -50,9 +58,7 @@ export const FORM_VIEW_CONDITIONS: Record<FormView, Condition> = {
   failed: and(isCompleted, lt(submissions.passedCheckCount, submissions.checkCount)),
   on_time: matchOccurrence(lte(submissions.signedAt, scheduleOccurrences.dueAt)),
   late: matchOccurrence(gt(submissions.signedAt, scheduleOccurrences.dueAt)),
-  missed: matchOccurrence(
-    and(eq(submissions.status, 'draft'), lte(scheduleOccurrences.dueAt, NOW)),
-  ),
+  missed: isMissed,
 };
 
 export const ACTION_VIEW_CONDITIONS: Record<ActionView, Condition> = {

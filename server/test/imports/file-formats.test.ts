@@ -1,6 +1,12 @@
-import { zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { describe, expect, it } from 'vitest';
-import { buildWordDocument, buildWorkbook, importContent, importCsv } from './import-files.js';
+import {
+  buildWordDocument,
+  buildWorkbook,
+  importContent,
+  importCsv,
+  WORD_NAMESPACE,
+} from './import-files.js';
 
 const HEADING_STYLE = '<w:pStyle w:val="Heading1"/>';
 const LIST_STYLE = '<w:numPr><w:ilvl w:val="0"/><w:numId w:val="1"/></w:numPr>';
@@ -74,6 +80,82 @@ describe('Word documents', () => {
     );
 
     expect(warnings).toMatchObject([{ code: 'row_skipped', row: 3 }]);
+  });
+});
+
+describe('content outside the rows', () => {
+  const WORKSHEET_PATH = 'xl/worksheets/sheet1.xml';
+
+  async function buildWorkbookParts() {
+    return unzipSync(await buildWorkbook({ Hoist: [['Item', 'Result'], ['Hook is sound']] }));
+  }
+
+  it.each(['word/header1.xml', 'word/footer2.xml'])('reports the text of %s', async path => {
+    const parts = unzipSync(buildWordDocument(buildParagraph('Hook is sound', LIST_STYLE)));
+    parts[path] = strToU8(buildParagraph('Form QA-12 &amp; annex'));
+
+    const { warnings } = await importContent('hoist.docx', zipSync(parts));
+
+    expect(warnings).toMatchObject([
+      { code: 'page_text_skipped', row: null, value: 'Form QA-12 & annex' },
+    ]);
+  });
+
+  it('reports a footnote instead of making it a question', async () => {
+    const reference = '<w:r><w:footnoteReference w:id="1"/></w:r></w:p>';
+    const parts = unzipSync(
+      buildWordDocument(buildParagraph('Hook is sound', LIST_STYLE).replace('</w:p>', reference)),
+    );
+    parts['word/footnotes.xml'] = strToU8(
+      `<w:footnotes xmlns:w="${WORD_NAMESPACE}"><w:footnote w:id="1">${buildParagraph('See EN 1677')}</w:footnote></w:footnotes>`,
+    );
+
+    expect(await importContent('hoist.docx', zipSync(parts))).toMatchObject({
+      fields: [{ label: 'Hook is sound' }],
+      warnings: [{ code: 'note_skipped', value: 'See EN 1677' }],
+    });
+  });
+
+  it.each([
+    [
+      'note_skipped',
+      'xl/comments1.xml',
+      '<comment ref="A2"><text><t>Hook gauge</t></text></comment>',
+    ],
+    ['note_skipped', 'xl/drawings/drawing1.xml', '<a:p><a:r><a:t>Hook gauge</a:t></a:r></a:p>'],
+    [
+      'image_skipped',
+      'xl/drawings/drawing1.xml',
+      '<xdr:pic><xdr:cNvPr id="2" name="Hook gauge"/></xdr:pic>',
+    ],
+  ])('gives %s for %s', async (code, path, xml) => {
+    const parts = { ...(await buildWorkbookParts()), [path]: strToU8(xml) };
+
+    const { warnings } = await importContent('hoist.xlsx', zipSync(parts));
+
+    expect(warnings).toMatchObject([{ code, value: 'Hook gauge' }]);
+  });
+
+  it.each([
+    [
+      'page_text_skipped',
+      'QA-12',
+      '<headerFooter><oddFooter>&amp;LQA-12&amp;R&amp;P</oddFooter></headerFooter>',
+    ],
+    [
+      'drop_down_skipped',
+      'Low,High',
+      '<dataValidation type="list"><formula1>"Low,High"</formula1></dataValidation>',
+    ],
+  ])('gives %s for a worksheet with %s', async (code, value, xml) => {
+    const parts = await buildWorkbookParts();
+    parts[WORKSHEET_PATH] = strToU8(
+      strFromU8(parts[WORKSHEET_PATH]!).replace('</worksheet>', `${xml}</worksheet>`),
+    );
+
+    const { warnings } = await importContent('hoist.xlsx', zipSync(parts));
+
+    expect(warnings).toMatchObject([{ code, value }]);
   });
 });
 

@@ -4,7 +4,7 @@ import writeXlsxFile, { type Row } from 'write-excel-file/node';
 import { importFile } from '../../src/imports/import-file.js';
 import type { ImportOptions } from '../../src/imports/imports.schemas.js';
 
-const WORD_NAMESPACE = 'http://schemas.openxmlformats.org/wordprocessingml/2006/main';
+export const WORD_NAMESPACE = 'http://schemas.openxmlformats.org/wordprocessingml/2006/main';
 
 export function buildWorkbook(sheets: Record<string, Row[]>) {
   return writeXlsxFile(Object.entries(sheets).map(([sheet, data]) => ({ sheet, data }))).toBuffer();

@@ -1,9 +1,11 @@
 import { addDays, calculateProjectProgress } from '@rondel/domain';
 import { buildField, buildTemplateContent } from '@rondel/domain/testing';
+import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import type { Dashboard } from '../../src/dashboard/dashboard.schemas.js';
 import { buildPeriod } from '../../src/dashboard/weeks.js';
 import { scheduleOccurrences, schedules } from '../../src/database/schema/schedules.js';
+import { submissions } from '../../src/database/schema/submissions.js';
 import { createOrganisation, createTeam } from '../support/test-organisation.js';
 import { buildRoundTemplate, getDaysAgo, TestProject } from '../support/test-project.js';
 import { startTestServer } from '../support/test-server.js';
@@ -216,6 +218,58 @@ describe('other figures', () => {
       { view: 'late', formCount: 1 },
       { view: 'missed', formCount: 1 },
     ]);
+  });
+});
+
+describe('archived scheduled forms', () => {
+  it('still counts a missed form', async () => {
+    const project = await TestProject.create(team);
+    await project.archiveForm(await createScheduledDraft(project, getDaysAgo(1)));
+
+    expect((await getDashboard(project)).scheduleCounts).toContainEqual({
+      view: 'missed',
+      formCount: 1,
+    });
+  });
+
+  it('still lists a missed form behind the figure', async () => {
+    const project = await TestProject.create(team);
+    const form = await createScheduledDraft(project, getDaysAgo(1));
+    await project.archiveForm(form);
+
+    const { body } = await team.admin.http
+      .get('/admin/forms')
+      .query({ projectId: project.id, view: 'missed', scheduledFrom: getDaysAgo(7) });
+
+    expect(body.items).toMatchObject([{ id: form.id, status: 'archived' }]);
+  });
+
+  it('still counts a late form as late', async () => {
+    const project = await TestProject.create(team);
+    const form = await createScheduledDraft(project, getDaysAgo(1));
+    await project.signDraft(form, { seal: 'yes' });
+    await project.archiveForm(form);
+
+    expect((await getDashboard(project)).scheduleCounts).toEqual([
+      { view: 'on_time', formCount: 0 },
+      { view: 'late', formCount: 1 },
+      { view: 'missed', formCount: 0 },
+    ]);
+  });
+
+  it('does not count a form that was archived before it was due', async () => {
+    const project = await TestProject.create(team);
+    const form = await createScheduledDraft(project, getDaysAgo(1));
+    await project.archiveForm(form);
+    await server.db
+      .update(submissions)
+      .set({ updatedAt: getDaysAgo(2) })
+      .where(eq(submissions.id, form.id));
+
+    expect((await getDashboard(project)).scheduleCounts).toContainEqual({
+      view: 'missed',
+      formCount: 0,
+    });
   });
 });
 

@@ -40,7 +40,7 @@ export const en = {
     submitted: 'Submitted',
     signed: 'Signed',
     archived: 'Archived',
-    superseded: 'Superseded',
+    superseded: 'Corrected',
   },
   actionStatuses: {
     open: 'Open',
@@ -139,7 +139,7 @@ export const fr: typeof en = {
     submitted: 'Soumis',
     signed: 'Signé',
     archived: 'Archivé',
-    superseded: 'Remplacé',
+    superseded: 'Corrigé',
   },
   actionStatuses: {
     open: 'Ouverte',

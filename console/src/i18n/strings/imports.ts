@@ -73,6 +73,7 @@ export const en = {
   table: 'Table',
   column: 'Column {{position}}',
   row: 'Row {{row}}',
+  outsideRows: 'Outside the rows',
   roles: {
     label: 'Question',
     section: 'Section',
@@ -105,6 +106,9 @@ export const en = {
     cell_ignored: 'This cell was not imported.',
     column_ignored: 'This column was not imported.',
     image_skipped: 'A picture here was not imported.',
+    page_text_skipped: 'This page header or footer was not imported.',
+    note_skipped: 'This comment, footnote or text box was not imported.',
+    drop_down_skipped: 'This drop-down list was not imported. Add its options in the builder.',
     no_header: 'No column headings were recognised. Check the columns.',
     no_questions: 'No questions were imported from here.',
     section_assumed: 'This looks like a heading, so it became a section.',
@@ -112,8 +116,6 @@ export const en = {
     missing_options: 'This choice has no options. Add them in the builder.',
     invalid_tolerance: 'This tolerance could not be read, so it has no action rule.',
     ambiguous_number: 'This could be thousands or decimals. Choose above to create its rule.',
-    possible_percentage:
-      'If the cell shows a percentage, multiply the rule’s value by 100 in the builder.',
     content_truncated: 'This was too long and has been shortened.',
     unsupported_type: 'Not imported: Rondel has no such answer type.',
     approximated_type: 'Imported as the nearest answer type. Check that it suits.',
@@ -221,6 +223,7 @@ export const fr: typeof en = {
   table: 'Tableau',
   column: 'Colonne {{position}}',
   row: 'Ligne {{row}}',
+  outsideRows: 'Hors des lignes',
   roles: {
     label: 'Question',
     section: 'Section',
@@ -253,6 +256,10 @@ export const fr: typeof en = {
     cell_ignored: 'Cette cellule n’a pas été importée.',
     column_ignored: 'Cette colonne n’a pas été importée.',
     image_skipped: 'Une image à cet endroit n’a pas été importée.',
+    page_text_skipped: 'Cet en-tête ou pied de page n’a pas été importé.',
+    note_skipped: 'Ce commentaire, cette note ou cette zone de texte n’a pas été importé.',
+    drop_down_skipped:
+      'Cette liste déroulante n’a pas été importée. Ajoutez ses options dans l’éditeur.',
     no_header: 'Aucun en-tête de colonne n’a été reconnu. Vérifiez les colonnes.',
     no_questions: 'Aucune question n’en a été importée.',
     section_assumed: 'Cette ligne ressemble à un titre : elle est devenue une section.',
@@ -260,8 +267,6 @@ export const fr: typeof en = {
     missing_options: 'Ce choix n’a pas d’options. Ajoutez-les dans l’éditeur.',
     invalid_tolerance: 'Cette tolérance est illisible : elle n’a pas de règle d’action.',
     ambiguous_number: 'Milliers ou décimales ? Choisissez ci-dessus pour créer sa règle.',
-    possible_percentage:
-      'Si la cellule affiche un pourcentage, multipliez la valeur de la règle par 100 dans l’éditeur.',
     content_truncated: 'Ce contenu trop long a été raccourci.',
     unsupported_type: 'Non importée : ce type de réponse n’existe pas dans Rondel.',
     approximated_type: 'Importée avec le type de réponse le plus proche. Vérifiez qu’il convient.',

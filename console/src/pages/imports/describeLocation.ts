@@ -5,5 +5,7 @@ export function describeLocation({
   sheetName,
   row,
 }: Pick<ImportWarning, 'sheetName' | 'row'>): string {
-  return [t('imports.row', { row }), sheetName].filter(Boolean).join(' · ');
+  return row === null
+    ? t('imports.outsideRows')
+    : [t('imports.row', { row }), sheetName].filter(Boolean).join(' · ');
 }

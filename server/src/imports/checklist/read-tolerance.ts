@@ -82,9 +82,10 @@ class ToleranceReader {
   }
 
   private readLimitColumns(): Tolerance {
+    const nominal = this.readColumn('nominal');
+    const nominalUnit = this.unit;
     const lower = this.readColumn('lowerTolerance', LOWER_LIMIT_PATTERN);
     const upper = this.readColumn('upperTolerance', UPPER_LIMIT_PATTERN);
-    const nominal = this.readColumn('nominal');
     const includesValue = (value: number): boolean =>
       (lower ?? -Infinity) <= value && value <= (upper ?? Infinity);
     if (nominal === undefined || includesValue(nominal)) {
@@ -92,6 +93,10 @@ class ToleranceReader {
     }
     // Limits around zero that exclude the nominal value are deviations from it: 50, -0.1, +0.2.
     if (lower === undefined || upper === undefined || !includesValue(0)) {
+      throw new ToleranceError('invalid_tolerance');
+    }
+    // Without a unit, `50, -5%, +5%` is either 45 to 55 percent or 47.5 to 52.5.
+    if (this.unit === '%' && !nominalUnit) {
       throw new ToleranceError('invalid_tolerance');
     }
     return { lower: nominal + lower, upper: nominal + upper };
@@ -128,19 +133,14 @@ class ToleranceReader {
   }
 
   private readColumn(role: ColumnRole, limitPattern?: RegExp): number | undefined {
-    const { row, roles, label } = this.line;
+    const { row, roles } = this.line;
     const text = getSetting(this.line, role);
     if (text === '') {
       return undefined;
     }
-    if (!row.numericIndexes?.includes(roles.indexOf(role))) {
-      return this.readQuantity((limitPattern && matchLimit(limitPattern, text)) ?? text);
-    }
-    const value = this.readQuantity(text, 'point');
-    if ((this.unit ?? label).includes('%') && value > 0 && value <= 1) {
-      this.context.addWarning('possible_percentage', row, text);
-    }
-    return value;
+    return row.numericIndexes?.includes(roles.indexOf(role))
+      ? this.readQuantity(text, 'point')
+      : this.readQuantity((limitPattern && matchLimit(limitPattern, text)) ?? text);
   }
 
   private readQuantity(

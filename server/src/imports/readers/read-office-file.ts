@@ -1,10 +1,11 @@
 import { MAX_IMPORT_UNPACKED_MEGABYTES } from '@rondel/domain';
-import { strFromU8, strToU8, type Unzipped, unzipSync, zipSync } from 'fflate';
+import { type Unzipped, unzipSync, zipSync } from 'fflate';
 import { ImportRefusal } from '../import-refusal.js';
-import type { SourceSheet } from './source-sheet.js';
+import { listSkippedContent } from './list-skipped-content.js';
+import { prepareWorksheets } from './prepare-worksheets.js';
+import type { SourceFile, SourceSheet } from './source-sheet.js';
 
 const MAX_UNPACKED_BYTES = MAX_IMPORT_UNPACKED_MEGABYTES * 1024 * 1024;
-const ERROR_CELL_PATTERN = /(<(?:\w+:)?c [^<>]*)\bt="e"/g;
 
 /** fflate never unpacks an entry beyond its declared size, so checking those sizes is enough. */
 function unpackXmlParts(content: Buffer): Unzipped {
@@ -20,14 +21,6 @@ function unpackXmlParts(content: Buffer): Unzipped {
   });
 }
 
-/** read-excel-file returns `#REF!` and other error cells as blank, which would hide a lost tolerance. */
-function retypeErrorCells(parts: Unzipped): Unzipped {
-  const worksheets = Object.entries(parts)
-    .filter(([name]) => name.startsWith('xl/worksheets/'))
-    .map(([name, xml]) => [name, strToU8(strFromU8(xml).replace(ERROR_CELL_PATTERN, '$1t="str"'))]);
-  return { ...parts, ...Object.fromEntries(worksheets) };
-}
-
 /** The parsers unpack without a limit, so they get an archive of the checked parts only. */
 function packParts(parts: Unzipped): Buffer {
   return Buffer.from(zipSync(parts, { level: 0 }));
@@ -36,7 +29,7 @@ function packParts(parts: Unzipped): Buffer {
 async function readParts(parts: Unzipped): Promise<SourceSheet[]> {
   if ('xl/workbook.xml' in parts) {
     const { readWorkbook } = await import('./read-workbook.js');
-    return readWorkbook(packParts(retypeErrorCells(parts)));
+    return readWorkbook(packParts(prepareWorksheets(parts)));
   }
   if (Object.keys(parts).some(name => name.startsWith('word/'))) {
     const { readWordDocument } = await import('./read-word-document.js');
@@ -45,9 +38,10 @@ async function readParts(parts: Unzipped): Promise<SourceSheet[]> {
   throw new ImportRefusal('unsupported_format');
 }
 
-export async function readOfficeFile(content: Buffer): Promise<SourceSheet[]> {
+export async function readOfficeFile(content: Buffer): Promise<SourceFile> {
   try {
-    return await readParts(unpackXmlParts(content));
+    const parts = unpackXmlParts(content);
+    return { sheets: await readParts(parts), skippedContent: listSkippedContent(parts) };
   } catch (error) {
     throw error instanceof ImportRefusal
       ? error

@@ -9,6 +9,9 @@ const CONVERSION_OPTIONS = {
   convertImage: mammoth.images.imgElement(() => Promise.resolve({ src: '' })),
 };
 
+/** mammoth appends footnotes and endnotes as list items, which would become questions. */
+const NOTE_SELECTOR = '[id^="footnote-"], [id^="endnote-"]';
+
 function isBold(element: HTMLElement): boolean {
   const boldText = element
     .querySelectorAll('strong')
@@ -79,6 +82,7 @@ export async function readWordDocument(archive: Buffer): Promise<SourceSheet> {
   const { value: html } = await mammoth.convertToHtml({ buffer: archive }, CONVERSION_OPTIONS);
   const root = parse(html);
   root.querySelectorAll('input').forEach(checkbox => checkbox.replaceWith('☐'));
+  root.querySelectorAll(NOTE_SELECTOR).forEach(note => note.remove());
   const rows: SourceRow[] = [];
   const imageRows: SourceRow[] = [];
   for (const { element, ...block } of root.children.flatMap(readBlocks)) {

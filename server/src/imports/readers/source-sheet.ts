@@ -19,6 +19,17 @@ export interface SourceSheet {
   imageRows?: SourceRow[];
 }
 
+/** Content that belongs to no row, and so can only be reported. */
+export interface SkippedContent {
+  code: 'page_text_skipped' | 'note_skipped' | 'drop_down_skipped' | 'image_skipped';
+  text: string;
+}
+
+export interface SourceFile {
+  sheets: SourceSheet[];
+  skippedContent: SkippedContent[];
+}
+
 export function listFilledCells(row: SourceRow): string[] {
   return row.cells.filter(cell => cell !== '');
 }

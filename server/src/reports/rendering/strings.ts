@@ -68,7 +68,7 @@ const en = {
     submitted: 'Submitted',
     signed: 'Signed',
     archived: 'Archived',
-    superseded: 'Superseded',
+    superseded: 'Corrected',
   },
   stepStates: { planned: 'Planned', running: 'Running', finished: 'Finished', late: 'Late' },
   scheduleViews: { on_time: 'On time', late: 'Late', missed: 'Missed' },
@@ -158,7 +158,7 @@ const fr: typeof en = {
     submitted: 'Soumis',
     signed: 'Signé',
     archived: 'Archivé',
-    superseded: 'Remplacé',
+    superseded: 'Corrigé',
   },
   stepStates: {
     planned: 'Planifiée',
