@@ -25,8 +25,14 @@ module.exports = {
     },
     {
       ...nodeOptions,
+      displayName: 'faults',
+      // These need a built server, rclone and PostgreSQL's server programs.
+      testMatch: ['**/test/faults/*.test.ts'],
+    },
+    {
+      ...nodeOptions,
       displayName: 'logic',
-      testMatch: ['**/*.test.ts', '!**/test/{contract,simulation}/*'],
+      testMatch: ['**/*.test.ts', '!**/test/{contract,simulation,faults}/*'],
       moduleNameMapper: { '^@console/(.*)$': '<rootDir>/console/src/$1' },
     },
     {

@@ -34,6 +34,23 @@ async function stopProcess(child: ChildProcess): Promise<void> {
   }
 }
 
+/** Returns Node's arguments for a mail inbox on loopback. */
+export function buildInboxArguments(
+  smtpPort: number,
+  inboxPort: number,
+  mailDirectory: string,
+): string[] {
+  return [
+    'node_modules/.bin/maildev',
+    '--silent',
+    `--ip=${HOST}`,
+    `--web-ip=${HOST}`,
+    `--smtp=${smtpPort}`,
+    `--web=${inboxPort}`,
+    `--mail-directory=${mailDirectory}`,
+  ];
+}
+
 /** Starts the built server and a mail inbox on free loopback ports, with a database of their own. */
 export async function startTemporaryServer(): Promise<TemporaryServer> {
   const databaseName = `rondel_temporary_${randomBytes(6).toString('hex')}`;
@@ -59,18 +76,9 @@ export async function startTemporaryServer(): Promise<TemporaryServer> {
   };
 
   await createDatabase(databaseName);
-  const inboxOptions = {
-    ip: HOST,
-    'web-ip': HOST,
-    smtp: smtpPort,
-    web: inboxPort,
-    'mail-directory': join(dataDirectory, 'mail'),
-  };
-  const inboxProcess = spawnNode([
-    'node_modules/.bin/maildev',
-    '--silent',
-    ...Object.entries(inboxOptions).map(([name, value]) => `--${name}=${value}`),
-  ]);
+  const inboxProcess = spawnNode(
+    buildInboxArguments(smtpPort, inboxPort, join(dataDirectory, 'mail')),
+  );
   const serverProcess = spawnNode(['server/dist/main.js'], serverEnvironment);
   await waitOn({
     resources: [`tcp:${HOST}:${apiPort}`, `tcp:${HOST}:${inboxPort}`],

@@ -37,7 +37,9 @@ export type GetTestServer = () => Promise<TestServer>;
 
 const generateEmail = () => `${randomUUID()}@plant.test`;
 
-async function createOrganisation(server: TemporaryServer): Promise<TestServer> {
+export async function createOrganisation(
+  server: Pick<TemporaryServer, 'apiUrl' | 'inboxUrl' | 'serverEnvironment'>,
+): Promise<TestServer & { admin: ApiUser }> {
   const email = generateEmail();
   // Unread invitations would slow down every later search for a sign-in code.
   await axios.delete(`${server.inboxUrl}/api/email/all`);
@@ -50,6 +52,7 @@ async function createOrganisation(server: TemporaryServer): Promise<TestServer> 
   const admin = await ApiUser.signIn(server, email);
   const { client } = admin;
   return {
+    admin,
     apiUrl: server.apiUrl,
     httpAdapter: axios.getAdapter('http'),
     takeSignInCode: address => takeSignInCode(server.inboxUrl, address),

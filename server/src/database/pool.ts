@@ -3,6 +3,8 @@ import { userInfo } from 'node:os';
 import pg from 'pg';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+/** Frees a project's lock when its holder's host is lost without closing the connection. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 
 export function createPool(databaseUrl: string, size: number): pg.Pool {
   // Matches libpq: `pg` reads only $USER, which services and containers often lack.
@@ -11,6 +13,7 @@ export function createPool(databaseUrl: string, size: number): pg.Pool {
     connectionString: databaseUrl,
     max: size,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
   });
 
   // Without both listeners, a connection that PostgreSQL closes ends the process.

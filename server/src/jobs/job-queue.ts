@@ -1,12 +1,31 @@
 import { type BeforeApplicationShutdown, Injectable } from '@nestjs/common';
 import { sql } from 'drizzle-orm';
-import { type CronItem, parseCronItems, run, type Runner, type TaskList } from 'graphile-worker';
+import {
+  type CronItem,
+  parseCronItems,
+  run,
+  type Runner,
+  type TaskList,
+  type WorkerEvents,
+} from 'graphile-worker';
+import { EventEmitter } from 'node:events';
+import { setTimeout as delay } from 'node:timers/promises';
 import { z } from 'zod';
 import { Database, type Executor } from '../database/database.js';
-import { unwrapQueryError } from '../http/error-logging.js';
+import { formatErrorForLog, unwrapQueryError } from '../http/error-logging.js';
 import { jobLogger } from './job-logger.js';
+import {
+  HEARTBEAT_INTERVAL_MS,
+  recordHeartbeat,
+  releaseAbandonedJobs,
+} from './worker-heartbeats.js';
 
 const WORKER_CONCURRENCY = 6;
+
+interface JobWorker {
+  id: string;
+  runner: Runner;
+}
 
 export interface JobDefinition<Payload> {
   name: string;
@@ -32,7 +51,9 @@ export async function enqueueJob<Payload>(
 export class JobQueue implements BeforeApplicationShutdown {
   private readonly taskList: TaskList = {};
   private readonly cronItems: CronItem[] = [];
-  private runner: Runner | null = null;
+  private readonly shutdown = new AbortController();
+  private worker: JobWorker | null = null;
+  private maintenanceLoop: Promise<void> | null = null;
 
   constructor(private readonly database: Database) {}
 
@@ -57,17 +78,54 @@ export class JobQueue implements BeforeApplicationShutdown {
   }
 
   async startWorker(): Promise<void> {
-    this.runner = await run({
+    await this.maintainWorker();
+    this.maintenanceLoop = this.runMaintenanceLoop();
+  }
+
+  async beforeApplicationShutdown(): Promise<void> {
+    this.shutdown.abort();
+    await this.maintenanceLoop;
+    await this.worker?.runner.stop();
+  }
+
+  private async runMaintenanceLoop(): Promise<void> {
+    const { signal } = this.shutdown;
+    while (!signal.aborted) {
+      try {
+        await delay(HEARTBEAT_INTERVAL_MS, undefined, { signal });
+        await this.maintainWorker();
+      } catch (error) {
+        if (!signal.aborted) {
+          jobLogger.warn(`Worker maintenance failed: ${formatErrorForLog(error)}`);
+        }
+      }
+    }
+  }
+
+  /** Replaces a stopped worker: one stops itself when it cannot store a job's result. */
+  private async maintainWorker(): Promise<void> {
+    this.worker ??= await this.createWorker();
+    await recordHeartbeat(this.database.db, this.worker.id);
+    await releaseAbandonedJobs(this.database.db);
+  }
+
+  private async createWorker(): Promise<JobWorker> {
+    const events: WorkerEvents = new EventEmitter();
+    const id = new Promise<string>(resolve =>
+      events.once('pool:create', ({ workerPool }) => resolve(workerPool.id)),
+    );
+    events.once('stop', () => (this.worker = null));
+    const runner = await run({
       pgPool: this.database.pool,
       concurrency: WORKER_CONCURRENCY,
       taskList: this.taskList,
       parsedCronItems: parseCronItems(this.cronItems),
       logger: jobLogger,
       noHandleSignals: true,
+      events,
+      // Without batching, a failure to store a job's result is an unhandled rejection.
+      preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     });
-  }
-
-  async beforeApplicationShutdown(): Promise<void> {
-    await this.runner?.stop();
+    return { id: await id, runner };
   }
 }

@@ -4,6 +4,9 @@ import { FSDriver } from 'flydrive/drivers/fs';
 import { resolve } from 'node:path';
 import { serverConfig, type ServerConfig } from '../config/server-config.js';
 
+/** The AWS SDK has no timeout by default. */
+const S3_TIMEOUT_MS = 60_000;
+
 async function createDisk(config: ServerConfig): Promise<Disk> {
   if (!config.S3_BUCKET) {
     return new Disk(
@@ -18,6 +21,7 @@ async function createDisk(config: ServerConfig): Promise<Disk> {
       region: config.S3_REGION,
       endpoint: config.S3_ENDPOINT,
       forcePathStyle: config.S3_ENDPOINT !== undefined,
+      requestHandler: { connectionTimeout: S3_TIMEOUT_MS, socketTimeout: S3_TIMEOUT_MS },
       supportsACL: false,
       visibility: 'private',
     }),

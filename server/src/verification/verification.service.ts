@@ -66,6 +66,8 @@ export class VerificationService {
     formCondition?: SQL,
   ): Promise<Verification> {
     return this.database.runTransaction(async db => {
+      // Reading one batch's files can outlast the timeout, and this transaction locks no row.
+      await db.execute('set local idle_in_transaction_session_timeout = 0');
       const verifiedAt = new Date().toISOString();
       const head = requireRow(
         await db
