@@ -7,6 +7,7 @@ export * from './templates/index.ts';
 export * from './text/index.ts';
 export * from './color.ts';
 export * from './ids.ts';
+export * from './integrations.ts';
 export * from './limits.ts';
 export * from './reminders.ts';
 export * from './time.ts';

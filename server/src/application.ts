@@ -11,6 +11,7 @@ import { loadServerConfig, type ServerConfig } from './config/server-config.js';
 import { migrateDatabase } from './database/migrate.js';
 import { ProblemFilter } from './http/problem.filter.js';
 import { validationPipe } from './http/validation.pipe.js';
+import { serveApiReference } from './integration-api/api-reference.js';
 import { JobQueue } from './jobs/job-queue.js';
 import { StreamNotifier } from './streams/stream-notifier.js';
 
@@ -53,6 +54,7 @@ export async function startApplication(): Promise<NestFastifyApplication> {
   app.useGlobalFilters(new ProblemFilter());
   app.useGlobalInterceptors(new StandardSchemaSerializerInterceptor(app.get(Reflector)));
   await registerPlugins(app, config);
+  serveApiReference(app);
 
   await app.init();
   app.get(StreamNotifier).startListening();

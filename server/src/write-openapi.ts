@@ -1,8 +1,17 @@
-import { NestFactory } from '@nestjs/core';
+import { ModulesContainer, NestFactory } from '@nestjs/core';
 import { FastifyAdapter } from '@nestjs/platform-fastify';
-import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
+import { DocumentBuilder, type OpenAPIObject, SwaggerModule } from '@nestjs/swagger';
 import { writeFile } from 'node:fs/promises';
 import { AppModule } from './app.module.js';
+import { createIntegrationDocument } from './integration-api/api-reference.js';
+import { IntegrationApiModule } from './integration-api/integration-api.module.js';
+
+function writeDocument(fileName: string, document: OpenAPIObject): Promise<void> {
+  return writeFile(
+    new URL(`../${fileName}`, import.meta.url),
+    `${JSON.stringify(document, null, 2)}\n`,
+  );
+}
 
 // Preview mode instantiates no provider, so this needs no configuration and no database.
 const app = await NestFactory.create(AppModule, new FastifyAdapter(), {
@@ -16,10 +25,11 @@ const description = new DocumentBuilder()
   .setVersion('1')
   .addBearerAuth()
   .build();
-const document = SwaggerModule.createDocument(app, description, {
+const appDocument = SwaggerModule.createDocument(app, description, {
+  include: [...app.get(ModulesContainer).values()]
+    .map(module => module.metatype)
+    .filter(module => module !== IntegrationApiModule),
   operationIdFactory: (_controllerName, methodName) => methodName,
 });
-await writeFile(
-  new URL('../openapi.json', import.meta.url),
-  `${JSON.stringify(document, null, 2)}\n`,
-);
+await writeDocument('openapi.json', appDocument);
+await writeDocument('openapi-v1.json', createIntegrationDocument(app));

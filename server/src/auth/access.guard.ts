@@ -1,5 +1,6 @@
 import { type CanActivate, type ExecutionContext, Injectable } from '@nestjs/common';
 import { Reflector } from '@nestjs/core';
+import { ApiKeysService } from '../api-keys/api-keys.service.js';
 import { ApiError } from '../http/api-error.js';
 import {
   ACCESS_LEVEL_KEY,
@@ -8,6 +9,8 @@ import {
   type Caller,
 } from './access.js';
 import { AuthSessionService } from './auth-session.service.js';
+
+const READ_METHODS = ['GET', 'HEAD'];
 
 function getBearerToken(request: AuthenticatedRequest): string {
   const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
@@ -34,6 +37,7 @@ export class AccessGuard implements CanActivate {
   constructor(
     private readonly reflector: Reflector,
     private readonly authSessions: AuthSessionService,
+    private readonly apiKeys: ApiKeysService,
   ) {}
 
   async canActivate(context: ExecutionContext): Promise<boolean> {
@@ -44,8 +48,13 @@ export class AccessGuard implements CanActivate {
     if (level === undefined) {
       throw new ApiError('forbidden');
     }
-    if (level !== 'public') {
-      const request = context.switchToHttp().getRequest<AuthenticatedRequest>();
+    const request = context.switchToHttp().getRequest<AuthenticatedRequest>();
+    if (level === 'api_key') {
+      request.apiKey = await this.apiKeys.authenticateApiKey(getBearerToken(request));
+      if (!request.apiKey.canWrite && !READ_METHODS.includes(request.method)) {
+        throw new ApiError('forbidden', { detail: 'The API key is read-only' });
+      }
+    } else if (level !== 'public') {
       request.caller = await this.authSessions.authenticateCaller(getBearerToken(request));
       assertAccess(request.caller, level);
     }

@@ -17,8 +17,9 @@ export const ACCESS_LEVEL_KEY = 'accessLevel';
  * - `sync`: a current user, whatever the plan, so that a phone can learn that it has lapsed.
  * - `user`: a current user on an active plan.
  * - `admin`: a current administrator on an active plan.
+ * - `api_key`: an API key on an active plan. Methods other than GET and HEAD need a read-write key.
  */
-export type AccessLevel = 'public' | 'upload' | 'sync' | 'user' | 'admin';
+export type AccessLevel = 'public' | 'upload' | 'sync' | 'user' | 'admin' | 'api_key';
 
 /** A user, an API key or a scheduled job, acting in one organisation. */
 export interface TenantActor extends Actor {
@@ -34,7 +35,15 @@ export interface Caller extends TenantActor {
   lastSyncAt: Instant | null;
 }
 
-export type AuthenticatedRequest = FastifyRequest & { caller?: Caller };
+/** The API key of a request. */
+export interface ApiKeyCaller extends TenantActor {
+  apiKeyId: string;
+  canWrite: boolean;
+  /** Null for a key that covers the whole organisation. */
+  projectIds: string[] | null;
+}
+
+export type AuthenticatedRequest = FastifyRequest & { caller?: Caller; apiKey?: ApiKeyCaller };
 
 export function buildSystemActor(orgId: string): TenantActor {
   return {
@@ -59,4 +68,9 @@ export function Access(level: AccessLevel): ClassDecorator & MethodDecorator {
 export const CurrentCaller = createParamDecorator(
   (_data: unknown, context: ExecutionContext) =>
     context.switchToHttp().getRequest<AuthenticatedRequest>().caller,
+);
+
+export const CurrentApiKey = createParamDecorator(
+  (_data: unknown, context: ExecutionContext) =>
+    context.switchToHttp().getRequest<AuthenticatedRequest>().apiKey,
 );

@@ -2,6 +2,7 @@ import { Module } from '@nestjs/common';
 import { APP_GUARD } from '@nestjs/core';
 import { JwtModule } from '@nestjs/jwt';
 import { createSecretKey } from 'node:crypto';
+import { ApiKeysModule } from '../api-keys/api-keys.module.js';
 import { serverConfig, type ServerConfig } from '../config/server-config.js';
 import { AccessGuard } from './access.guard.js';
 import { AuthController } from './auth.controller.js';
@@ -12,6 +13,7 @@ import { TokenService } from './token.service.js';
 
 @Module({
   imports: [
+    ApiKeysModule,
     JwtModule.registerAsync({
       inject: [serverConfig.KEY],
       // With a string secret, jsonwebtoken first tries to parse it as a public key on every call.

@@ -20,6 +20,29 @@ function isStep(stream: Stream, stepId: string): SQL | undefined {
   return and(eq(executionSteps.id, stepId), eq(executionSteps.projectId, stream.id));
 }
 
+/** `field` is the request field that the error names. */
+export async function assertLinkableForm(
+  stream: Stream,
+  field: string,
+  formId: string | null,
+): Promise<void> {
+  if (formId === null) {
+    return;
+  }
+  const isLinkable = and(
+    eq(submissions.id, formId),
+    eq(submissions.projectId, stream.id),
+    isNull(submissions.parentSubmissionId),
+  );
+  if ((await stream.db.$count(submissions, isLinkable)) === 0) {
+    throw buildFieldError(
+      field,
+      'unknown_reference',
+      `${field}=${formId} is not a top-level form of the project`,
+    );
+  }
+}
+
 async function assertValidStep(
   stream: Stream,
   { startedAt, actualAt, linkedSubmissionId }: ExecutionStepInput,
@@ -31,21 +54,7 @@ async function assertValidStep(
       `actualAt=${actualAt} is before startedAt=${startedAt}`,
     );
   }
-  if (linkedSubmissionId === null) {
-    return;
-  }
-  const isLinkable = and(
-    eq(submissions.id, linkedSubmissionId),
-    eq(submissions.projectId, stream.id),
-    isNull(submissions.parentSubmissionId),
-  );
-  if ((await stream.db.$count(submissions, isLinkable)) === 0) {
-    throw buildFieldError(
-      'linkedSubmissionId',
-      'unknown_reference',
-      `linkedSubmissionId=${linkedSubmissionId} is not a top-level form of the project`,
-    );
-  }
+  await assertLinkableForm(stream, 'linkedSubmissionId', linkedSubmissionId);
 }
 
 function publishStep(

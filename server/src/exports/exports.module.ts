@@ -1,4 +1,10 @@
 import { Module } from '@nestjs/common';
+import { ExportsController } from './exports.controller.js';
+import { ExportsService } from './exports.service.js';
 
-@Module({})
+@Module({
+  controllers: [ExportsController],
+  providers: [ExportsService],
+  exports: [ExportsService],
+})
 export class ExportsModule {}

@@ -1,4 +1,9 @@
-import { freezeNestedVersions, type ProjectChangeInput, type Submission } from '@rondel/domain';
+import {
+  freezeNestedVersions,
+  type Member,
+  type ProjectChangeInput,
+  type Submission,
+} from '@rondel/domain';
 import { readProjectContext } from '../changes/snapshot-reader.js';
 import { buildFieldError } from '../http/api-error.js';
 import { readRecords } from '../records/record-reader.js';
@@ -7,6 +12,30 @@ import { readLatestVersions } from '../templates/template-queries.js';
 import type { FormAssignment } from './projects.schemas.js';
 
 type FrozenVersions = Pick<Submission, 'templateVersion' | 'nestedVersions'>;
+
+export function assertAssigneeIsMember(members: Member[], assigneeId: string | null): void {
+  if (assigneeId !== null && !members.some(member => member.id === assigneeId)) {
+    throw buildFieldError(
+      'assigneeId',
+      'assignee_not_member',
+      `assigneeId=${assigneeId} is not a member of the project`,
+    );
+  }
+}
+
+export async function assertEquipmentInService(
+  stream: Stream,
+  equipmentId: string | null,
+): Promise<void> {
+  const [equipment] = equipmentId ? await readRecords(stream.db, 'equipment', [equipmentId]) : [];
+  if (equipmentId !== null && (equipment?.projectId !== stream.id || equipment.isRetired)) {
+    throw buildFieldError(
+      'equipmentId',
+      'unknown_reference',
+      `equipmentId=${equipmentId} is not in service in the project`,
+    );
+  }
+}
 
 /**
  * Checks an assignment's references and returns the latest template versions. The change handler
@@ -26,21 +55,8 @@ export async function resolveAssignment(
       `templateId=${templateId} is not a published template of the project`,
     );
   }
-  if (assigneeId !== null && !members.some(member => member.id === assigneeId)) {
-    throw buildFieldError(
-      'assigneeId',
-      'assignee_not_member',
-      `assigneeId=${assigneeId} is not a member of the project`,
-    );
-  }
-  const [equipment] = equipmentId ? await readRecords(stream.db, 'equipment', [equipmentId]) : [];
-  if (equipmentId !== null && (equipment?.projectId !== project.id || equipment.isRetired)) {
-    throw buildFieldError(
-      'equipmentId',
-      'unknown_reference',
-      `equipmentId=${equipmentId} is not in service in the project`,
-    );
-  }
+  assertAssigneeIsMember(members, assigneeId);
+  await assertEquipmentInService(stream, equipmentId);
   return {
     templateVersion: template.version,
     nestedVersions: freezeNestedVersions(template, latestVersions),

@@ -70,6 +70,7 @@ export const submissions = pgTable(
     index().on(table.rootSubmissionId),
     index().on(table.projectId, table.updatedAt),
     index().on(table.orgId, table.updatedAt),
+    index().on(table.orgId, table.createdAt, table.id),
     index('submissions_reference_index').on(table.reference.op('text_pattern_ops')),
     index('submissions_draft_due_at_index')
       .on(table.dueAt)

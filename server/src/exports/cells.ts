@@ -1,0 +1,62 @@
+import {
+  type AnswerValue,
+  DAY_MS,
+  type Field,
+  formatAnswer,
+  type Instant,
+  isCalendarDate,
+  type Locale,
+  MINUTE_MS,
+} from '@rondel/domain';
+import { LRUCache } from 'lru-cache';
+import { IANAZone } from 'luxon';
+import type { Cell } from './formats/sheet.js';
+
+/** Keyed by time zone and UTC day. Looking an offset up costs more than the rest of a row. */
+const dayOffsetCache = new LRUCache<string, number>({ max: 4096 });
+
+function getOffsetMinutes(timestamp: number, timeZone: string): number {
+  const dayStart = Math.floor(timestamp / DAY_MS) * DAY_MS;
+  const key = `${timeZone}:${dayStart}`;
+  const cachedOffset = dayOffsetCache.get(key);
+  if (cachedOffset !== undefined) {
+    return cachedOffset;
+  }
+  const zone = IANAZone.create(timeZone);
+  const startOffset = zone.offset(dayStart);
+  if (startOffset !== zone.offset(dayStart + DAY_MS)) {
+    return zone.offset(timestamp);
+  }
+  dayOffsetCache.set(key, startOffset);
+  return startOffset;
+}
+
+/** Returns `instant` as a local time in `timeZone`, in whole seconds. */
+export function buildInstantCell(instant: Instant | null, timeZone: string): Cell {
+  if (instant === null) {
+    return null;
+  }
+  const timestamp = Math.floor(Date.parse(instant) / 1000) * 1000;
+  return {
+    timestamp: timestamp + getOffsetMinutes(timestamp, timeZone) * MINUTE_MS,
+    hasTime: true,
+  };
+}
+
+/** A photo field yields its number of photos, and a signature field the signer's name. */
+export function buildAnswerCell(
+  field: Pick<Field, 'type'>,
+  value: AnswerValue | null | undefined,
+  locale: Locale,
+): Cell {
+  if (value === undefined || value === null || typeof value === 'number') {
+    return value ?? null;
+  }
+  if (typeof value !== 'string') {
+    return Array.isArray(value) ? value.length : value.name;
+  }
+  if (field.type === 'date' && isCalendarDate(value)) {
+    return { timestamp: Date.parse(value), hasTime: false };
+  }
+  return field.type === 'ternary' ? formatAnswer(field, value, locale) : value;
+}
