@@ -1,4 +1,5 @@
 CREATE TYPE "public"."action_status" AS ENUM('open', 'in_progress', 'done', 'verified', 'reopened');--> statement-breakpoint
+CREATE TYPE "public"."api_key_permission" AS ENUM('read', 'read_write');--> statement-breakpoint
 CREATE TYPE "public"."auth_client" AS ENUM('phone', 'console');--> statement-breakpoint
 CREATE TYPE "public"."receipt_target_type" AS ENUM('document', 'template');--> statement-breakpoint
 CREATE TYPE "public"."message_target_type" AS ENUM('submission', 'field', 'action');--> statement-breakpoint
@@ -12,6 +13,7 @@ CREATE TYPE "public"."audit_kind" AS ENUM('created', 'updated', 'deleted', 'answ
 CREATE TYPE "public"."collection" AS ENUM('organisations', 'users', 'groups', 'templates', 'projects', 'equipment', 'documents', 'submissions', 'signatures', 'actions', 'executionSteps', 'messages', 'notifications', 'favourites', 'readReceipts', 'auditEvents');--> statement-breakpoint
 CREATE TYPE "public"."signature_role" AS ENUM('signer', 'countersigner');--> statement-breakpoint
 CREATE TYPE "public"."submission_status" AS ENUM('draft', 'submitted', 'signed', 'archived');--> statement-breakpoint
+CREATE TYPE "public"."delivery_status" AS ENUM('pending', 'succeeded', 'failed');--> statement-breakpoint
 CREATE TABLE "actions" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"org_id" uuid NOT NULL,
@@ -31,6 +33,20 @@ CREATE TABLE "actions" (
 	"done_at" timestamp(3) with time zone,
 	"verified_at" timestamp(3) with time zone,
 	CONSTRAINT "actions_done_at_check" CHECK (("actions"."status" in ('done', 'verified')) = ("actions"."done_at" is not null))
+);
+--> statement-breakpoint
+CREATE TABLE "api_keys" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"permission" "api_key_permission" NOT NULL,
+	"project_ids" uuid[],
+	"secret_hash" text NOT NULL,
+	"secret_suffix" text NOT NULL,
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	"last_used_at" timestamp(3) with time zone,
+	"revoked_at" timestamp(3) with time zone,
+	CONSTRAINT "api_keys_secret_hash_unique" UNIQUE("secret_hash")
 );
 --> statement-breakpoint
 CREATE TABLE "auth_sessions" (
@@ -126,6 +142,33 @@ CREATE TABLE "execution_steps" (
 	"started_at" timestamp(3) with time zone,
 	"actual_at" timestamp(3) with time zone,
 	"linked_submission_id" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "change_feed_cursors" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"positions" jsonb NOT NULL,
+	"last_used_at" timestamp(3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "external_ids" (
+	"org_id" uuid NOT NULL,
+	"stream_id" uuid NOT NULL,
+	"collection" "collection" NOT NULL,
+	"record_id" uuid NOT NULL,
+	"external_id" text NOT NULL,
+	CONSTRAINT "external_ids_record_id_collection_pk" PRIMARY KEY("record_id","collection")
+);
+--> statement-breakpoint
+CREATE TABLE "idempotency_keys" (
+	"org_id" uuid NOT NULL,
+	"api_key_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"request_hash" text NOT NULL,
+	"response_status" integer NOT NULL,
+	"response_body" jsonb NOT NULL,
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "idempotency_keys_api_key_id_key_pk" PRIMARY KEY("api_key_id","key")
 );
 --> statement-breakpoint
 CREATE TABLE "job_workers" (
@@ -435,12 +478,47 @@ CREATE TABLE "templates" (
 	"updated_at" timestamp(3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "overdue_events" (
+	"org_id" uuid NOT NULL,
+	"webhook_id" uuid NOT NULL,
+	"action_id" uuid NOT NULL,
+	"due_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "overdue_events_webhook_id_action_id_due_at_pk" PRIMARY KEY("webhook_id","action_id","due_at")
+);
+--> statement-breakpoint
+CREATE TABLE "webhook_deliveries" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"webhook_id" uuid NOT NULL,
+	"event_type" text NOT NULL,
+	"subject" text,
+	"payload" text NOT NULL,
+	"status" "delivery_status" DEFAULT 'pending' NOT NULL,
+	"attempts" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"failure_count" integer DEFAULT 0 NOT NULL,
+	"next_attempt_at" timestamp(3) with time zone DEFAULT now(),
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "webhook_deliveries_status_check" CHECK (("webhook_deliveries"."status" = 'pending') = ("webhook_deliveries"."next_attempt_at" is not null))
+);
+--> statement-breakpoint
+CREATE TABLE "webhooks" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"url" text NOT NULL,
+	"event_types" text[] NOT NULL,
+	"secret" text NOT NULL,
+	"is_enabled" boolean NOT NULL,
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "actions" ADD CONSTRAINT "actions_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "actions" ADD CONSTRAINT "actions_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "actions" ADD CONSTRAINT "actions_assignee_id_users_id_fk" FOREIGN KEY ("assignee_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "actions" ADD CONSTRAINT "actions_source_submission_id_submissions_id_fk" FOREIGN KEY ("source_submission_id") REFERENCES "public"."submissions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "actions" ADD CONSTRAINT "actions_equipment_id_equipment_id_fk" FOREIGN KEY ("equipment_id") REFERENCES "public"."equipment"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "actions" ADD CONSTRAINT "actions_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "api_keys" ADD CONSTRAINT "api_keys_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "auth_sessions" ADD CONSTRAINT "auth_sessions_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "auth_sessions" ADD CONSTRAINT "auth_sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "control_plans" ADD CONSTRAINT "control_plans_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -459,6 +537,11 @@ ALTER TABLE "equipment" ADD CONSTRAINT "equipment_project_id_projects_id_fk" FOR
 ALTER TABLE "execution_steps" ADD CONSTRAINT "execution_steps_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "execution_steps" ADD CONSTRAINT "execution_steps_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "execution_steps" ADD CONSTRAINT "execution_steps_linked_submission_id_submissions_id_fk" FOREIGN KEY ("linked_submission_id") REFERENCES "public"."submissions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "change_feed_cursors" ADD CONSTRAINT "change_feed_cursors_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "external_ids" ADD CONSTRAINT "external_ids_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "external_ids" ADD CONSTRAINT "external_ids_stream_id_streams_id_fk" FOREIGN KEY ("stream_id") REFERENCES "public"."streams"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_api_key_id_api_keys_id_fk" FOREIGN KEY ("api_key_id") REFERENCES "public"."api_keys"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_uploaded_by_users_id_fk" FOREIGN KEY ("uploaded_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -525,12 +608,19 @@ ALTER TABLE "template_versions" ADD CONSTRAINT "template_versions_template_id_te
 ALTER TABLE "template_versions" ADD CONSTRAINT "template_versions_published_by_users_id_fk" FOREIGN KEY ("published_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "templates" ADD CONSTRAINT "templates_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "templates" ADD CONSTRAINT "templates_updated_by_users_id_fk" FOREIGN KEY ("updated_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "overdue_events" ADD CONSTRAINT "overdue_events_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "overdue_events" ADD CONSTRAINT "overdue_events_webhook_id_webhooks_id_fk" FOREIGN KEY ("webhook_id") REFERENCES "public"."webhooks"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "overdue_events" ADD CONSTRAINT "overdue_events_action_id_actions_id_fk" FOREIGN KEY ("action_id") REFERENCES "public"."actions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "webhook_deliveries" ADD CONSTRAINT "webhook_deliveries_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "webhook_deliveries" ADD CONSTRAINT "webhook_deliveries_webhook_id_webhooks_id_fk" FOREIGN KEY ("webhook_id") REFERENCES "public"."webhooks"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "webhooks" ADD CONSTRAINT "webhooks_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "actions_source_submission_id_index" ON "actions" USING btree ("source_submission_id");--> statement-breakpoint
 CREATE INDEX "actions_project_id_due_at_index" ON "actions" USING btree ("project_id","due_at");--> statement-breakpoint
 CREATE INDEX "actions_org_id_due_at_index" ON "actions" USING btree ("org_id","due_at");--> statement-breakpoint
 CREATE INDEX "actions_org_id_created_at_index" ON "actions" USING btree ("org_id","created_at");--> statement-breakpoint
 CREATE INDEX "actions_open_assignee_index" ON "actions" USING btree ("project_id","assignee_id") WHERE "actions"."done_at" is null;--> statement-breakpoint
 CREATE INDEX "actions_open_due_at_index" ON "actions" USING btree ("due_at") WHERE "actions"."done_at" is null;--> statement-breakpoint
+CREATE INDEX "api_keys_org_id_index" ON "api_keys" USING btree ("org_id");--> statement-breakpoint
 CREATE INDEX "auth_sessions_user_id_index" ON "auth_sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "control_plans_org_id_index" ON "control_plans" USING btree ("org_id");--> statement-breakpoint
 CREATE INDEX "documents_project_id_index" ON "documents" USING btree ("project_id");--> statement-breakpoint
@@ -538,6 +628,7 @@ CREATE INDEX "read_receipts_target_id_revision_index" ON "read_receipts" USING b
 CREATE UNIQUE INDEX "equipment_tag_index" ON "equipment" USING btree ("project_id",lower("tag"));--> statement-breakpoint
 CREATE INDEX "execution_steps_project_id_planned_at_index" ON "execution_steps" USING btree ("project_id","planned_at");--> statement-breakpoint
 CREATE INDEX "execution_steps_linked_submission_id_index" ON "execution_steps" USING btree ("linked_submission_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "external_ids_external_id_collection_stream_id_index" ON "external_ids" USING btree ("external_id","collection","stream_id");--> statement-breakpoint
 CREATE INDEX "media_project_id_index" ON "media" USING btree ("project_id");--> statement-breakpoint
 CREATE INDEX "messages_target_id_created_at_index" ON "messages" USING btree ("target_id","created_at");--> statement-breakpoint
 CREATE INDEX "group_members_user_id_index" ON "group_members" USING btree ("user_id");--> statement-breakpoint
@@ -563,6 +654,7 @@ CREATE UNIQUE INDEX "signatures_submission_id_role_index" ON "signatures" USING 
 CREATE INDEX "submissions_root_submission_id_index" ON "submissions" USING btree ("root_submission_id");--> statement-breakpoint
 CREATE INDEX "submissions_project_id_updated_at_index" ON "submissions" USING btree ("project_id","updated_at");--> statement-breakpoint
 CREATE INDEX "submissions_org_id_updated_at_index" ON "submissions" USING btree ("org_id","updated_at");--> statement-breakpoint
+CREATE INDEX "submissions_org_id_created_at_id_index" ON "submissions" USING btree ("org_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "submissions_reference_index" ON "submissions" USING btree ("reference" text_pattern_ops);--> statement-breakpoint
 CREATE INDEX "submissions_draft_due_at_index" ON "submissions" USING btree ("due_at") WHERE "submissions"."status" = 'draft';--> statement-breakpoint
 CREATE INDEX "submissions_signed_at_index" ON "submissions" USING btree ("org_id","signed_at") WHERE "submissions"."signed_at" is not null;--> statement-breakpoint
@@ -570,4 +662,8 @@ CREATE INDEX "submissions_submitted_index" ON "submissions" USING btree ("org_id
 CREATE INDEX "submissions_equipment_index" ON "submissions" USING btree ("equipment_id") WHERE "submissions"."equipment_id" is not null;--> statement-breakpoint
 CREATE INDEX "submissions_corrections_index" ON "submissions" USING btree ("corrects_submission_id") WHERE "submissions"."corrects_submission_id" is not null;--> statement-breakpoint
 CREATE INDEX "template_versions_org_id_index" ON "template_versions" USING btree ("org_id");--> statement-breakpoint
-CREATE INDEX "templates_org_id_index" ON "templates" USING btree ("org_id");
+CREATE INDEX "templates_org_id_index" ON "templates" USING btree ("org_id");--> statement-breakpoint
+CREATE INDEX "webhook_deliveries_org_id_id_index" ON "webhook_deliveries" USING btree ("org_id","id");--> statement-breakpoint
+CREATE INDEX "webhook_deliveries_webhook_id_id_index" ON "webhook_deliveries" USING btree ("webhook_id","id");--> statement-breakpoint
+CREATE INDEX "webhook_deliveries_pending_index" ON "webhook_deliveries" USING btree ("webhook_id","next_attempt_at","id") WHERE "webhook_deliveries"."next_attempt_at" is not null;--> statement-breakpoint
+CREATE INDEX "webhooks_org_id_index" ON "webhooks" USING btree ("org_id");
