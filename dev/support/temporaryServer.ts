@@ -2,6 +2,7 @@ import getPort from 'get-port';
 import { type ChildProcess, spawn } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
+import { openSync } from 'node:fs';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -19,10 +20,14 @@ export interface TemporaryServer extends ServiceUrls {
   stop: () => Promise<void>;
 }
 
-function spawnNode(args: string[], environment: Record<string, string> = {}): ChildProcess {
+function spawnNode(
+  args: string[],
+  environment: Record<string, string> = {},
+  stdout: 'inherit' | number = 'inherit',
+): ChildProcess {
   const child = spawn(process.execPath, args, {
     env: { ...process.env, ...environment },
-    stdio: 'inherit',
+    stdio: ['inherit', stdout, 'inherit'],
   });
   process.once('exit', () => child.kill());
   return child;
@@ -51,8 +56,11 @@ export function buildInboxArguments(
   ];
 }
 
-/** Starts the built server and a mail inbox on free loopback ports, with a database of their own. */
-export async function startTemporaryServer(): Promise<TemporaryServer> {
+/**
+ * Starts the built server and a mail inbox on free loopback ports, with a database of their own.
+ * With `logPath`, the server logs every request to that file, as it does in production.
+ */
+export async function startTemporaryServer(logPath?: string): Promise<TemporaryServer> {
   const databaseName = `rondel_temporary_${randomBytes(6).toString('hex')}`;
   const databaseUrl = getDatabaseUrl(databaseName);
   const dataDirectory = await mkdtemp(join(tmpdir(), 'rondel-'));
@@ -71,7 +79,7 @@ export async function startTemporaryServer(): Promise<TemporaryServer> {
     SMTP_URL: `smtp://${HOST}:${smtpPort}?ignoreTLS=true`,
     MAIL_FROM: 'rondel@plant.test',
     MEDIA_DIRECTORY: join(dataDirectory, 'media'),
-    LOG_LEVEL: 'error',
+    LOG_LEVEL: logPath ? 'info' : 'error',
     WEBHOOK_ALLOW_PRIVATE_ADDRESSES: 'true',
   };
 
@@ -79,7 +87,8 @@ export async function startTemporaryServer(): Promise<TemporaryServer> {
   const inboxProcess = spawnNode(
     buildInboxArguments(smtpPort, inboxPort, join(dataDirectory, 'mail')),
   );
-  const serverProcess = spawnNode(['server/dist/main.js'], serverEnvironment);
+  const stdout = logPath ? openSync(logPath, 'w') : 'inherit';
+  const serverProcess = spawnNode(['server/dist/main.js'], serverEnvironment, stdout);
   await waitOn({
     resources: [`tcp:${HOST}:${apiPort}`, `tcp:${HOST}:${inboxPort}`],
     interval: 100,
