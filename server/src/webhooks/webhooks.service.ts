@@ -37,25 +37,31 @@ function generateSecret(): string {
   return `whsec_${randomBytes(SECRET_BYTES).toString('base64')}`;
 }
 
+function getAuditedValues({
+  name,
+  eventTypes,
+  isEnabled,
+}: WebhookInput): Record<'name' | 'eventTypes' | 'state', string> {
+  return { name, eventTypes: eventTypes.join(', '), state: isEnabled ? 'active' : 'paused' };
+}
+
 /** Names only a URL's origin, because its path and query often hold a token. */
-function listChanges(previous: WebhookInput | null, next: WebhookInput): ValueChange[] {
-  const urlChange = {
+function buildUrlChange(oldUrl: string | null, newUrl: string): ValueChange {
+  return {
     field: 'url',
-    oldValue: previous && new URL(previous.url).origin,
-    newValue: new URL(next.url).origin,
+    oldValue: oldUrl && new URL(oldUrl).origin,
+    newValue: new URL(newUrl).origin,
   };
+}
+
+function listChanges(previous: WebhookInput, next: WebhookInput): ValueChange[] {
   return [
-    ...listPropertyChanges(
-      { name: (previous ?? next).name, eventTypes: previous?.eventTypes.join(', ') ?? null },
-      { name: next.name, eventTypes: next.eventTypes.join(', ') },
-      ['name', 'eventTypes'],
-    ),
-    ...(previous?.url === next.url ? [] : [urlChange]),
-    ...listPropertyChanges(
-      { isEnabled: String((previous ?? next).isEnabled) },
-      { isEnabled: String(next.isEnabled) },
-      ['isEnabled'],
-    ),
+    ...listPropertyChanges(getAuditedValues(previous), getAuditedValues(next), [
+      'name',
+      'eventTypes',
+      'state',
+    ]),
+    ...(previous.url === next.url ? [] : [buildUrlChange(previous.url, next.url)]),
   ];
 }
 
@@ -108,7 +114,7 @@ export class WebhooksService {
         .values({ ...input, orgId, secret: generateSecret() })
         .returning()
         .then(requireRow);
-      appendEvent(stream, actor, webhook, 'created', listChanges(null, input));
+      appendEvent(stream, actor, webhook, 'created', [buildUrlChange(null, input.url)]);
       return webhook;
     });
   }

@@ -62,6 +62,7 @@ describe('forms', () => {
     [{ assigneeId: admin.id }, 'assigneeId'],
     [{ projectId: admin.orgId }, 'projectId'],
     [{ dueAt: 'tomorrow' }, 'dueAt'],
+    [{ dueDate: DUE_AT }, 'dueDate'],
   ])('names the invalid field of %j', async (overrides, field) => {
     const { body } = await upsertForm(overrides)
       .expect(400)

@@ -33,7 +33,7 @@ export const en = {
     restored: 'restored',
     revoked: 'revoked',
   },
-  states: { active: 'Active', paused: 'Paused', lapsed: 'Ended' },
+  states: { active: 'Active', paused: 'Paused', lapsed: 'Ended', replaced: 'Replaced' },
   entityTypes: {
     submission: 'Form',
     action: 'Action',
@@ -83,6 +83,11 @@ export const en = {
     homeTiles: 'Home tiles',
     reportHeader: 'Report header',
     reportFooter: 'Report footer',
+    permission: 'Access',
+    projects: 'Projects',
+    url: 'Address',
+    eventTypes: 'Events',
+    secret: 'Signing secret',
   },
 };
 
@@ -121,7 +126,7 @@ export const fr: typeof en = {
     restored: 'rétablissement',
     revoked: 'révocation',
   },
-  states: { active: 'En cours', paused: 'En pause', lapsed: 'Terminé' },
+  states: { active: 'En cours', paused: 'En pause', lapsed: 'Terminé', replaced: 'Remplacé' },
   entityTypes: {
     submission: 'Formulaire',
     action: 'Action',
@@ -171,5 +176,10 @@ export const fr: typeof en = {
     homeTiles: 'Tuiles d’accueil',
     reportHeader: 'En-tête des rapports',
     reportFooter: 'Pied de page des rapports',
+    permission: 'Accès',
+    projects: 'Projets',
+    url: 'Adresse',
+    eventTypes: 'Événements',
+    secret: 'Secret de signature',
   },
 };

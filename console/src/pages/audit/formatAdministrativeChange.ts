@@ -27,7 +27,10 @@ function formatValue(property: string, value: string, formatters: AuditFormatter
       return translateKey(t('common.roles', { returnObjects: true }), value);
     case 'plan':
     case 'state':
+    case 'secret':
       return translateKey(t('audit.states', { returnObjects: true }), value);
+    case 'permission':
+      return translateKey(t('integrations.keys.permissions', { returnObjects: true }), value);
     case 'homeTiles':
       return value
         .split(',')

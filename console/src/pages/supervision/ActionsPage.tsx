@@ -1,4 +1,4 @@
-import type { ActionRow } from '@rondel/api-client';
+import { exportActions, type ActionRow } from '@rondel/api-client';
 import { listActionRowsOptions } from '@rondel/api-client/queries';
 import { ACTION_STATUSES, ACTION_VIEWS } from '@rondel/domain';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
@@ -14,6 +14,7 @@ import { Panel } from '@console/components/Panel';
 import { RowLink } from '@console/components/RowLink';
 import { ActionStatusTag } from '@console/components/StatusTags';
 import { useTableState } from '@console/hooks/useTableState';
+import { ExportMenu } from './ExportMenu';
 import { DateCell, EquipmentCell } from './RecordCells';
 import { RecordFilters } from './RecordFilters';
 import { Caption } from './RecordParts';
@@ -81,7 +82,19 @@ export function ActionsPage(): ReactNode {
   });
   const title = t('common.navigation.actions');
   return (
-    <Page title={title}>
+    <Page
+      title={title}
+      actions={
+        <ExportMenu
+          name={title}
+          formats={['xlsx', 'csv']}
+          rowCount={query.data?.totalCount ?? 0}
+          fetchExport={options =>
+            exportActions({ query: { ...options, ...filter, search: state.query.search } })
+          }
+        />
+      }
+    >
       <Panel>
         <RecordFilters
           state={state}

@@ -1,5 +1,5 @@
 import { Text } from '@mantine/core';
-import type { FormRow } from '@rondel/api-client';
+import { exportForms, type FormRow } from '@rondel/api-client';
 import { listFormRowsOptions } from '@rondel/api-client/queries';
 import {
   calculateComplianceScore,
@@ -24,6 +24,7 @@ import { SelectFilter } from '@console/components/TableFilters';
 import { useFormatters } from '@console/hooks/useFormatters';
 import { buildSelectOptions, useOptions } from '@console/hooks/useOptions';
 import { useTableState } from '@console/hooks/useTableState';
+import { ExportMenu } from './ExportMenu';
 import { DateCell, EquipmentCell } from './RecordCells';
 import { RecordFilters } from './RecordFilters';
 import { Caption, joinParts } from './RecordParts';
@@ -126,7 +127,19 @@ export function FormsPage(): ReactNode {
   });
   const title = t('common.navigation.forms');
   return (
-    <Page title={title}>
+    <Page
+      title={title}
+      actions={
+        <ExportMenu
+          name={title}
+          formats={['xlsx', 'csv', 'zip']}
+          rowCount={query.data?.totalCount ?? 0}
+          fetchExport={options =>
+            exportForms({ query: { ...options, ...filter, search: state.query.search } })
+          }
+        />
+      }
+    >
       <Panel>
         <RecordFilters
           state={state}
