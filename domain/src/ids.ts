@@ -1,3 +1,5 @@
+import type { Submission } from './records/submission.ts';
+
 /** Returns the UUID v5 of `name` in `ID_NAMESPACE`. Each program supplies the implementation. */
 export type DeriveId = (name: string) => string;
 
@@ -22,6 +24,11 @@ export function getReferenceIdRange(prefix: string): [lowest: string, highest: s
 
 export function getTemplateVersionId(templateId: string, version: number): string {
   return `${templateId}:${version}`;
+}
+
+/** Returns the id of the template version that `form` was created on. */
+export function getFormVersionId(form: Pick<Submission, 'templateId' | 'templateVersion'>): string {
+  return getTemplateVersionId(form.templateId, form.templateVersion);
 }
 
 export interface NestedPosition {

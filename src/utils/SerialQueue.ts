@@ -7,4 +7,9 @@ export class SerialQueue {
     this.tail = Promise.allSettled([result]);
     return result;
   }
+
+  /** Resolves when the tasks that are already queued have settled. */
+  async waitForTasks(): Promise<void> {
+    await this.tail;
+  }
 }

@@ -1,10 +1,11 @@
 import {
   AUDIT_KINDS,
-  type AuditEvent,
   buildFormOutline,
-  type Equipment,
   formatOutlineTitle,
   listOutlineForms,
+  SIGNATURE_EVENT_KINDS,
+  type AuditEvent,
+  type Equipment,
   type Photo,
   type RecordSet,
   type Signature,
@@ -14,8 +15,6 @@ import { findSubject, isCommentOfEvent } from './recordSets';
 
 /** The length of an instant up to its minute, `2027-01-08T09:41`. */
 const MINUTE_PREFIX_LENGTH = 16;
-
-const SIGNATURE_EVENT_KINDS = { signer: 'signed', countersigner: 'countersigned' } as const;
 
 export interface HistoryEntry {
   event: AuditEvent;

@@ -1,6 +1,6 @@
 import {
+  getFormVersionId,
   type AuditEvent,
-  getTemplateVersionId,
   type Message,
   type RecordSet,
   type TemplateVersion,
@@ -20,8 +20,7 @@ export function findSubject(records: RecordSet, subjectId: string): Subject | nu
     return { projectId: action.projectId, title: action.title, template: null };
   }
   const form = records.submissions?.find(({ id }) => id === subjectId);
-  const templateId = form && getTemplateVersionId(form.templateId, form.templateVersion);
-  const template = records.templates?.find(({ id }) => id === templateId);
+  const template = form && records.templates?.find(({ id }) => id === getFormVersionId(form));
   return form && template ? { projectId: form.projectId, title: template.name, template } : null;
 }
 

@@ -15,7 +15,7 @@ export const REJECTION_CODES = [
 export type RejectionCode = (typeof REJECTION_CODES)[number];
 
 /** The HTTP status of a push in which no change applied, by its first rejection. */
-export const REJECTION_HTTP_STATUSES: Record<RejectionCode, number> = {
+const REJECTION_HTTP_STATUSES: Record<RejectionCode, number> = {
   invalid_change: 400,
   forbidden: 403,
   record_not_found: 404,

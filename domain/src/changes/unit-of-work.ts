@@ -1,7 +1,7 @@
 import { isActionOpen } from '../actions/status.ts';
 import type { FormContent } from '../forms/form-content.ts';
 import { isEditable } from '../forms/permissions.ts';
-import { getTemplateVersionId } from '../ids.ts';
+import { getFormVersionId } from '../ids.ts';
 import { areTotalsEqual, countAction, countSubmission, type Sign } from '../projects/totals.ts';
 import type { ActionItem } from '../records/action.ts';
 import type { RecordSet, RecordTypes } from '../records/collections.ts';
@@ -72,11 +72,8 @@ export class UnitOfWork {
     return requireRecord(this.findAction(actionId));
   }
 
-  getTemplate({
-    templateId,
-    templateVersion,
-  }: Pick<Submission, 'templateId' | 'templateVersion'>): TemplateVersion {
-    return requireRecord(this.templates.get(getTemplateVersionId(templateId, templateVersion)));
+  getTemplate(form: Pick<Submission, 'templateId' | 'templateVersion'>): TemplateVersion {
+    return requireRecord(this.templates.get(getFormVersionId(form)));
   }
 
   listNotifications(): Notification[] {

@@ -1,8 +1,8 @@
-import { getTemplateVersionId } from '../ids.ts';
+import { getFormVersionId } from '../ids.ts';
 import type { ActionItem } from '../records/action.ts';
 import type { RecordSet } from '../records/collections.ts';
 import type { Equipment } from '../records/project.ts';
-import type { Signature, Submission } from '../records/submission.ts';
+import { SIGNATURE_ROLES, type Signature, type Submission } from '../records/submission.ts';
 import type { Field, TemplateVersion } from '../records/template.ts';
 import type { OptionalAnswer } from './answers.ts';
 import { listVisibleSections } from './conditions.ts';
@@ -40,7 +40,7 @@ export function buildFormOutline(
   itemNumber?: number,
 ): FormOutline {
   const { submissions = [], templates = [], signatures = [], equipment = [] } = records;
-  const versionId = getTemplateVersionId(submission.templateId, submission.templateVersion);
+  const versionId = getFormVersionId(submission);
   const template = templates.find(({ id }) => id === versionId);
   if (!template) {
     throw new Error(`Template version not found in records: id=${versionId}`);
@@ -61,7 +61,10 @@ export function buildFormOutline(
     equipment: equipment.find(({ id }) => id === submission.equipmentId) ?? null,
     signatures: signatures
       .filter(signature => signature.submissionId === submission.id)
-      .sort(signature => (signature.role === 'signer' ? -1 : 1)),
+      .sort(
+        (first, second) =>
+          SIGNATURE_ROLES.indexOf(first.role) - SIGNATURE_ROLES.indexOf(second.role),
+      ),
     sections: listVisibleSections(template, submission.answers).map(({ id, title, fields }) => ({
       id,
       title,

@@ -25,7 +25,7 @@ export interface StoredAnswer {
   stamp: EditStamp | undefined;
 }
 
-export interface MergeResult {
+interface MergeResult {
   value: AnswerValue | null;
   stamp: EditStamp;
   /** The value that lost a conflict and must go to History. */
@@ -45,7 +45,7 @@ function buildStamp(stored: StoredAnswer, edit: FieldEdit, authorId: string | nu
 }
 
 /** Returns the photos that `edit` adds or marks up. */
-export function listEditedPhotos(edit: FieldEdit): Photo[] {
+function listEditedPhotos(edit: FieldEdit): Photo[] {
   return getPhotos(edit.value).filter(
     photo => !edit.basePhotos?.some(basePhoto => arePhotosEqual(photo, basePhoto)),
   );

@@ -10,7 +10,7 @@ export interface Principal {
   role: Role;
 }
 
-export interface SubmissionWithTemplate {
+interface SubmissionWithTemplate {
   submission: Submission;
   template: TemplateContent;
 }

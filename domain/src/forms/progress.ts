@@ -4,13 +4,13 @@ import { isAnswered } from './answers.ts';
 import { listVisibleFields } from './conditions.ts';
 import { type FormContent, listFieldItems } from './form-content.ts';
 
-export interface ProgressCounts {
+interface ProgressCounts {
   answeredCount: number;
   requiredCount: number;
 }
 
 /** A nested field is answered when it has items and all of them are signed. */
-export function isFieldAnswered(field: Field, form: FormContent): boolean {
+function isFieldAnswered(field: Field, form: FormContent): boolean {
   if (field.type !== 'nested') {
     return isAnswered(field, form.answers[field.id]);
   }

@@ -1,20 +1,18 @@
 import { listMatchingRules } from '../actions/rules.ts';
 import type { Submission } from '../records/submission.ts';
 import type { Field, TemplateContent } from '../records/template.ts';
+import { getFailingAnswer, hasFailingAnswer } from '../templates/fields.ts';
 import { calculatePercentage } from '../text/numbers.ts';
 import { isAnswered, type OptionalAnswer } from './answers.ts';
 import { listVisibleFields } from './conditions.ts';
 import { type FormContent, listVisibleItems } from './form-content.ts';
 
 export type CheckCounts = Pick<Submission, 'checkCount' | 'passedCheckCount'>;
-export type CheckSummary = CheckCounts & Pick<Submission, 'failedFieldIds'>;
+type CheckSummary = CheckCounts & Pick<Submission, 'failedFieldIds'>;
 
 /** A check is a field that can fail: it has a failing value or an action rule. */
 function isCheck(template: TemplateContent, field: Field): boolean {
-  return (
-    (field.type === 'ternary' && field.failingValue !== 'none') ||
-    template.rules.some(rule => rule.fieldId === field.id)
-  );
+  return hasFailingAnswer(field) || template.rules.some(rule => rule.fieldId === field.id);
 }
 
 /** Returns null for N/A, for an unanswered field and for a field that is not a check. */
@@ -23,13 +21,12 @@ export function getCheckResult(
   field: Field,
   value: OptionalAnswer,
 ): 'passed' | 'failed' | null {
-  const isTernary = field.type === 'ternary';
-  if (!isAnswered(field, value) || (isTernary && value === 'na') || !isCheck(template, field)) {
+  const isNotApplicable = field.type === 'ternary' && value === 'na';
+  if (!isAnswered(field, value) || isNotApplicable || !isCheck(template, field)) {
     return null;
   }
   const isFailing =
-    (isTernary && value === (field.failingValue ?? 'no')) ||
-    listMatchingRules(template, field, value).length > 0;
+    value === getFailingAnswer(field) || listMatchingRules(template, field, value).length > 0;
   return isFailing ? 'failed' : 'passed';
 }
 

@@ -5,7 +5,7 @@ import { type FormContent, listFieldItems } from './form-content.ts';
 
 export type IncompleteReason = AnswerError | 'required' | 'nested_unsigned';
 
-export interface IncompleteField {
+interface IncompleteField {
   field: Field;
   reason: IncompleteReason;
 }

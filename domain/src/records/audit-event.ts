@@ -42,6 +42,9 @@ export const AUDIT_KINDS = [
 ] as const;
 export type AuditKind = (typeof AUDIT_KINDS)[number];
 
+/** The kind of the event that records a signature, by the signature's role. */
+export const SIGNATURE_EVENT_KINDS = { signer: 'signed', countersigner: 'countersigned' } as const;
+
 /**
  * For `conflict_resolved` and `answers_excluded`, `oldValue` is the value that the form does not
  * hold and `newValue` is the value that it kept.

@@ -8,6 +8,7 @@ import {
 } from '../records/template.ts';
 import { parseDecimal } from '../text/numbers.ts';
 import { addDays, isCalendarDate } from '../time.ts';
+import { getFailingAnswer } from './fields.ts';
 
 export const OPERATORS_BY_FIELD_TYPE: Record<FieldType, readonly ConditionOperator[]> = {
   text: ['equals'],
@@ -27,8 +28,7 @@ export function supportsConditions(field: Field): boolean {
 /** Returns the condition that an editor starts from. Its `value` is blank when there is no default. */
 export function buildDefaultCondition(field: Field): Condition {
   if (field.type === 'ternary') {
-    const value = field.failingValue === 'yes' ? 'yes' : 'no';
-    return { fieldId: field.id, condition: 'equals', value };
+    return { fieldId: field.id, condition: 'equals', value: getFailingAnswer(field) ?? 'no' };
   }
   return { fieldId: field.id, condition: field.type === 'number' ? 'above' : 'equals', value: '' };
 }

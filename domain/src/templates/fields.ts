@@ -15,6 +15,15 @@ export function indexFields(template: Pick<TemplateContent, 'sections'>): Map<st
   return new Map(listFields(template).map(field => [field.id, field]));
 }
 
+/** Returns the answer that fails a three-way field, or null when `field` has none. */
+export function getFailingAnswer({ type, failingValue = 'no' }: Field): 'yes' | 'no' | null {
+  return type === 'ternary' && failingValue !== 'none' ? failingValue : null;
+}
+
+export function hasFailingAnswer(field: Field): boolean {
+  return getFailingAnswer(field) !== null;
+}
+
 /** Returns the editable content of a version or of an imported template, without its identity. */
 export function pickTemplateContent(template: TemplateContent): TemplateContent {
   const { name, sections, rules, requiresCountersign, isNestedOnly } = template;

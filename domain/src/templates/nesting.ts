@@ -3,9 +3,9 @@ import type { TemplateContent, TemplateVersion } from '../records/template.ts';
 import { listFields } from './fields.ts';
 
 /** Maps each template id to the ids of the templates that it nests directly. */
-export type NestingGraph = ReadonlyMap<string, string[]>;
+type NestingGraph = ReadonlyMap<string, string[]>;
 
-export interface NestingProblem {
+interface NestingProblem {
   code: 'nesting_cycle' | 'nesting_too_deep';
   /** Template ids, outermost first. */
   path: string[];

@@ -8,7 +8,7 @@ import type {
 } from '../records/template.ts';
 import { buildDefaultCondition } from './condition-support.ts';
 import { updateFields } from './edits.ts';
-import { indexFields } from './fields.ts';
+import { getFailingAnswer, hasFailingAnswer, indexFields } from './fields.ts';
 
 export type RuleAssignment = Pick<ActionRule, 'dueDays' | 'assigneeRole'>;
 
@@ -28,10 +28,6 @@ export function createRule(id: string, condition: Condition, actionTitle: string
   };
 }
 
-export function hasFailingAnswer(field: Field): boolean {
-  return field.type === 'ternary' && field.failingValue !== 'none';
-}
-
 function pickFields(template: TemplateContent, fieldIds: string[]): Field[] {
   const fields = indexFields(template);
   return fieldIds.flatMap(id => fields.get(id) ?? []);
@@ -39,9 +35,7 @@ function pickFields(template: TemplateContent, fieldIds: string[]): Field[] {
 
 /** Returns the rules that fire on the failing answer of one of `fields`. */
 function findFailureRules(template: TemplateContent, fields: Field[]): Set<ActionRule> {
-  const failingAnswers = new Map(
-    fields.filter(hasFailingAnswer).map(field => [field.id, buildDefaultCondition(field).value]),
-  );
+  const failingAnswers = new Map(fields.map(field => [field.id, getFailingAnswer(field)]));
   return new Set(template.rules.filter(rule => rule.value === failingAnswers.get(rule.fieldId)));
 }
 

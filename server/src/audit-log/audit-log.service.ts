@@ -1,14 +1,10 @@
 import { Injectable } from '@nestjs/common';
-import {
-  type AuditEvent,
-  getTemplateVersionId,
-  indexFields,
-  normalizeReference,
-} from '@rondel/domain';
+import { getFormVersionId, indexFields, normalizeReference, type AuditEvent } from '@rondel/domain';
 import { and, eq, gte, isNotNull, isNull, lte, type SQL } from 'drizzle-orm';
 import { Database, type Executor } from '../database/database.js';
 import { auditEvents } from '../database/schema/streams.js';
 import { submissions } from '../database/schema/submissions.js';
+import { readNamedEquipment } from '../equipment/named-equipment.js';
 import { buildOrder, containsText, getPageOffset } from '../http/pagination.js';
 import { readRecords } from '../records/record-reader.js';
 import type { AuditLogEntry, AuditLogPage, AuditLogQuery } from './audit-log.schemas.js';
@@ -66,9 +62,7 @@ async function buildEntries(db: Executor, rows: AuditRow[]): Promise<AuditLogEnt
   const entityIds = rows.map(row => row.entityId);
   const actions = await readRecords(db, 'actions', entityIds);
   const forms = await readRecords(db, 'submissions', entityIds);
-  const versionIds = new Map(
-    forms.map(form => [form.id, getTemplateVersionId(form.templateId, form.templateVersion)]),
-  );
+  const versionIds = new Map(forms.map(form => [form.id, getFormVersionId(form)]));
   const templates = await readRecords(db, 'templates', [...versionIds.values()]);
   return rows.map(row => {
     const action = actions.find(({ id }) => id === row.entityId);
@@ -80,13 +74,6 @@ async function buildEntries(db: Executor, rows: AuditRow[]): Promise<AuditLogEnt
       fields: row.changes.flatMap(change => fields?.get(change.field) ?? []),
     };
   });
-}
-
-function listEquipmentIds(events: AuditEvent[]): string[] {
-  return events
-    .flatMap(event => (event.kind === 'updated' ? event.changes : []))
-    .flatMap(change => (change.field === 'equipmentId' ? [change.oldValue, change.newValue] : []))
-    .filter(value => typeof value === 'string');
 }
 
 @Injectable()
@@ -110,7 +97,7 @@ export class AuditLogService {
     return {
       items,
       hasMore: rows.length > query.pageSize,
-      equipment: await readRecords(db, 'equipment', listEquipmentIds(items)),
+      equipment: await readNamedEquipment(db, [], items),
     };
   }
 }

@@ -1,6 +1,7 @@
 import {
   formatReference,
   normalizeReference,
+  SIGNATURE_EVENT_KINDS,
   type Notification,
   type WrittenRecords,
 } from '@rondel/domain';
@@ -12,7 +13,7 @@ import { readReceipts } from '../database/schema/documents.js';
 import { messages, notifications } from '../database/schema/messages.js';
 import { favourites, projects } from '../database/schema/projects.js';
 import { signatures, submissions } from '../database/schema/submissions.js';
-import { hashSignature, hashSignedContent, SIGNATURE_EVENT_KINDS } from '../records/hashes.js';
+import { hashSignature, hashSignedContent } from '../records/hashes.js';
 import type { Stream } from '../streams/stream.js';
 
 /** Never overwrites a row of another project, whose lock the transaction does not hold. */

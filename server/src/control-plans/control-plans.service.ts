@@ -4,8 +4,8 @@ import { and, eq } from 'drizzle-orm';
 import type { TenantActor } from '../auth/access.js';
 import { Database } from '../database/database.js';
 import { requireRow } from '../database/queries.js';
+import { assertRevision } from '../database/revisions.js';
 import { controlPlans } from '../database/schema/control-plans.js';
-import { ApiError } from '../http/api-error.js';
 import { buildOrder, containsText, getPageOffset, type Page } from '../http/pagination.js';
 import type { AdministrativeEvent } from '../streams/stream.js';
 import { StreamWriter } from '../streams/stream-writer.js';
@@ -72,11 +72,7 @@ export class ControlPlansService {
   ): Promise<ControlPlan> {
     return this.streams.writeOrganisation(actor.orgId, async stream => {
       const previous = await readControlPlan(stream.db, actor.orgId, planId);
-      if (previous.revision !== revision) {
-        throw new ApiError('stale_revision', {
-          detail: `Expected revision=${previous.revision}, received revision=${revision}`,
-        });
-      }
+      assertRevision(previous, revision);
       await assertValidSteps(stream, steps);
       const plan = {
         id: planId,

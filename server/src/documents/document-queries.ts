@@ -1,5 +1,6 @@
 import type { ProjectDocument } from '@rondel/domain';
-import { and, countDistinct, desc, eq, isNull } from 'drizzle-orm';
+import { and, countDistinct, desc, eq } from 'drizzle-orm';
+import { isCurrentMember } from '../database/conditions.js';
 import type { Executor } from '../database/database.js';
 import { requireRow } from '../database/queries.js';
 import { documentRevisions } from '../database/schema/document-revisions.js';
@@ -46,11 +47,7 @@ export async function readDocumentPage(
     )
     .leftJoin(
       projectMembers,
-      and(
-        eq(projectMembers.projectId, projectId),
-        eq(projectMembers.userId, readReceipts.userId),
-        isNull(projectMembers.accessLostAt),
-      ),
+      and(isCurrentMember(projectId), eq(projectMembers.userId, readReceipts.userId)),
     )
     .where(isListed)
     .groupBy(documents.id)

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { type Group, listPropertyChanges, type ValueChange } from '@rondel/domain';
+import { listPropertyChanges, type AuditKind, type Group, type ValueChange } from '@rondel/domain';
 import { and, eq, ne, sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import type { TenantActor } from '../auth/access.js';
@@ -25,6 +25,15 @@ const listItemColumns = {
     string[]
   >`array(select project_id from project_groups where group_id = groups.id)`,
 };
+
+async function readGroup({ db, orgId }: Stream, groupId: string): Promise<GroupListItem> {
+  return requireRow(
+    await db
+      .select(listItemColumns)
+      .from(groups)
+      .where(and(eq(groups.id, groupId), eq(groups.orgId, orgId))),
+  );
+}
 
 async function assertUniqueName({ db, orgId }: Stream, { id, name }: Group): Promise<void> {
   const duplicateCount = await db.$count(
@@ -62,6 +71,23 @@ async function replaceMembers(
   );
 }
 
+function publishGroup(
+  stream: Stream,
+  actor: TenantActor,
+  { id, name }: Group,
+  kind: AuditKind,
+  changes: ValueChange[],
+): void {
+  stream.publishRecord('groups', { id });
+  stream.appendAdministrativeEvent(actor, {
+    entityType: 'group',
+    entityId: id,
+    entityName: name,
+    kind,
+    changes,
+  });
+}
+
 @Injectable()
 export class GroupsService {
   constructor(
@@ -88,14 +114,7 @@ export class GroupsService {
       await assertUniqueName(stream, group);
       await stream.db.insert(groups).values({ ...group, orgId: actor.orgId });
       const changes = await replaceMembers(stream, group.id, memberIds);
-      stream.publishRecord('groups', group);
-      stream.appendAdministrativeEvent(actor, {
-        entityType: 'group',
-        entityId: group.id,
-        entityName: name,
-        kind: 'created',
-        changes,
-      });
+      publishGroup(stream, actor, group, 'created', changes);
       return group;
     });
   }
@@ -107,32 +126,23 @@ export class GroupsService {
   ): Promise<Group> {
     const group = { id: groupId, name };
     return this.streams.writeOrganisation(actor.orgId, async stream => {
-      const isTarget = and(eq(groups.id, groupId), eq(groups.orgId, actor.orgId));
-      const previous = requireRow(await stream.db.select().from(groups).where(isTarget));
+      const previous = await readGroup(stream, groupId);
       await assertUniqueName(stream, group);
-      await stream.db.update(groups).set({ name }).where(isTarget);
+      await stream.db.update(groups).set({ name }).where(eq(groups.id, groupId));
       const changes = [
         ...listPropertyChanges(previous, group, ['name']),
         ...(await replaceMembers(stream, groupId, memberIds)),
       ];
-      stream.publishRecord('groups', group);
-      stream.appendAdministrativeEvent(actor, {
-        entityType: 'group',
-        entityId: groupId,
-        entityName: name,
-        kind: 'updated',
-        changes,
-      });
+      if (changes.length > 0) {
+        publishGroup(stream, actor, group, 'updated', changes);
+      }
       return group;
     });
   }
 
   deleteGroup(actor: TenantActor, groupId: string): Promise<void> {
     return this.streams.writeOrganisation(actor.orgId, async (stream, lockProject) => {
-      const isTarget = and(eq(groups.id, groupId), eq(groups.orgId, actor.orgId));
-      const group = requireRow(
-        await stream.db.select(listItemColumns).from(groups).where(isTarget),
-      );
+      const group = await readGroup(stream, groupId);
       for (const projectId of group.projectIds) {
         const projectStream = await lockProject(projectId);
         const project = await readRecord(stream.db, 'projects', projectId);
@@ -140,15 +150,8 @@ export class GroupsService {
         await updateProject(projectStream, actor, { ...project, groupIds });
       }
       const changes = await replaceMembers(stream, groupId, []);
-      await stream.db.delete(groups).where(isTarget);
-      stream.publishRecord('groups', { id: groupId });
-      stream.appendAdministrativeEvent(actor, {
-        entityType: 'group',
-        entityId: groupId,
-        entityName: group.name,
-        kind: 'deleted',
-        changes,
-      });
+      await stream.db.delete(groups).where(eq(groups.id, groupId));
+      publishGroup(stream, actor, group, 'deleted', changes);
     });
   }
 }

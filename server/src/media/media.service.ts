@@ -1,6 +1,5 @@
 import { Injectable, StreamableFile } from '@nestjs/common';
 import { and, eq } from 'drizzle-orm';
-import { fileTypeFromBuffer } from 'file-type';
 import { Disk } from 'flydrive';
 import { hash, randomUUID } from 'node:crypto';
 import type { Caller, TenantActor } from '../auth/access.js';
@@ -9,6 +8,7 @@ import { requireRow } from '../database/queries.js';
 import { media } from '../database/schema/media.js';
 import { ApiError } from '../http/api-error.js';
 import { getProjectAccess } from '../projects/project-members.js';
+import { detectContentType } from './content-type.js';
 
 export const IMAGE_CONTENT_TYPES = ['image/jpeg', 'image/png'];
 
@@ -17,17 +17,6 @@ export type MediaRow = typeof media.$inferSelect;
 interface MediaInput extends Pick<MediaRow, 'id' | 'projectId'> {
   content: Buffer;
   allowedContentTypes: string[];
-}
-
-async function detectContentType({ content, allowedContentTypes }: MediaInput): Promise<string> {
-  const contentType = (await fileTypeFromBuffer(content))?.mime;
-  if (!contentType || !allowedContentTypes.includes(contentType)) {
-    const message = `Expected file content of type ${allowedContentTypes.join(' or ')}`;
-    throw new ApiError('unsupported_media_type', {
-      errors: [{ field: 'file', code: 'unsupported_type', message }],
-    });
-  }
-  return contentType;
 }
 
 @Injectable()
@@ -41,7 +30,7 @@ export class MediaService {
   async storeMedia({ orgId, userId }: TenantActor, input: MediaInput): Promise<MediaRow> {
     const { db } = this.database;
     const { id, projectId, content } = input;
-    const contentType = await detectContentType(input);
+    const contentType = await detectContentType(content, input.allowedContentTypes);
     const sha256 = hash('sha256', content);
     // A key of its own for each attempt keeps a concurrent retry from overwriting a stored file.
     const storageKey = `${orgId}/${randomUUID()}`;

@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
+import { isLatestVersion } from '../database/conditions.js';
 import { Database } from '../database/database.js';
 import { groups, users } from '../database/schema/organisations.js';
 import { projects } from '../database/schema/projects.js';
@@ -37,13 +38,7 @@ export class OptionsService {
           isRetired: sql<boolean>`${templates.retiredAt} is not null`,
         })
         .from(templates)
-        .innerJoin(
-          templateVersions,
-          and(
-            eq(templateVersions.templateId, templates.id),
-            eq(templateVersions.version, templates.latestVersion),
-          ),
-        )
+        .innerJoin(templateVersions, isLatestVersion)
         .where(eq(templates.orgId, orgId))
         .orderBy(templateVersions.name),
     };

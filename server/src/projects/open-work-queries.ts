@@ -1,5 +1,6 @@
 import { and, eq, inArray, isNotNull, isNull, notInArray, type SQL, sql } from 'drizzle-orm';
 import type { SubqueryWithSelection } from 'drizzle-orm/pg-core';
+import { isCurrentMember, isFormTemplate } from '../database/conditions.js';
 import type { Executor } from '../database/database.js';
 import { actions } from '../database/schema/actions.js';
 import { projectMembers } from '../database/schema/projects.js';
@@ -35,13 +36,7 @@ function selectOpenWork(db: Executor, orgId: string, projectId: string): OpenWor
   return db
     .select(draftColumns)
     .from(submissions)
-    .innerJoin(
-      templateVersions,
-      and(
-        eq(templateVersions.templateId, submissions.templateId),
-        eq(templateVersions.version, submissions.templateVersion),
-      ),
-    )
+    .innerJoin(templateVersions, isFormTemplate)
     .where(
       and(
         eq(submissions.orgId, orgId),
@@ -67,7 +62,7 @@ function matchesAssignee(
     const memberIds = db
       .select({ id: projectMembers.userId })
       .from(projectMembers)
-      .where(and(eq(projectMembers.projectId, projectId), isNull(projectMembers.accessLostAt)));
+      .where(isCurrentMember(projectId));
     return and(isNotNull(work.assigneeId), notInArray(work.assigneeId, memberIds));
   }
   return assignee ? eq(work.assigneeId, assignee) : undefined;

@@ -1,5 +1,6 @@
 import type { Project, User } from '@rondel/domain';
-import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
+import { isCurrentMember } from '../database/conditions.js';
 import type { Executor } from '../database/database.js';
 import { requireRow } from '../database/queries.js';
 import { users } from '../database/schema/organisations.js';
@@ -26,7 +27,7 @@ export function readMembers(db: Executor, projectId: string): Promise<User[]> {
   const memberIds = db
     .select({ id: projectMembers.userId })
     .from(projectMembers)
-    .where(and(eq(projectMembers.projectId, projectId), isNull(projectMembers.accessLostAt)));
+    .where(isCurrentMember(projectId));
   return db
     .select(recordColumns.users)
     .from(users)
@@ -44,10 +45,7 @@ export async function readProjectPage(
     containsText([projects.name, projects.site], query.search),
     query.groupId ? sql`${query.groupId} = any(${recordColumns.projects.groupIds})` : undefined,
   );
-  const memberCount = db.$count(
-    projectMembers,
-    and(eq(projectMembers.projectId, projects.id), isNull(projectMembers.accessLostAt)),
-  );
+  const memberCount = db.$count(projectMembers, isCurrentMember(projects.id));
   const items = await db
     .select({ ...recordColumns.projects, memberCount })
     .from(projects)

@@ -5,9 +5,6 @@ import type { auditEvents } from '../database/schema/streams.js';
 
 export type UnhashedAuditRow = Omit<typeof auditEvents.$inferSelect, 'hash'>;
 
-/** The kind of the audit event that holds a signature's hash. */
-export const SIGNATURE_EVENT_KINDS = { signer: 'signed', countersigner: 'countersigned' } as const;
-
 /** Returns the hexadecimal SHA-256 of the RFC 8785 canonical JSON of `value`. */
 function hashCanonicalJson(value: object): string {
   return hash('sha256', canonicalize(value) ?? '');

@@ -7,6 +7,7 @@ import {
   type Instant,
 } from '@rondel/domain';
 import { and, eq, isNull, lte, type SQL, sql } from 'drizzle-orm';
+import { isCurrentMember, isFormTemplate } from '../database/conditions.js';
 import type { Executor } from '../database/database.js';
 import { actions } from '../database/schema/actions.js';
 import { projectMembers } from '../database/schema/projects.js';
@@ -19,11 +20,7 @@ type WorkTable = typeof actions | typeof submissions;
 export type OrganisationDeadline = Deadline & { orgId: string };
 
 function isAssigneeMembership(table: WorkTable): SQL | undefined {
-  return and(
-    eq(projectMembers.projectId, table.projectId),
-    eq(projectMembers.userId, table.assigneeId),
-    isNull(projectMembers.accessLostAt),
-  );
+  return and(isCurrentMember(table.projectId), eq(projectMembers.userId, table.assigneeId));
 }
 
 function needsReminder(table: WorkTable, now: Instant, projectId: string | null): SQL | undefined {
@@ -67,13 +64,7 @@ export async function listUnremindedDeadlines(
     })
     .from(submissions)
     .innerJoin(projectMembers, isAssigneeMembership(submissions))
-    .innerJoin(
-      templateVersions,
-      and(
-        eq(templateVersions.templateId, submissions.templateId),
-        eq(templateVersions.version, submissions.templateVersion),
-      ),
-    )
+    .innerJoin(templateVersions, isFormTemplate)
     .where(
       and(
         eq(submissions.status, 'draft'),

@@ -4,7 +4,7 @@ import { saveNotifications } from '../changes/record-writer.js';
 import { Database } from '../database/database.js';
 import { defineBulkInsert } from '../database/queries.js';
 import { sentReminders } from '../database/schema/reminders.js';
-import { unwrapQueryError } from '../http/error-logging.js';
+import { formatErrorForLog } from '../http/error-logging.js';
 import { JobQueue } from '../jobs/job-queue.js';
 import { deriveId } from '../records/derive-id.js';
 import type { Stream } from '../streams/stream.js';
@@ -71,7 +71,9 @@ export class RemindersService implements OnModuleInit {
         );
       } catch (error) {
         // One project's failure must not hold back the others. The next run tries it again.
-        this.logger.error({ err: unwrapQueryError(error), projectId }, 'Sending reminders failed');
+        this.logger.error(
+          `Sending reminders failed: projectId=${projectId}, cause=${formatErrorForLog(error)}`,
+        );
       }
     }
   }

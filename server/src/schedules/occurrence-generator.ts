@@ -13,7 +13,7 @@ import { Database } from '../database/database.js';
 import { defineBulkInsert } from '../database/queries.js';
 import { projects } from '../database/schema/projects.js';
 import { scheduleOccurrences, schedules } from '../database/schema/schedules.js';
-import { unwrapQueryError } from '../http/error-logging.js';
+import { formatErrorForLog } from '../http/error-logging.js';
 import { JobQueue } from '../jobs/job-queue.js';
 import { buildFormCreation } from '../projects/form-assignment.js';
 import { deriveId } from '../records/derive-id.js';
@@ -71,8 +71,7 @@ export class OccurrenceGenerator implements OnModuleInit {
           .writeProject(orgId, projectId, stream => this.generateOccurrences(stream, id, now))
           .catch((error: unknown) =>
             this.logger.error(
-              { err: unwrapQueryError(error) },
-              `Schedule failed: scheduleId=${id}`,
+              `Schedule failed: scheduleId=${id}, cause=${formatErrorForLog(error)}`,
             ),
           );
       }

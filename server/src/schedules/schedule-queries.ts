@@ -1,4 +1,5 @@
 import { and, eq, getTableColumns, isNull, type SQL, sql } from 'drizzle-orm';
+import { isCurrentMember, isLatestVersion } from '../database/conditions.js';
 import type { Executor } from '../database/database.js';
 import { equipment } from '../database/schema/equipment.js';
 import { projectMembers, projectTemplates } from '../database/schema/projects.js';
@@ -38,13 +39,7 @@ export function readSchedules(
     })
     .from(schedules)
     .innerJoin(templates, eq(templates.id, schedules.templateId))
-    .innerJoin(
-      templateVersions,
-      and(
-        eq(templateVersions.templateId, templates.id),
-        eq(templateVersions.version, templates.latestVersion),
-      ),
-    )
+    .innerJoin(templateVersions, isLatestVersion)
     .leftJoin(
       projectTemplates,
       and(eq(projectTemplates.projectId, projectId), eq(projectTemplates.templateId, templates.id)),
@@ -52,11 +47,7 @@ export function readSchedules(
     .leftJoin(equipment, eq(equipment.id, schedules.equipmentId))
     .leftJoin(
       projectMembers,
-      and(
-        eq(projectMembers.projectId, projectId),
-        eq(projectMembers.userId, schedules.assigneeId),
-        isNull(projectMembers.accessLostAt),
-      ),
+      and(isCurrentMember(projectId), eq(projectMembers.userId, schedules.assigneeId)),
     )
     .where(and(eq(schedules.projectId, projectId), isNull(schedules.deletedAt), condition))
     .orderBy(templateVersions.name, equipment.tag, schedules.createdAt);

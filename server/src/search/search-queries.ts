@@ -1,6 +1,7 @@
 import { filterBySearchText, type SearchCriteria, type SubmissionSummary } from '@rondel/domain';
 import { and, desc, eq, inArray, like, or, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
+import { isFormTemplate } from '../database/conditions.js';
 import type { Executor } from '../database/database.js';
 import { equipment } from '../database/schema/equipment.js';
 import { projects } from '../database/schema/projects.js';
@@ -99,13 +100,7 @@ export function listSubmissionSummaries(
     .from(submissions)
     .innerJoin(roots, eq(roots.id, submissions.rootSubmissionId))
     .innerJoin(projects, eq(projects.id, submissions.projectId))
-    .innerJoin(
-      templateVersions,
-      and(
-        eq(templateVersions.templateId, submissions.templateId),
-        eq(templateVersions.version, submissions.templateVersion),
-      ),
-    )
+    .innerJoin(templateVersions, isFormTemplate)
     .leftJoin(parents, eq(parents.id, submissions.parentSubmissionId))
     .leftJoin(
       parentTemplates,

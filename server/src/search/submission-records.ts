@@ -1,4 +1,4 @@
-import { getTemplateVersionId, type RecordSet, type Submission } from '@rondel/domain';
+import { listTemplateVersionIds, type RecordSet } from '@rondel/domain';
 import { and, eq, inArray } from 'drizzle-orm';
 import type { Executor } from '../database/database.js';
 import { requireRow } from '../database/queries.js';
@@ -21,17 +21,6 @@ export type SubmissionRecords = Required<
     | 'auditEvents'
   >
 >;
-
-/** Includes the frozen versions of nested forms that were never started. */
-function listTemplateVersionIds(submission: Submission): string[] {
-  const versions = {
-    ...submission.nestedVersions,
-    [submission.templateId]: submission.templateVersion,
-  };
-  return Object.entries(versions).map(([templateId, version]) =>
-    getTemplateVersionId(templateId, version),
-  );
-}
 
 /**
  * Reads the whole tree that contains the form `id`, with the messages and audit events of its forms

@@ -1,4 +1,3 @@
-import type { AuditEvent, Equipment } from '@rondel/domain';
 import { and, eq, ne } from 'drizzle-orm';
 import type { Executor } from '../database/database.js';
 import { requireRow } from '../database/queries.js';
@@ -6,29 +5,12 @@ import { actions } from '../database/schema/actions.js';
 import { messages } from '../database/schema/messages.js';
 import { auditEvents } from '../database/schema/streams.js';
 import { submissions } from '../database/schema/submissions.js';
+import { readNamedEquipment } from '../equipment/named-equipment.js';
 import { hashSignedContent } from '../records/hashes.js';
 import { recordColumns } from '../records/record-columns.js';
-import { readRecord, readRecords } from '../records/record-reader.js';
+import { readRecord } from '../records/record-reader.js';
 import { readSubmissionRecords } from '../search/submission-records.js';
 import type { ActionDetail, FormDetail } from './detail.schemas.js';
-
-/** Reads the equipment that `owners` name now, and that `events` show them to have named before. */
-function readNamedEquipment(
-  db: Executor,
-  owners: { equipmentId: string | null }[],
-  events: AuditEvent[],
-): Promise<Equipment[]> {
-  const earlierIds = events
-    .filter(event => event.kind === 'updated')
-    .flatMap(event => event.changes.filter(change => change.field === 'equipmentId'))
-    .flatMap(change => [change.oldValue, change.newValue]);
-  const ids = [...owners.map(owner => owner.equipmentId), ...earlierIds];
-  return readRecords(
-    db,
-    'equipment',
-    ids.filter(id => typeof id === 'string'),
-  );
-}
 
 export async function readFormDetail(db: Executor, orgId: string, id: string): Promise<FormDetail> {
   const records = await readSubmissionRecords(db, orgId, id);

@@ -1,4 +1,5 @@
 import { eq, inArray, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { isFormTemplate } from '../database/conditions.js';
 import type { Executor } from '../database/database.js';
 import { actions } from '../database/schema/actions.js';
 import { equipment } from '../database/schema/equipment.js';
@@ -53,10 +54,6 @@ const actionRowColumns = {
   isOverdue: sql<boolean>`${ACTION_VIEW_CONDITIONS.overdue} is true`,
   ...rowNameColumns,
 };
-
-/** Joins `templateVersions` to `submissions`. */
-export const isFormTemplate = sql`(${templateVersions.templateId}, ${templateVersions.version})
-  = (${submissions.templateId}, ${submissions.templateVersion})`;
 
 function buildNullsLastOrder(expression: SQLWrapper, query: PageQuery): SQL {
   return sql`${buildOrder(expression, query)} nulls last`;

@@ -1,4 +1,5 @@
-import { and, desc, eq, inArray, isNull, max, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, max, sql } from 'drizzle-orm';
+import { isCurrentMember, isFormTemplate } from '../database/conditions.js';
 import type { Executor } from '../database/database.js';
 import { actions } from '../database/schema/actions.js';
 import { authSessions } from '../database/schema/auth.js';
@@ -11,7 +12,6 @@ import { recordColumns } from '../records/record-columns.js';
 import type { ProjectActivity } from './detail.schemas.js';
 import { buildActionCondition, buildFormCondition } from './filter-conditions.js';
 import { countByKey } from './grouped-counts.js';
-import { isFormTemplate } from './list-queries.js';
 
 const RECENT_EVENT_COUNT = 8;
 
@@ -30,13 +30,7 @@ async function readMemberWorkloads(
     .from(projectMembers)
     .innerJoin(users, eq(users.id, projectMembers.userId))
     .leftJoin(authSessions, eq(authSessions.userId, users.id))
-    .where(
-      and(
-        eq(projectMembers.orgId, orgId),
-        eq(projectMembers.projectId, projectId),
-        isNull(projectMembers.accessLostAt),
-      ),
-    )
+    .where(and(eq(projectMembers.orgId, orgId), isCurrentMember(projectId)))
     .groupBy(users.id)
     .orderBy(users.displayName);
   const getDraftCount = await countByKey(

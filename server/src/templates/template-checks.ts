@@ -8,14 +8,6 @@ import { assertValidNesting } from './template-nesting.js';
 import { readLatestVersions } from './template-queries.js';
 import type { Template } from './templates.schemas.js';
 
-export function assertRevision(template: Template, revision: number): void {
-  if (template.revision !== revision) {
-    throw new ApiError('stale_revision', {
-      detail: `Expected revision=${template.revision}, received revision=${revision}`,
-    });
-  }
-}
-
 /** Call after writing `template`; throwing rolls the write back. */
 export async function assertValidDraft(stream: Stream, template: Template): Promise<void> {
   const nestedIds = listNestedTemplateIds(template.draft);

@@ -1,5 +1,6 @@
 import type { TemplateVersion } from '@rondel/domain';
 import { and, eq } from 'drizzle-orm';
+import { isLatestVersion } from '../database/conditions.js';
 import type { Executor } from '../database/database.js';
 import { requireRow } from '../database/queries.js';
 import { templates, templateVersions } from '../database/schema/templates.js';
@@ -14,13 +15,7 @@ export async function readLatestVersions(
   const versions = await db
     .select(recordColumns.templates)
     .from(templates)
-    .innerJoin(
-      templateVersions,
-      and(
-        eq(templateVersions.templateId, templates.id),
-        eq(templateVersions.version, templates.latestVersion),
-      ),
-    )
+    .innerJoin(templateVersions, isLatestVersion)
     .where(eq(templates.orgId, orgId));
   return new Map(versions.map(version => [version.templateId, version]));
 }

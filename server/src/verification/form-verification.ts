@@ -1,19 +1,20 @@
 import {
   listAnswerMediaIds,
-  type Signature,
+  SIGNATURE_EVENT_KINDS,
   SIGNATURE_ROLES,
+  type Signature,
   type Submission,
 } from '@rondel/domain';
 import { and, eq, gt, inArray, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { hash } from 'node:crypto';
+import { isFormTemplate } from '../database/conditions.js';
 import { media } from '../database/schema/media.js';
 import { auditEvents } from '../database/schema/streams.js';
 import { signatures, submissions } from '../database/schema/submissions.js';
 import { templateVersions } from '../database/schema/templates.js';
-import { hashSignature, hashSignedContent, SIGNATURE_EVENT_KINDS } from '../records/hashes.js';
+import { hashSignature, hashSignedContent } from '../records/hashes.js';
 import { recordColumns } from '../records/record-columns.js';
-import { isFormTemplate } from '../supervision/list-queries.js';
 import type { VerificationContext } from './verification-context.js';
 import type { Mismatch } from './verification.schemas.js';
 

@@ -4,18 +4,16 @@ import {
   type Instant,
   isActionOpen,
   isProjectMember,
-  OPEN_ACTION_STATUSES,
   type ProjectTotals,
 } from '@rondel/domain';
-import { and, count, desc, eq, inArray, lte, type SQL, sql } from 'drizzle-orm';
+import { and, count, desc, eq, lte, type SQL, sql } from 'drizzle-orm';
 import type { Executor } from '../LocalDatabase';
 import { actions } from '../recordTables';
+import { IS_OPEN_ACTION } from './conditions';
 import { inList, listRecords, listRecordsById } from './records';
 
 /** The most urgent group comes first. */
 const GROUP_ORDER: ActionStatus[] = ['reopened', 'open', 'in_progress', 'done', 'verified'];
-
-const isOpen = inArray(actions.status, OPEN_ACTION_STATUSES);
 
 export interface ActionFilter {
   projectId: string | null;
@@ -47,7 +45,7 @@ async function buildNeedsAssigneeCondition(db: Executor): Promise<SQL | undefine
   const assignments = await db
     .selectDistinct({ projectId: actions.projectId, assigneeId: actions.assigneeId })
     .from(actions)
-    .where(isOpen);
+    .where(IS_OPEN_ACTION);
   const projects = await listRecords(db, 'projects');
   const users = await listRecordsById(
     db,
@@ -62,7 +60,7 @@ async function buildNeedsAssigneeCondition(db: Executor): Promise<SQL | undefine
     })
     .map(({ projectId, assigneeId }) => `${projectId}:${assigneeId ?? ''}`);
   const assignmentKey = sql`${actions.projectId} || ':' || coalesce(${actions.assigneeId}, '')`;
-  return and(isOpen, inList(assignmentKey, invalidKeys));
+  return and(IS_OPEN_ACTION, inList(assignmentKey, invalidKeys));
 }
 
 function countByStatus(
@@ -88,7 +86,9 @@ export async function listActionGroups(
 ): Promise<ActionGroup[]> {
   const condition = and(
     buildScopeCondition(filter),
-    filter.overdueAt === null ? undefined : and(isOpen, lte(actions.dueAt, filter.overdueAt)),
+    filter.overdueAt === null
+      ? undefined
+      : and(IS_OPEN_ACTION, lte(actions.dueAt, filter.overdueAt)),
     filter.needsAssignee ? await buildNeedsAssigneeCondition(db) : undefined,
   );
   const statusCounts = await countByStatus(db, condition);

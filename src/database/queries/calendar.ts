@@ -2,7 +2,8 @@ import type { Instant } from '@rondel/domain';
 import { and, between, ne } from 'drizzle-orm';
 import type { Executor } from '../LocalDatabase';
 import { actions, submissions } from '../recordTables';
-import { IS_OPEN_ACTION, IS_OPEN_FORM, listWorkItems, type WorkItem } from './workSections';
+import { IS_OPEN_ACTION, IS_TOP_LEVEL_DRAFT } from './conditions';
+import { listWorkItems, type WorkItem } from './workSections';
 
 /** Both ends are included. */
 export type TimeRange = [start: Instant, end: Instant];
@@ -17,7 +18,7 @@ export async function listOpenDeadlines(db: Executor, range: TimeRange): Promise
   const rows = await db
     .select({ dueAt: submissions.dueAt })
     .from(submissions)
-    .where(and(IS_OPEN_FORM, between(submissions.dueAt, ...range)))
+    .where(and(IS_TOP_LEVEL_DRAFT, between(submissions.dueAt, ...range)))
     .union(
       db
         .select({ dueAt: actions.dueAt })

@@ -1,10 +1,10 @@
 import {
+  isEditable,
+  listFieldItems,
+  listTemplateVersionIds,
   type ActionItem,
   type AuditEvent,
   type AuditKind,
-  getTemplateVersionId,
-  isEditable,
-  listFieldItems,
   type RecordSet,
   type Signature,
   type Submission,
@@ -46,12 +46,6 @@ export interface FormDetails {
 function listAncestors(submission: Submission, tree: Map<string, Submission>): Submission[] {
   const parent = submission.parentSubmissionId ? tree.get(submission.parentSubmissionId) : null;
   return parent ? [...listAncestors(parent, tree), parent] : [];
-}
-
-function listTemplateVersionIds(root: Submission): string[] {
-  return Object.entries({ ...root.nestedVersions, [root.templateId]: root.templateVersion }).map(
-    ([templateId, version]) => getTemplateVersionId(templateId, version),
-  );
 }
 
 function sortByInstant<Item>(items: Item[], getInstant: (item: Item) => string): Item[] {

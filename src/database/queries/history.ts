@@ -1,9 +1,4 @@
-import {
-  type ActionItem,
-  getTemplateVersionId,
-  type RecordSet,
-  type Submission,
-} from '@rondel/domain';
+import { getFormVersionId, type ActionItem, type RecordSet, type Submission } from '@rondel/domain';
 import { and, eq, isNull } from 'drizzle-orm';
 import type { Executor } from '../LocalDatabase';
 import { auditEvents, equipment, messages, signatures, submissions } from '../recordTables';
@@ -25,10 +20,10 @@ async function readFormTreeRecords(db: Executor, submission: Submission): Promis
     eq(submissions.rootSubmissionId, submission.rootSubmissionId),
   );
   const ids = tree.map(({ id }) => id);
-  const templateIds = tree.map(form => getTemplateVersionId(form.templateId, form.templateVersion));
+
   return {
     submissions: tree,
-    templates: await listRecordsById(db, 'templates', templateIds),
+    templates: await listRecordsById(db, 'templates', tree.map(getFormVersionId)),
     signatures: await listRecords(db, 'signatures', inList(signatures.submissionId, ids)),
     equipment: await listRecords(db, 'equipment', eq(equipment.projectId, submission.projectId)),
     auditEvents: await listRecords(db, 'auditEvents', inList(auditEvents.entityId, ids)),

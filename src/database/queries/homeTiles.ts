@@ -1,8 +1,9 @@
 import { hasLeadRights, type HomeTile, type Instant, type Member } from '@rondel/domain';
 import { and, eq, gt, isNull, lte, ne, or, type SQL, sql } from 'drizzle-orm';
 import { actions, submissions } from '../recordTables';
+import { IS_NOT_ARCHIVED, IS_OPEN_ACTION, IS_TOP_LEVEL_DRAFT } from './conditions';
 import { EARLIEST_DUE_FIRST } from './submissionSummaries';
-import { IS_OPEN_ACTION, IS_OPEN_FORM, type WorkFilter } from './workSections';
+import type { WorkFilter } from './workSections';
 
 export interface TileContext {
   user: Member;
@@ -27,7 +28,7 @@ function buildDeadlineFilters(
     {
       key: 'forms',
       table: submissions,
-      condition: and(IS_OPEN_FORM, buildCondition(submissions)),
+      condition: and(IS_TOP_LEVEL_DRAFT, buildCondition(submissions)),
       order: EARLIEST_DUE_FIRST,
     },
     { key: 'actions', table: actions, condition: and(IS_OPEN_ACTION, buildCondition(actions)) },
@@ -40,7 +41,7 @@ function buildCountersignFilter(user: Member): WorkFilter {
     eq(submissions.status, 'submitted'),
     isNull(submissions.supersededById),
     ne(submissions.signedBy, user.id),
-    sql`(select root.status from submissions root where root.id = submissions.root_submission_id) <> 'archived'`,
+    IS_NOT_ARCHIVED,
   );
   return { key: 'forms', table: submissions, condition, order: [sql`${submissions.signedAt}`] };
 }
@@ -56,7 +57,7 @@ export function buildTileFilters(
     case 'overdue':
       return buildDeadlineFilters(user, ({ dueAt }) => lte(dueAt, now));
     case 'my_drafts': {
-      const condition = and(IS_OPEN_FORM, eq(submissions.assigneeId, user.id));
+      const condition = and(IS_TOP_LEVEL_DRAFT, eq(submissions.assigneeId, user.id));
       return [{ key: 'forms', table: submissions, condition, order: EARLIEST_DUE_FIRST }];
     }
     case 'to_countersign':

@@ -1,13 +1,8 @@
-import {
-  type ActionItem,
-  type Answers,
-  type Instant,
-  OPEN_ACTION_STATUSES,
-  type Submission,
-} from '@rondel/domain';
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import type { ActionItem, Answers, Instant, Submission } from '@rondel/domain';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Executor } from '../LocalDatabase';
 import { actions, submissions } from '../recordTables';
+import { IS_OPEN_ACTION } from './conditions';
 import { listRecords, listRecordsById } from './records';
 
 /** What earlier forms of the same template found on the same equipment. */
@@ -59,7 +54,7 @@ async function listOpenActions(
     db,
     'actions',
     and(
-      inArray(actions.status, OPEN_ACTION_STATUSES),
+      IS_OPEN_ACTION,
       eq(actions.equipmentId, equipmentId),
       sql`data ->> '$.sourceAnswer.templateId' = ${templateId}`,
     ),

@@ -2,8 +2,9 @@ import type { Instant, Project } from '@rondel/domain';
 import { and, count, lte, type SQL } from 'drizzle-orm';
 import type { Executor } from '../LocalDatabase';
 import { actions, submissions } from '../recordTables';
+import { IS_OPEN_ACTION, IS_TOP_LEVEL_DRAFT } from './conditions';
 import { listRecords } from './records';
-import { IS_OPEN_ACTION, IS_OPEN_FORM, type WorkFilter } from './workSections';
+import type { WorkFilter } from './workSections';
 
 export interface ProjectOverview {
   project: Project;
@@ -37,7 +38,7 @@ export async function listProjectOverviews(db: Executor, now: Instant): Promise<
   const overdueFormCounts = await countByProject(
     db,
     submissions,
-    and(IS_OPEN_FORM, lte(submissions.dueAt, now)),
+    and(IS_TOP_LEVEL_DRAFT, lte(submissions.dueAt, now)),
   );
   return projects
     .sort((first, second) => first.name.localeCompare(second.name))

@@ -1,10 +1,10 @@
 import {
-  type Field,
   getCheckResult,
-  getTemplateVersionId,
-  type Instant,
+  getFormVersionId,
   listFields,
   parseDecimal,
+  type Field,
+  type Instant,
   type Submission,
   type TemplateVersion,
 } from '@rondel/domain';
@@ -16,7 +16,7 @@ import { listRecordsById } from './records';
 
 const MAX_CHARTED_FORM_COUNT = 100;
 
-export interface Reading {
+interface Reading {
   submissionId: string;
   value: number;
   takenAt: Instant;
@@ -73,17 +73,15 @@ export async function listReadingSeries(
   equipmentId: string,
 ): Promise<ReadingSeries[]> {
   const forms = await listSignedForms(db, equipmentId);
-  const getVersionId = (submission: Submission): string =>
-    getTemplateVersionId(submission.templateId, submission.templateVersion);
   const templates = await listRecordsById(
     db,
     'templates',
-    forms.map(form => getVersionId(form.submission)),
+    forms.map(form => getFormVersionId(form.submission)),
   );
 
   const seriesByKey = new Map<string, ReadingSeries>();
   for (const { submission, takenAt } of forms) {
-    const template = templates.find(({ id }) => id === getVersionId(submission));
+    const template = templates.find(({ id }) => id === getFormVersionId(submission));
     if (!template) {
       continue;
     }

@@ -1,6 +1,6 @@
 import {
+  getFormVersionId,
   type Collection,
-  getTemplateVersionId,
   type RecordTypes,
   type Submission,
   type TemplateVersion,
@@ -47,9 +47,5 @@ export function findSubmissionTemplate(
   db: Executor,
   submission: Pick<Submission, 'templateId' | 'templateVersion'>,
 ): Promise<TemplateVersion | null> {
-  return findRecord(
-    db,
-    'templates',
-    getTemplateVersionId(submission.templateId, submission.templateVersion),
-  );
+  return findRecord(db, 'templates', getFormVersionId(submission));
 }

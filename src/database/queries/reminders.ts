@@ -4,13 +4,13 @@ import {
   buildSubmissionTarget,
   type Deadline,
   type Instant,
-  OPEN_ACTION_STATUSES,
   RETENTION_DAYS,
 } from '@rondel/domain';
-import { and, eq, gt, inArray, isNull, lt, or, sql } from 'drizzle-orm';
+import { and, eq, gt, lt, or, sql } from 'drizzle-orm';
 import { type LocalReminder, localReminders } from '../deviceTables';
 import type { Executor } from '../LocalDatabase';
 import { actions, submissions, templates } from '../recordTables';
+import { IS_FORM_TEMPLATE, IS_OPEN_ACTION, IS_TOP_LEVEL_DRAFT } from './conditions';
 import { inList, listRecords } from './records';
 
 /** Returns the open actions and top-level drafts of `assigneeId` that are due after `dueAfter`. */
@@ -22,11 +22,7 @@ export async function listAssigneeDeadlines(
   const openActions = await listRecords(
     db,
     'actions',
-    and(
-      inArray(actions.status, OPEN_ACTION_STATUSES),
-      eq(actions.assigneeId, assigneeId),
-      gt(actions.dueAt, dueAfter),
-    ),
+    and(IS_OPEN_ACTION, eq(actions.assigneeId, assigneeId), gt(actions.dueAt, dueAfter)),
   );
   const drafts = await db
     .select({
@@ -36,17 +32,10 @@ export async function listAssigneeDeadlines(
       templateName: templates.name,
     })
     .from(submissions)
-    .innerJoin(
-      templates,
-      and(
-        eq(templates.templateId, submissions.templateId),
-        eq(templates.version, submissions.templateVersion),
-      ),
-    )
+    .innerJoin(templates, IS_FORM_TEMPLATE)
     .where(
       and(
-        eq(submissions.status, 'draft'),
-        isNull(submissions.parentSubmissionId),
+        IS_TOP_LEVEL_DRAFT,
         eq(submissions.assigneeId, assigneeId),
         gt(submissions.dueAt, dueAfter),
       ),

@@ -7,8 +7,9 @@ import {
 import { and, between, eq, ne, or, type SQL, sql } from 'drizzle-orm';
 import type { Executor } from '../LocalDatabase';
 import { equipment, submissions, templates } from '../recordTables';
+import { IS_TOP_LEVEL } from './conditions';
 import { inList } from './records';
-import { IS_TOP_LEVEL, listSubmissionSummaries } from './submissionSummaries';
+import { listSubmissionSummaries } from './submissionSummaries';
 
 interface LocalSearch {
   criteria: SearchCriteria;

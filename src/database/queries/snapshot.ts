@@ -1,14 +1,14 @@
 import {
   isProjectMember,
   loadSnapshot,
-  OPEN_ACTION_STATUSES,
   type ProjectChange,
   type ProjectSnapshot,
   type SnapshotReader,
 } from '@rondel/domain';
-import { and, count, eq, inArray, or, sql } from 'drizzle-orm';
+import { and, count, eq, or, sql } from 'drizzle-orm';
 import type { Executor } from '../LocalDatabase';
 import { actions, submissions } from '../recordTables';
+import { IS_OPEN_ACTION } from './conditions';
 import { findRecord, inList, listRecords, listRecordsById } from './records';
 
 function createSnapshotReader(db: Executor): SnapshotReader {
@@ -38,7 +38,7 @@ async function countOpenActions(db: Executor, projectId: string): Promise<Map<st
   const rows = await db
     .select({ assigneeId: actions.assigneeId, openCount: count() })
     .from(actions)
-    .where(and(inArray(actions.status, OPEN_ACTION_STATUSES), eq(actions.projectId, projectId)))
+    .where(and(IS_OPEN_ACTION, eq(actions.projectId, projectId)))
     .groupBy(actions.assigneeId);
   return new Map(
     rows.flatMap(({ assigneeId, openCount }) => (assigneeId ? [[assigneeId, openCount]] : [])),

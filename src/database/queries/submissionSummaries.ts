@@ -1,10 +1,10 @@
 import type { SubmissionSummary } from '@rondel/domain';
-import { and, desc, eq, inArray, isNull, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 import type { Executor } from '../LocalDatabase';
 import { equipment, projects, submissions, templates } from '../recordTables';
+import { IS_FORM_TEMPLATE } from './conditions';
 
-export const IS_TOP_LEVEL = isNull(submissions.parentSubmissionId);
 export const NEWEST_FIRST = [desc(submissions.updatedAt)];
 export const EARLIEST_DUE_FIRST = [sql`${submissions.dueAt} nulls last`, ...NEWEST_FIRST];
 
@@ -53,13 +53,7 @@ export function listSubmissionSummaries(
     })
     .from(submissions)
     .innerJoin(projects, eq(projects.id, submissions.projectId))
-    .innerJoin(
-      templates,
-      and(
-        eq(templates.templateId, submissions.templateId),
-        eq(templates.version, submissions.templateVersion),
-      ),
-    )
+    .innerJoin(templates, IS_FORM_TEMPLATE)
     .leftJoin(roots, eq(roots.id, submissions.rootSubmissionId))
     .leftJoin(parents, eq(parents.id, submissions.parentSubmissionId))
     .leftJoin(

@@ -1,6 +1,5 @@
 import {
   type ActionItem,
-  OPEN_ACTION_STATUSES,
   SUBMISSION_STATUSES,
   type SubmissionStatus,
   type SubmissionSummary,
@@ -8,18 +7,12 @@ import {
 import { and, eq, inArray, isNotNull, isNull, ne, not, or, type SQL } from 'drizzle-orm';
 import type { Executor } from '../LocalDatabase';
 import { actions, submissions } from '../recordTables';
+import { IS_OPEN_ACTION, IS_TOP_LEVEL, IS_TOP_LEVEL_DRAFT } from './conditions';
 import { listProjectMembers } from './people';
 import { inList } from './records';
-import {
-  EARLIEST_DUE_FIRST,
-  IS_TOP_LEVEL,
-  listSubmissionSummaries,
-  NEWEST_FIRST,
-} from './submissionSummaries';
+import { EARLIEST_DUE_FIRST, listSubmissionSummaries, NEWEST_FIRST } from './submissionSummaries';
 
 export const SECTION_PAGE_SIZE = 25;
-export const IS_OPEN_FORM = and(eq(submissions.status, 'draft'), IS_TOP_LEVEL);
-export const IS_OPEN_ACTION = inArray(actions.status, OPEN_ACTION_STATUSES);
 
 export type WorkSectionKey = SubmissionStatus | 'forms' | 'actions' | 'openActions';
 export type SectionLimits = Partial<Record<WorkSectionKey, number>>;
@@ -146,7 +139,7 @@ export async function readReassignmentFilters(
     {
       key: 'forms',
       table: submissions,
-      condition: and(IS_OPEN_FORM, hasFormerAssignee(submissions)),
+      condition: and(IS_TOP_LEVEL_DRAFT, hasFormerAssignee(submissions)),
       order: EARLIEST_DUE_FIRST,
     },
     { key: 'actions', table: actions, condition: and(IS_OPEN_ACTION, hasFormerAssignee(actions)) },

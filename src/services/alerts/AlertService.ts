@@ -66,15 +66,15 @@ export class AlertService {
 
   /** Resolves when the alerts and the registration that have started are complete. A background task must wait for it. */
   async waitForAlerts(): Promise<void> {
-    await this.queue.enqueueTask(() => Promise.resolve());
-    await this.registrationQueue.enqueueTask(() => Promise.resolve());
+    await this.queue.waitForTasks();
+    await this.registrationQueue.waitForTasks();
   }
 
   /** Resolves when the service no longer uses the database or the notifier. */
   stop(): Promise<void> {
     this.isStopped = true;
     this.unsubscribeFunctions.forEach(unsubscribe => unsubscribe());
-    return this.queue.enqueueTask(() => Promise.resolve());
+    return this.queue.waitForTasks();
   }
 
   private refreshRegistration(): void {

@@ -95,7 +95,7 @@ export class AuthService {
 
   /** Resolves when the sign-ins and sign-outs that have started are complete. */
   waitForTransitions(): Promise<void> {
-    return this.transitions.enqueueTask(() => Promise.resolve());
+    return this.transitions.waitForTasks();
   }
 
   private async openCachedSession(): Promise<void> {

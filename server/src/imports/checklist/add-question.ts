@@ -1,11 +1,12 @@
 import {
   buildDefaultCondition,
+  formatAnswer,
+  formatDecimal,
+  hasFailingAnswer,
   type Condition,
   type FailingValue,
   type Field,
   type FieldType,
-  formatAnswer,
-  formatDecimal,
 } from '@rondel/domain';
 import type { ImportContext } from '../import-context.js';
 import type { ColumnRole } from '../imports.schemas.js';
@@ -143,7 +144,7 @@ function listRules(
   tolerance: Tolerance,
 ): RuleInput[] {
   const actionTitle = toSingleLine(getSetting(line, 'actionTitle'));
-  if (field.type === 'ternary' && field.failingValue !== 'none' && actionTitle) {
+  if (hasFailingAnswer(field) && actionTitle) {
     return [{ condition: buildDefaultCondition(field), actionTitle }];
   }
   const rules =

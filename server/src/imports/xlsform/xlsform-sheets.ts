@@ -18,7 +18,7 @@ export interface SheetRecord {
   values: Map<string, string>;
 }
 
-export interface RecordSheet {
+interface RecordSheet {
   header: SourceRow;
   /** One key for each column: `listname` for `list_name`, and `label` for the chosen translation. */
   keys: string[];

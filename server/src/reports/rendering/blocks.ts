@@ -6,7 +6,7 @@ const { tones, border, mutedText } = LIGHT_PALETTE;
 
 /** An A4 page without its side margins. */
 export const CONTENT_WIDTH_PT = 515;
-export const SECTION_GAP_PT = 14;
+const SECTION_GAP_PT = 14;
 
 export const SMALL_TEXT = { fontSize: 7.5, color: mutedText } satisfies TextStyle;
 
@@ -27,7 +27,7 @@ export function buildTitle(kind: string, title: string, subtitleParts: string[])
   };
 }
 
-export function buildHeading(title: string): ContentText {
+function buildHeading(title: string): ContentText {
   return buildText(title, { fontSize: 12, bold: true });
 }
 
