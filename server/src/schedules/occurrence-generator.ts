@@ -6,7 +6,7 @@ import {
   type Project,
   type ProjectChangeInput,
 } from '@rondel/domain';
-import { and, eq, isNull } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { buildSystemActor } from '../auth/access.js';
 import { ChangeService } from '../changes/change.service.js';
 import { Database } from '../database/database.js';
@@ -17,11 +17,11 @@ import { formatErrorForLog } from '../http/error-logging.js';
 import { JobQueue } from '../jobs/job-queue.js';
 import { buildFormCreation } from '../projects/form-assignment.js';
 import { deriveId } from '../records/derive-id.js';
-import { readRecord } from '../records/record-reader.js';
+import { readRecord, readRecords } from '../records/record-reader.js';
 import type { Stream } from '../streams/stream.js';
 import { StreamWriter } from '../streams/stream-writer.js';
 import { getLocalDate, listDueTimes } from './recurrence.js';
-import { readSchedules, type ScheduleRow } from './schedule-queries.js';
+import { isProjectSchedule, readSchedules, type ScheduleRow } from './schedule-queries.js';
 
 /** How long before its due time a draft is created, so that phones have it before going offline. */
 const LEAD_TIME_MS = 24 * HOUR_MS;
@@ -36,6 +36,21 @@ export function isWithinProjectDates(
 ): boolean {
   const date = getLocalDate(dueAt, timeZone);
   return date >= startDate && (endDate === null || date <= endDate);
+}
+
+function createsDraft(schedule: ScheduleRow, project: Project, dueAt: Instant): boolean {
+  return schedule.state === 'active' && isWithinProjectDates(dueAt, project);
+}
+
+/**
+ * Returns the due times to handle at `now`. One that creates no draft is left until it has passed,
+ * so that extending the project or restoring its template before then still creates it.
+ */
+function listPendingDueTimes(schedule: ScheduleRow, project: Project, now: Instant): Instant[] {
+  const until = addMilliseconds(now, LEAD_TIME_MS);
+  return listDueTimes(schedule.recurrence, project.timeZone, schedule.generatedUntil, until).filter(
+    dueAt => dueAt <= now || createsDraft(schedule, project, dueAt),
+  );
 }
 
 /** Creates the drafts of recurring schedules. */
@@ -58,15 +73,18 @@ export class OccurrenceGenerator implements OnModuleInit {
 
   /** A schedule that fails is logged and retried by the next run, without delaying the others. */
   async generateAllOccurrences(now: Instant): Promise<void> {
-    const horizon = addMilliseconds(now, LEAD_TIME_MS);
-    const rows = await this.database.db
-      .select({ schedule: schedules, timeZone: projects.timeZone })
-      .from(schedules)
-      .innerJoin(projects, eq(projects.id, schedules.projectId))
-      .where(and(isNull(schedules.deletedAt), eq(schedules.isPaused, false)));
-    for (const { schedule, timeZone } of rows) {
-      const { id, orgId, projectId, recurrence, generatedUntil } = schedule;
-      if (listDueTimes(recurrence, timeZone, generatedUntil, horizon).length > 0) {
+    const { db } = this.database;
+    const rows = await readSchedules(db, eq(schedules.isPaused, false));
+    const projects = await readRecords(
+      db,
+      'projects',
+      rows.map(row => row.projectId),
+    );
+    const projectsById = new Map(projects.map(project => [project.id, project]));
+    for (const schedule of rows) {
+      const { id, orgId, projectId } = schedule;
+      const project = projectsById.get(projectId);
+      if (project && listPendingDueTimes(schedule, project, now).length > 0) {
         await this.streams
           .writeProject(orgId, projectId, stream => this.generateOccurrences(stream, id, now))
           .catch((error: unknown) =>
@@ -78,26 +96,22 @@ export class OccurrenceGenerator implements OnModuleInit {
     }
   }
 
-  /** Handles every due time from the schedule's `generatedUntil` to `LEAD_TIME_MS` after `now`. */
+  /** Handles the schedule's pending due times, and advances its `generatedUntil` to the last one. */
   async generateOccurrences(stream: Stream, scheduleId: string, now: Instant): Promise<void> {
     const { db } = stream;
-    const isTarget = eq(schedules.id, scheduleId);
-    const horizon = addMilliseconds(now, LEAD_TIME_MS);
-    const [schedule] = await readSchedules(db, stream.id, isTarget);
-    if (!schedule || schedule.generatedUntil >= horizon) {
+    const isTarget = isProjectSchedule(stream, scheduleId);
+    const [schedule] = await readSchedules(db, isTarget);
+    if (!schedule) {
       return;
     }
     const project = await readRecord(db, 'projects', stream.id);
-    const dueTimes = listDueTimes(
-      schedule.recurrence,
-      project.timeZone,
-      schedule.generatedUntil,
-      horizon,
-    ).filter(dueAt => isWithinProjectDates(dueAt, project));
-    if (schedule.state === 'active' && dueTimes.length > 0) {
-      await this.createDrafts(stream, schedule, dueTimes);
+    const dueTimes = listPendingDueTimes(schedule, project, now);
+    const draftDueTimes = dueTimes.filter(dueAt => createsDraft(schedule, project, dueAt));
+    if (draftDueTimes.length > 0) {
+      await this.createDrafts(stream, schedule, draftDueTimes);
     }
-    await db.update(schedules).set({ generatedUntil: horizon }).where(isTarget);
+    const generatedUntil = dueTimes.at(-1) ?? schedule.generatedUntil;
+    await db.update(schedules).set({ generatedUntil }).where(isTarget);
   }
 
   private async createDrafts(

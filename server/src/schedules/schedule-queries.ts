@@ -5,6 +5,7 @@ import { equipment } from '../database/schema/equipment.js';
 import { projectMembers, projectTemplates } from '../database/schema/projects.js';
 import { schedules } from '../database/schema/schedules.js';
 import { templates, templateVersions } from '../database/schema/templates.js';
+import type { Stream } from '../streams/stream.js';
 import type { Schedule } from './schedules.schemas.js';
 
 export type ScheduleRow = typeof schedules.$inferSelect & {
@@ -23,12 +24,8 @@ const stateColumn = sql<ScheduleRow['state']>`case
   when ${equipment.isRetired} then 'equipment_retired'
   else 'active' end`;
 
-/** Returns the project's schedules that match `condition`. The caller is responsible for the access check. */
-export function readSchedules(
-  db: Executor,
-  projectId: string,
-  condition?: SQL,
-): Promise<ScheduleRow[]> {
+/** Returns the schedules that match `condition`. The caller is responsible for the access check. */
+export function readSchedules(db: Executor, condition: SQL | undefined): Promise<ScheduleRow[]> {
   return db
     .select({
       ...getTableColumns(schedules),
@@ -42,13 +39,21 @@ export function readSchedules(
     .innerJoin(templateVersions, isLatestVersion)
     .leftJoin(
       projectTemplates,
-      and(eq(projectTemplates.projectId, projectId), eq(projectTemplates.templateId, templates.id)),
+      and(
+        eq(projectTemplates.projectId, schedules.projectId),
+        eq(projectTemplates.templateId, templates.id),
+      ),
     )
     .leftJoin(equipment, eq(equipment.id, schedules.equipmentId))
     .leftJoin(
       projectMembers,
-      and(isCurrentMember(projectId), eq(projectMembers.userId, schedules.assigneeId)),
+      and(isCurrentMember(schedules.projectId), eq(projectMembers.userId, schedules.assigneeId)),
     )
-    .where(and(eq(schedules.projectId, projectId), isNull(schedules.deletedAt), condition))
+    .where(and(isNull(schedules.deletedAt), condition))
     .orderBy(templateVersions.name, equipment.tag, schedules.createdAt);
+}
+
+/** Selects the schedule only when the project of `stream` holds it. */
+export function isProjectSchedule(stream: Stream, scheduleId: string): SQL | undefined {
+  return and(eq(schedules.id, scheduleId), eq(schedules.projectId, stream.id));
 }

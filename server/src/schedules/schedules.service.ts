@@ -22,11 +22,11 @@ import type { Stream } from '../streams/stream.js';
 import { StreamWriter } from '../streams/stream-writer.js';
 import { isWithinProjectDates, OccurrenceGenerator } from './occurrence-generator.js';
 import { findNextDueTime, resolveLocalTime } from './recurrence.js';
-import { readSchedules, type ScheduleRow } from './schedule-queries.js';
+import { isProjectSchedule, readSchedules, type ScheduleRow } from './schedule-queries.js';
 import { recurrenceSchema, type Schedule, type ScheduleInput } from './schedules.schemas.js';
 
 async function readSchedule(stream: Stream, scheduleId: string): Promise<ScheduleRow> {
-  return requireRow(await readSchedules(stream.db, stream.id, eq(schedules.id, scheduleId)));
+  return requireRow(await readSchedules(stream.db, isProjectSchedule(stream, scheduleId)));
 }
 
 function buildSchedule(row: ScheduleRow, project: Project, now: Instant): Schedule {
@@ -112,7 +112,8 @@ export class SchedulesService {
     const { db } = this.database;
     const project = await readProject(db, orgId, projectId);
     const now = new Date().toISOString();
-    return (await readSchedules(db, projectId)).map(row => buildSchedule(row, project, now));
+    const rows = await readSchedules(db, eq(schedules.projectId, projectId));
+    return rows.map(row => buildSchedule(row, project, now));
   }
 
   createSchedule(actor: TenantActor, projectId: string, input: ScheduleInput): Promise<Schedule> {

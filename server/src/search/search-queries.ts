@@ -3,6 +3,7 @@ import { and, desc, eq, inArray, like, or, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { isFormTemplate } from '../database/conditions.js';
 import type { Executor } from '../database/database.js';
+import { inheritedStateColumns, roots } from '../database/root-forms.js';
 import { equipment } from '../database/schema/equipment.js';
 import { projects } from '../database/schema/projects.js';
 import { submissions } from '../database/schema/submissions.js';
@@ -16,7 +17,6 @@ export interface SearchScope {
 
 const NEWEST_FIRST = [desc(submissions.updatedAt), submissions.id];
 const parents = alias(submissions, 'parents');
-const roots = alias(submissions, 'roots');
 const parentTemplates = alias(templateVersions, 'parent_templates');
 
 /** Resolves the terms to template and equipment ids first, so that no form's row is compared as text. */
@@ -82,14 +82,13 @@ export function listSubmissionSummaries(
     .select({
       id: submissions.id,
       rootSubmissionId: submissions.rootSubmissionId,
-      status: submissions.status,
+      ...inheritedStateColumns,
       progress: submissions.progress,
       assigneeId: roots.assigneeId,
       dueAt: submissions.dueAt,
       signedBy: submissions.signedBy,
       signedAt: submissions.signedAt,
       correctsSubmissionId: submissions.correctsSubmissionId,
-      supersededById: roots.supersededById,
       updatedAt: submissions.updatedAt,
       projectName: projects.name,
       templateName: templateVersions.name,

@@ -1,4 +1,4 @@
-import { type ActionView, type FormView, normalizeReference } from '@rondel/domain';
+import { parseSearchCriteria, type ActionView, type FormView } from '@rondel/domain';
 import {
   and,
   arrayContains,
@@ -76,12 +76,12 @@ function matchEquipment(orgId: string, column: Column, search: string): SQL {
 }
 
 function matchFormSearch(orgId: string, search: string): Condition {
-  const reference = normalizeReference(search);
+  const { referencePrefix } = parseSearchCriteria(search);
   return or(
     sql`(${submissions.templateId}, ${submissions.templateVersion}) in (
       select template_id, version from ${templateVersions}
       where org_id = ${orgId} and ${containsText([templateVersions.name], search)})`,
-    reference ? sql`starts_with(${submissions.reference}, ${reference})` : undefined,
+    referencePrefix ? sql`starts_with(${submissions.reference}, ${referencePrefix})` : undefined,
     matchEquipment(orgId, submissions.equipmentId, search),
   );
 }

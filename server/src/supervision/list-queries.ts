@@ -1,6 +1,7 @@
 import { eq, inArray, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { isFormTemplate } from '../database/conditions.js';
 import type { Executor } from '../database/database.js';
+import { inheritedStateColumns, roots } from '../database/root-forms.js';
 import { actions } from '../database/schema/actions.js';
 import { equipment } from '../database/schema/equipment.js';
 import { users } from '../database/schema/organisations.js';
@@ -25,11 +26,10 @@ const rowNameColumns = {
 
 const formRowColumns = {
   id: submissions.id,
-  status: submissions.status,
+  ...inheritedStateColumns,
   progress: submissions.progress,
   checkCount: submissions.checkCount,
   passedCheckCount: submissions.passedCheckCount,
-  supersededById: submissions.supersededById,
   dueAt: submissions.dueAt,
   signedAt: submissions.signedAt,
   updatedAt: submissions.updatedAt,
@@ -92,6 +92,7 @@ export async function readFormPage(
     db
       .select(formRowColumns)
       .from(submissions)
+      .innerJoin(roots, eq(roots.id, submissions.rootSubmissionId))
       .innerJoin(templateVersions, isFormTemplate)
       .innerJoin(projects, eq(projects.id, submissions.projectId))
       .leftJoin(users, eq(users.id, submissions.assigneeId))

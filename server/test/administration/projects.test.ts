@@ -10,10 +10,12 @@ import {
   inviteAndSignIn,
   publishTemplate,
 } from '../support/test-organisation.js';
+import { TestProject } from '../support/test-project.js';
 import { startTestServer } from '../support/test-server.js';
 
 const server = await startTestServer();
-const { admin, lead, operator, groupId, templateId, createTeamProject } = await createTeam(server);
+const team = await createTeam(server);
+const { admin, lead, operator, groupId, templateId, createTeamProject } = team;
 const otherAdmin = await createOrganisation(server);
 
 const DUE_AT = '2099-06-01T08:00:00.000Z';
@@ -164,6 +166,32 @@ describe('equipment', () => {
     expect((await postAssignment(path, { equipmentId: id })).body.errors).toMatchObject([
       { field: 'equipmentId' },
     ]);
+  });
+});
+
+describe('an execution step whose form is corrected', () => {
+  async function createLinkedForm(settings: { requiresCountersign: boolean }) {
+    const template = buildTemplateContent(settings);
+    const project = await TestProject.create(team, { template });
+    const original = await project.signForm();
+    await project.addStep({ plannedAt: DUE_AT, linkedSubmissionId: original.id });
+    return { project, original, stepsPath: `/admin/projects/${project.id}/steps` };
+  }
+
+  it('finishes when the correction is countersigned in place of the original', async () => {
+    const { project, original, stepsPath } = await createLinkedForm({ requiresCountersign: true });
+
+    await project.countersignForm(await project.signCorrection(original, { seal: 'no' }));
+
+    expect(await listItems(stepsPath)).toMatchObject([{ state: 'finished' }]);
+  });
+
+  it('keeps its link to an original that was already signed', async () => {
+    const { project, original, stepsPath } = await createLinkedForm({ requiresCountersign: false });
+
+    await project.signCorrection(original, { seal: 'no' });
+
+    expect(await listItems(stepsPath)).toMatchObject([{ linkedSubmissionId: original.id }]);
   });
 });
 

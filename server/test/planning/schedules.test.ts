@@ -1,3 +1,4 @@
+import type { Project } from '@rondel/domain';
 import { buildTemplateContent } from '@rondel/domain/testing';
 import { eq } from 'drizzle-orm';
 import { describe, expect, it, onTestFinished } from 'vitest';
@@ -56,6 +57,7 @@ async function createSchedule(
     await admin.http.delete(path);
   });
   return {
+    project,
     path,
     listPath,
     updateSchedule: (update: Partial<ScheduleInput>) =>
@@ -72,6 +74,13 @@ async function createSchedule(
     countOccurrences: () =>
       server.db.$count(scheduleOccurrences, eq(scheduleOccurrences.scheduleId, id)),
   };
+}
+
+function removeEndDate(project: Project) {
+  return admin.http
+    .put(`/admin/projects/${project.id}`)
+    .send({ ...project, endDate: null })
+    .expect(200);
 }
 
 describe('the occurrence job', () => {
@@ -119,6 +128,29 @@ describe('the occurrence job', () => {
     await runJob('2099-06-05T12:00:00.000Z');
 
     expect(await listForms()).toHaveLength(2);
+  });
+
+  it("creates the next day's draft when the project is extended on its last day", async () => {
+    const { project, listForms } = await createSchedule({}, { endDate: '2099-06-01' });
+    await runJob('2099-06-01T12:00:00.000Z');
+
+    await removeEndDate(project);
+    await runJob('2099-06-01T12:01:00.000Z');
+
+    expect((await listForms()).at(-1)?.dueAt).toBe('2099-06-02T08:00:00.000Z');
+  });
+
+  it('creates no draft for the days on which an extended project had ended', async () => {
+    const { project, listForms } = await createSchedule({}, { endDate: '2099-06-01' });
+    await runJob('2099-06-04T12:00:00.000Z');
+
+    await removeEndDate(project);
+    await runJob('2099-06-04T12:01:00.000Z');
+
+    expect((await listForms()).map(form => form.dueAt)).toEqual([
+      '2099-06-01T08:00:00.000Z',
+      '2099-06-05T08:00:00.000Z',
+    ]);
   });
 
   it('uses the template version that is current when the draft is created', async () => {

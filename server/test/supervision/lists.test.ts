@@ -66,6 +66,18 @@ describe('GET /admin/forms', () => {
     expect(items).toMatchObject([{ id }]);
   });
 
+  it('does not match a reference by fewer than four characters', async () => {
+    // A reference has no O, I or L, so it never matches this name.
+    const project = await TestProject.create(team, {
+      template: buildTemplateContent({ name: 'Oil' }),
+    });
+    const { id } = await project.createDraft();
+
+    const { items } = await listForms(project, { search: formatReference(id).slice(0, 3) });
+
+    expect(items).toEqual([]);
+  });
+
   it("finds a form by its equipment's tag", async () => {
     const project = await TestProject.create(team);
     await project.createDraft({}, { equipmentId: await project.addEquipment('P-101') });
@@ -101,6 +113,15 @@ describe('GET /admin/forms', () => {
     });
 
     expect(items).toMatchObject([{ id: round.items[1]!.id, parentName: 'Weekly round' }]);
+  });
+
+  it('shows a nested form of an archived form as archived', async () => {
+    const project = await TestProject.create(team, { template: roundTemplate });
+    await project.archiveForm(await project.signRound([{ seal: 'yes' }]));
+
+    const { items } = await listForms(project, { templateId: team.templateId });
+
+    expect(items).toMatchObject([{ status: 'archived' }]);
   });
 
   it('lists only unsigned forms past their due time as overdue', async () => {

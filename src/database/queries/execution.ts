@@ -10,7 +10,7 @@ export interface TimelineEntry {
   linkedForm: SubmissionSummary | null;
 }
 
-/** Sorted by planned time. */
+/** Sorted by planned time, then by id: the server generates step ids in creation order. */
 export async function listTimelineEntries(
   db: Executor,
   projectId: string,
@@ -24,7 +24,7 @@ export async function listTimelineEntries(
   return steps
     .sort(
       (first, second) =>
-        first.plannedAt.localeCompare(second.plannedAt) || first.title.localeCompare(second.title),
+        first.plannedAt.localeCompare(second.plannedAt) || first.id.localeCompare(second.id),
     )
     .map(step => ({
       step,

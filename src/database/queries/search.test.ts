@@ -49,6 +49,15 @@ describe('searchLocalSubmissions', () => {
     ]);
   });
 
+  it('shows a nested form of an archived form as archived', async () => {
+    const submissions = [
+      buildSubmission({ status: 'archived' }),
+      buildSubmission({ id: REFERENCED_ID, parentSubmissionId: 'form', rootSubmissionId: 'form' }),
+    ];
+
+    expect(await searchRecords({ submissions }, '7K3Q')).toMatchObject([{ status: 'archived' }]);
+  });
+
   it.each(['7K3Q-90X1', '7k3q', '7k3q 9oxl'])('finds a form by the reference %s', async text => {
     const submissions = [buildSubmission({ id: REFERENCED_ID }), buildSubmission()];
 

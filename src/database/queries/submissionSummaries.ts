@@ -1,4 +1,4 @@
-import type { SubmissionSummary } from '@rondel/domain';
+import type { SubmissionStatus, SubmissionSummary } from '@rondel/domain';
 import { and, desc, eq, inArray, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 import type { Executor } from '../LocalDatabase';
@@ -11,6 +11,9 @@ export const EARLIEST_DUE_FIRST = [sql`${submissions.dueAt} nulls last`, ...NEWE
 const parents = alias(submissions, 'parents');
 const roots = alias(submissions, 'roots');
 const parentTemplates = alias(templates, 'parent_templates');
+
+/** Archiving marks only the top form. */
+const INHERITED_STATUS = sql<SubmissionStatus>`case when ${roots.status} = 'archived' then 'archived' else ${submissions.status} end`;
 
 interface SummarySelection {
   /** May refer to `submissions` only, like `order`. */
@@ -30,13 +33,12 @@ export function listSubmissionSummaries(
     .where(condition)
     .orderBy(...order, submissions.id)
     .limit(limit);
-  const { id, rootSubmissionId, status, progress, dueAt, signedBy, signedAt, updatedAt } =
-    submissions;
+  const { id, rootSubmissionId, progress, dueAt, signedBy, signedAt, updatedAt } = submissions;
   return db
     .select({
       id,
       rootSubmissionId,
-      status,
+      status: INHERITED_STATUS,
       progress,
       dueAt,
       signedBy,

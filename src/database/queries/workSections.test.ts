@@ -1,7 +1,13 @@
 import type { Submission } from '@rondel/domain';
 import { buildAction, buildSubmission, buildUser, TEST_TIME } from '@rondel/domain/testing';
 import { readFromRecords } from '../../../test/support/readFromRecords';
-import { buildProjectFormFilters, readReassignmentFilters, readWorkSections } from './workSections';
+import {
+  buildEquipmentFilters,
+  buildProjectFormFilters,
+  countWorkItems,
+  readReassignmentFilters,
+  readWorkSections,
+} from './workSections';
 
 function readProjectForms(submissions: Submission[]) {
   return readFromRecords({ submissions }, db =>
@@ -47,6 +53,32 @@ describe("a project's forms", () => {
       { items: [{ id: 'form' }] },
     ]);
   });
+});
+
+describe("an equipment item's forms", () => {
+  it.each([
+    ['draft', 1],
+    ['archived', 0],
+  ] as const)(
+    'counts the nested forms under a top form with status %s as %i',
+    async (status, expectedCount) => {
+      const submissions = [
+        buildSubmission({ status }),
+        buildSubmission({
+          id: 'child',
+          parentSubmissionId: 'form',
+          rootSubmissionId: 'form',
+          equipmentId: 'pump',
+        }),
+      ];
+
+      const formCount = await readFromRecords({ submissions }, db =>
+        countWorkItems(db, buildEquipmentFilters('pump')),
+      );
+
+      expect(formCount).toBe(expectedCount);
+    },
+  );
 });
 
 describe('work to reassign', () => {

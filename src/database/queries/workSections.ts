@@ -4,10 +4,10 @@ import {
   type SubmissionStatus,
   type SubmissionSummary,
 } from '@rondel/domain';
-import { and, eq, inArray, isNotNull, isNull, ne, not, or, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, isNull, not, or, type SQL } from 'drizzle-orm';
 import type { Executor } from '../LocalDatabase';
 import { actions, submissions } from '../recordTables';
-import { IS_OPEN_ACTION, IS_TOP_LEVEL, IS_TOP_LEVEL_DRAFT } from './conditions';
+import { IS_NOT_ARCHIVED, IS_OPEN_ACTION, IS_TOP_LEVEL, IS_TOP_LEVEL_DRAFT } from './conditions';
 import { listProjectMembers } from './people';
 import { inList } from './records';
 import { EARLIEST_DUE_FIRST, listSubmissionSummaries, NEWEST_FIRST } from './submissionSummaries';
@@ -118,7 +118,7 @@ export function buildEquipmentFilters(equipmentId: string): WorkFilter[] {
     {
       key: 'forms',
       table: submissions,
-      condition: and(eq(submissions.equipmentId, equipmentId), ne(submissions.status, 'archived')),
+      condition: and(eq(submissions.equipmentId, equipmentId), IS_NOT_ARCHIVED),
     },
   ];
 }
