@@ -1,7 +1,11 @@
 import { createRoot } from 'react-dom/client';
+import { enableScreens } from 'react-native-screens';
 import { App } from '@/App';
 import { browserAdapters } from './adapters/browserAdapters';
 import { Toolbar } from './toolbar/Toolbar';
+
+// Detaches inactive tabs, as phones do by default.
+enableScreens();
 
 createRoot(document.body.appendChild(document.createElement('div'))).render(
   <div className="preview">

@@ -43,6 +43,13 @@ body {
 .phone :is(input, textarea) {
   outline: none;
 }
+/* Yoga's defaults, which react-native-web applies to views only. */
+.phone svg {
+  flex-shrink: 0;
+}
+:where(.phone [dir='auto']) {
+  min-width: 0;
+}
 .date-time-picker {
   padding: 12px;
   font: inherit;

@@ -58,9 +58,9 @@ export async function runFormCommand(phone: Phone, name: string) {
   await phone.screen.getByRole('dialog').getByRole('button', { name, exact: true }).click();
 }
 
-export async function drawSignature(phone: Phone) {
+export async function drawSignature(phone: Phone, padLabel = 'Signature pad') {
   const { mouse } = phone.page;
-  const pad = phone.screen.getByRole('img', { name: 'Signature pad' });
+  const pad = phone.screen.getByRole('img', { name: padLabel });
   await pad.scrollIntoViewIfNeeded();
   const { x, y, width, height } = (await pad.boundingBox())!;
   await mouse.move(x + width * 0.15, y + height * 0.7);

@@ -10,6 +10,11 @@ export const textDrafts = sqliteTable('text_drafts', {
   photo: text({ mode: 'json' }).$type<Photo>(),
 });
 
+/** The resolved conflicts whose answers the user has compared. */
+export const reviewedConflicts = sqliteTable('reviewed_conflicts', {
+  auditEventId: text().primaryKey(),
+});
+
 /** Reminders given to the operating system. One that it no longer lists as scheduled has fired. */
 export const localReminders = sqliteTable('local_reminders', {
   id: text().primaryKey(),

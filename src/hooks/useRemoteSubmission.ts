@@ -3,6 +3,7 @@ import { MINUTE_MS, type RecordSet } from '@rondel/domain';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { isPermanentRefusal } from '@/services/api/apiErrors';
 import { useSession } from './useSession';
+import { useSyncStatus } from './useSync';
 
 /**
  * Fetches the whole tree of a form that is not on the phone, without storing it. The data is null
@@ -14,9 +15,11 @@ export function useRemoteSubmission<Selection = RecordSet | null>(
   select?: (records: RecordSet | null) => Selection,
 ): UseQueryResult<Selection> {
   const { client, syncStatus } = useSession();
+  const isOnline = useSyncStatus(status => status.isOnline);
   return useQuery({
     queryKey: ['remoteSubmission', submissionId],
-    enabled: isEnabled,
+    // Reconnecting enables the query again, which refetches a form that was not found offline.
+    enabled: query => isEnabled && (isOnline || !query.isFetched()),
     select,
     queryFn: async (): Promise<RecordSet | null> => {
       try {

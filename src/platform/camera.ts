@@ -21,7 +21,9 @@ export interface ViewfinderProps {
   onError: (error: Error) => void;
 }
 
-export type GalleryResult = { status: 'picked'; photos: CapturedPhoto[] } | { status: 'denied' };
+/** `failedCount` is the number of chosen files that could not be decoded. */
+export type GalleryResult =
+  { status: 'picked'; photos: CapturedPhoto[]; failedCount: number } | { status: 'denied' };
 
 export interface Camera {
   /** Prompts when the user has not decided yet, and returns whether access is granted. */

@@ -31,7 +31,7 @@ export class TestDevice {
   readonly camera: Camera = {
     requestPermission: async () => true,
     Viewfinder: () => null,
-    pickFromGallery: async () => ({ status: 'picked', photos: [CAPTURED_PHOTO] }),
+    pickFromGallery: async () => ({ status: 'picked', photos: [CAPTURED_PHOTO], failedCount: 0 }),
   };
   areNotificationsDenied = false;
   clockOffsetMs = 0;

@@ -2,6 +2,7 @@ import { MAX_PHOTO_BYTES, MAX_PHOTO_EDGE_PX } from '@rondel/domain';
 import { type ReactNode, useImperativeHandle } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import type { Camera, CapturedPhoto, GalleryResult, ViewfinderProps } from '@/platform/camera';
+import { prepareGalleryPhotos } from '@/platform/prepareGalleryPhotos';
 import { previewSettings } from '../previewSettings';
 
 const SCENE_URI = new URL('./cameraScene.svg', import.meta.url).href;
@@ -60,10 +61,8 @@ async function pickFromGallery(maxCount: number): Promise<GalleryResult> {
     return { status: 'denied' };
   }
   const files = (await chooseFiles()).slice(0, maxCount);
-  return {
-    status: 'picked',
-    photos: await Promise.all(files.map(file => compressImage(URL.createObjectURL(file)))),
-  };
+  const uris = files.map(file => URL.createObjectURL(file));
+  return prepareGalleryPhotos(uris, compressImage);
 }
 
 export const browserCamera: Camera = {

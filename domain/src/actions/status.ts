@@ -45,3 +45,8 @@ export function listAvailableStatuses(action: ActionItem, principal: Principal):
     canSetActionStatus(action, status, principal),
   );
 }
+
+/** Finishing an action takes a comment or a photo. Reopening it always takes a comment. */
+export function isCommentRequired(status: ActionStatus, hasPhoto: boolean): boolean {
+  return status === 'reopened' || (status === 'done' && !hasPhoto);
+}

@@ -121,5 +121,12 @@ export function ActionAssignment({ action }: { action: ActionItem }): ReactNode 
 
 const styles = StyleSheet.create({
   properties: { alignItems: 'stretch' },
-  property: { flexGrow: 1, flexShrink: 1, minWidth: '45%', gap: 0, paddingVertical: Spacing.sm },
+  property: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: '40%',
+    gap: 0,
+    paddingRight: Spacing.sm,
+    paddingVertical: Spacing.sm,
+  },
 });

@@ -49,7 +49,7 @@ function EmptyActionList({
     >
       <Button
         label={t('actions.showAll')}
-        variant="plain"
+
         onPress={() => updateFilters({ ...NO_ACTION_FILTERS, projectId: fixedProjectId })}
       />
     </EmptyState>

@@ -1,9 +1,12 @@
 import { type ActionItem, isActionOpen } from '@rondel/domain';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Spacing } from '@/constants/layout';
+import { useThread } from '@/hooks/useMessages';
+import { useUserNames } from '@/hooks/usePeople';
 import { useSyncState } from '@/hooks/useSync';
 import { useStackNavigation } from '@/navigation/Stack';
 import { AppText } from '../common/AppText';
@@ -15,6 +18,25 @@ import { ActionAssignment } from './ActionAssignment';
 import { ActionSourceCard } from './ActionSourceCard';
 import { ActionStepper } from './ActionStepper';
 import { ActionDueTag, ActionStatusTag } from './ActionTags';
+
+/** Repeats the lead's reason, which a long thread would push out of view. */
+function ReopenReason({ actionId }: { actionId: string }): ReactNode {
+  const { t } = useTranslation();
+  const getUserName = useUserNames();
+  const { query } = useThread({ targetType: 'action', targetId: actionId, fieldId: null });
+  const message = query.data?.items.filter(item => item.newStatus === 'reopened').at(-1)?.message;
+  return (
+    message && (
+      <Banner
+        tone="warning"
+        icon={RotateCcw}
+        title={t('actions.reopenedBy', { name: getUserName(message.authorId) })}
+      >
+        {message.text}
+      </Banner>
+    )
+  );
+}
 
 /** Everything above an action's messages. */
 export function ActionSummary({ action }: { action: ActionItem }): ReactNode {
@@ -41,6 +63,7 @@ export function ActionSummary({ action }: { action: ActionItem }): ReactNode {
         {action.title}
       </AppText>
       <ActionStepper status={action.status} />
+      {action.status === 'reopened' && <ReopenReason actionId={action.id} />}
       <ActionSourceCard action={action} />
       <ActionAssignment action={action} />
       <SectionHeader title={t('messages.title')} />

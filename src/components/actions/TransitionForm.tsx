@@ -1,12 +1,13 @@
-import { type ActionItem, MAX_TEXT_LENGTH } from '@rondel/domain';
+import { type ActionItem, isCommentRequired, MAX_TEXT_LENGTH } from '@rondel/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTransitionAction } from '@/hooks/useActionChanges';
-import { useRequiredText } from '@/hooks/useRequiredText';
+import { useTextValidation } from '@/hooks/useTextValidation';
 import { useTextDraft } from '@/hooks/useTextDraft';
 import { Button } from '../common/Button';
 import { TextField } from '../common/TextField';
 import { PhotoButtons } from '../media/PhotoButtons';
+import { useIsImportingPhoto } from '../media/usePhotoPicker';
 import { DraftPhoto } from '../messages/DraftPhoto';
 
 /** The statuses that need an explanation. */
@@ -22,8 +23,13 @@ interface TransitionFormProps {
 export function TransitionForm({ action, status, onSaved }: TransitionFormProps): ReactNode {
   const { t } = useTranslation();
   const draft = useTextDraft(`${status}:${action.id}`);
-  const comment = useRequiredText(draft.text, MAX_TEXT_LENGTH);
+  const comment = useTextValidation(
+    draft.text,
+    MAX_TEXT_LENGTH,
+    isCommentRequired(status, draft.photo !== null),
+  );
   const transition = useTransitionAction(action);
+  const isImportingPhoto = useIsImportingPhoto();
 
   function closeForm(): void {
     draft.clearDraft();
@@ -33,7 +39,7 @@ export function TransitionForm({ action, status, onSaved }: TransitionFormProps)
   function submitTransition(): void {
     if (comment.validateText()) {
       transition.mutate(
-        { status, comment: draft.text.trim(), photo: draft.photo },
+        { status, comment: draft.text.trim() || null, photo: draft.photo },
         { onSuccess: closeForm },
       );
     }
@@ -60,6 +66,7 @@ export function TransitionForm({ action, status, onSaved }: TransitionFormProps)
       )}
       <Button
         label={t(`actions.transitions.${status}.submit`)}
+        isDisabled={isImportingPhoto}
         isLoading={transition.isPending}
         onPress={submitTransition}
       />

@@ -69,7 +69,7 @@ export function NotificationCard({
           {!isRead && <View role="img" aria-label={t('alerts.unread')} style={styles.unreadDot} />}
         </Row>
         <AppText weight={isRead ? 'regular' : 'semibold'}>{title}</AppText>
-        <AppText variant="detail" color="mutedText">
+        <AppText variant="detail" color="mutedText" numberOfLines={2}>
           {details.filter(Boolean).join(' · ')}
         </AppText>
       </View>

@@ -5,6 +5,7 @@ import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { InlineError } from '../common/InlineError';
 import { Row } from '../common/Row';
+import { useBackButton } from '../overlay/useBackButton';
 import { CODE_LENGTH, CodeInput } from './CodeInput';
 import { StepIntroduction } from './StepIntroduction';
 
@@ -35,6 +36,7 @@ export function CodeStep({
   const remainingSeconds = useResendCountdown(sentAtMs);
   const signIn = useSignIn();
   const requestCode = useRequestCode();
+  useBackButton(onChangeEmail);
   const showFailure = (error: Error): void =>
     setErrorMessage(t(`auth.failures.${getSignInFailure(error)}`));
 

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, type StyleProp, View, type ViewStyle } from 'react-native';
 import { Radius, Spacing, TOUCH_TARGET_SIZE } from '@/constants/layout';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { createStyles } from '@/theme/createStyles';
 import { useTheme } from '@/theme/ThemeProvider';
 import { AppText, type TextColor } from './AppText';
@@ -37,6 +38,7 @@ export function Button({
 }: ButtonProps): ReactNode {
   const styles = useStyles();
   const color = useTheme().colors[LABEL_COLORS[variant]];
+  const hidesIcon = useIsCompactLayout() && variant === 'secondary';
   return (
     <Touchable
       aria-label={label}
@@ -49,13 +51,14 @@ export function Button({
         {isLoading ? (
           <ActivityIndicator aria-hidden color={color} />
         ) : (
-          Icon && <Icon size={18} color={color} />
+          Icon && !hidesIcon && <Icon size={18} color={color} />
         )}
         <AppText
           variant={variant === 'primary' ? 'cardTitle' : 'body'}
           weight="semibold"
           color={LABEL_COLORS[variant]}
           align="center"
+          maxFontSizeMultiplier={1.5}
           style={styles.label}
         >
           {label}

@@ -17,10 +17,10 @@ export function FigureStrip({ figures }: { figures: Figure[] }): ReactNode {
     <View style={styles.strip}>
       {figures.map(({ label, value, tone }, index) => (
         <View key={label} accessible style={[styles.figure, index > 0 && styles.divided]}>
-          <AppText variant="heading" tone={tone}>
+          <AppText variant="heading" tone={tone} maxFontSizeMultiplier={1.5}>
             {value}
           </AppText>
-          <AppText variant="detail" color="mutedText" align="center">
+          <AppText variant="detail" color="mutedText" align="center" maxFontSizeMultiplier={1.3}>
             {label}
           </AppText>
         </View>

@@ -33,7 +33,7 @@ export function ProgressBar({
           style={[styles.fill, percentage === 100 && styles.complete, { width: `${percentage}%` }]}
         />
       </View>
-      <AppText variant="detail" weight="semibold">
+      <AppText variant="detail" weight="semibold" maxFontSizeMultiplier={1.4}>
         {valueLabel}
       </AppText>
     </Row>

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ReactNode, Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Spacing } from '@/constants/layout';
 import { useSyncNow } from '@/hooks/useSync';
@@ -17,9 +17,11 @@ export function RecordList<Item>(
   const sync = useSyncNow();
   return (
     <FlashList
+      tabIndex={0}
       ItemSeparatorComponent={ItemSeparator}
       contentContainerStyle={{ padding: Spacing.lg, paddingBottom: insets.bottom + Spacing.lg }}
       keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={Keyboard.dismiss}
       maintainVisibleContentPosition={{ disabled: true }}
       refreshing={sync.isPending}
       onRefresh={() => sync.mutate()}

@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Spacing } from '@/constants/layout';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useTheme } from '@/theme/ThemeProvider';
 import { AppText } from './AppText';
 import { Card } from './Card';
@@ -30,13 +31,14 @@ export function RowCard({
   testID,
 }: RowCardProps): ReactNode {
   const { colors } = useTheme();
+  const isCompact = useIsCompactLayout();
   return (
     <Card testID={testID} onPress={onPress} style={styles.card}>
-      {leading}
+      {!isCompact && leading}
       <Row canWrap gap="xs" style={styles.content}>
         <View style={styles.text}>
           <AppText weight="semibold">{title}</AppText>
-          <AppText variant="detail" color="mutedText">
+          <AppText variant="detail" color="mutedText" numberOfLines={2}>
             {subtitle}
           </AppText>
         </View>

@@ -22,7 +22,7 @@ export function Screen({ header, footer, children }: ScreenProps): ReactNode {
       keyboardVerticalOffset={footer ? -insets.bottom : 0}
       style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}
     >
-      {header}
+      {header ?? <View style={{ height: insets.top }} />}
       <View style={styles.body}>{children}</View>
       {footer ? (
         <View style={[styles.footer, { paddingBottom: insets.bottom + Spacing.md }]}>{footer}</View>
@@ -37,6 +37,7 @@ export function ScrollBody({ children }: { children: ReactNode }): ReactNode {
   const insets = useSafeAreaInsets();
   return (
     <ScrollView
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.scrollContent, { paddingBottom: insets.bottom + Spacing.lg }]}
     >

@@ -43,7 +43,7 @@ export function SelectField({
       <Touchable
         aria-label={`${label}, ${valueLabel ?? placeholder}`}
         onPress={onPress}
-        style={styles.frame}
+        style={[styles.frame, Boolean(error) && styles.invalid]}
       >
         <AppText
           variant="cardTitle"
@@ -74,5 +74,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: Radius.input,
     backgroundColor: colors.inputFill,
   },
+  invalid: { borderColor: colors.tones.danger.solid },
   value: { flex: 1 },
 }));

@@ -14,9 +14,12 @@ export interface TagProps {
 }
 
 export function Tag({ label, tone = 'neutral', icon: Icon }: TagProps): ReactNode {
-  const { text, tint } = useTheme().colors.tones[tone];
+  const { colors } = useTheme();
+  const { text, tint } = colors.tones[tone];
+  // The neutral tint alone does not show on the screen's background.
+  const borderColor = tone === 'neutral' ? colors.border : tint;
   return (
-    <Row gap="xs" style={[styles.tag, { backgroundColor: tint }]}>
+    <Row gap="xs" style={[styles.tag, { backgroundColor: tint, borderColor }]}>
       {Icon && <Icon size={13} color={text} />}
       <AppText variant="tag" tone={tone} style={styles.label}>
         {label}
@@ -28,8 +31,9 @@ export function Tag({ label, tone = 'neutral', icon: Icon }: TagProps): ReactNod
 const styles = StyleSheet.create({
   tag: {
     maxWidth: '100%',
-    paddingHorizontal: Spacing.sm,
-    paddingVertical: Spacing.xs,
+    paddingHorizontal: Spacing.sm - 1,
+    paddingVertical: Spacing.xs - 1,
+    borderWidth: 1,
     borderRadius: Radius.tag,
   },
   label: { flexShrink: 1 },

@@ -8,6 +8,7 @@ import { usePrincipal } from '@/hooks/usePeople';
 import { useStackNavigation } from '@/navigation/Stack';
 import { Button } from '../common/Button';
 import { Row } from '../common/Row';
+import { useIsImportingPhoto } from '../media/usePhotoPicker';
 import { CountersignFooter } from './CountersignFooter';
 import { useFormContext } from './FormContext';
 import { FormMessagesButton } from './FormMessagesButton';
@@ -26,19 +27,21 @@ export function FormFooter({ details, answers, onSubmit }: FormFooterProps): Rea
   const { canEdit, isReadOnly, isRemote } = useFormContext();
   const navigation = useStackNavigation();
   const principal = usePrincipal();
+  const isImportingPhoto = useIsImportingPhoto();
 
   if (canEdit) {
     const isItem = siblings.length > 0;
     return (
       <Row canWrap>
-        <FormMessagesButton isCompact={isItem} />
+        <FormMessagesButton isCompact={isItem} style={styles.wide} />
         <Button
           label={t('forms.submit')}
           variant={isItem ? 'secondary' : 'primary'}
+          isDisabled={isImportingPhoto}
           onPress={onSubmit}
-          style={styles.wide}
+          style={styles.main}
         />
-        {isItem && <NextItemButton details={details} answers={answers} style={styles.wide} />}
+        {isItem && <NextItemButton details={details} answers={answers} style={styles.main} />}
       </Row>
     );
   }
@@ -61,4 +64,4 @@ export function FormFooter({ details, answers, onSubmit }: FormFooterProps): Rea
   );
 }
 
-const styles = StyleSheet.create({ wide: { flexGrow: 1 } });
+const styles = StyleSheet.create({ wide: { flexGrow: 1 }, main: { flexGrow: 8 } });

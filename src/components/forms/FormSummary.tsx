@@ -80,7 +80,7 @@ function StatusCard({ details }: SummaryProps): ReactNode {
 export function FormSummary({ details }: SummaryProps): ReactNode {
   const { submission, ancestors } = details;
   const { canEdit } = useFormContext();
-  const { hasUnreviewedConflict } = useUnreviewedConflicts(details);
+  const { hasUnreviewedConflict, isLoading } = useUnreviewedConflicts(details);
   const inheritsEquipment =
     submission.itemKey === '' &&
     submission.equipmentId === null &&
@@ -97,7 +97,7 @@ export function FormSummary({ details }: SummaryProps): ReactNode {
       )}
       <StatusBanners details={details} />
       <ExcludedAnswersBanner details={details} />
-      {!hasUnreviewedConflict && <ConflictBanner details={details} />}
+      {!isLoading && !hasUnreviewedConflict && <ConflictBanner details={details} />}
       {!inheritsEquipment && <FormEquipment equipmentId={submission.equipmentId} />}
     </View>
   );

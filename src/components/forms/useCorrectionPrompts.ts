@@ -32,6 +32,7 @@ export function useCorrectionPrompts({
   const root = ancestors[0] ?? submission;
   const signerName = useUserNames()(root.signedBy);
   const path = [...ancestors, submission];
+  const draftKey = `correction:${root.id}`;
   const label = t('forms.correction.reasonLabel');
 
   return {
@@ -44,6 +45,7 @@ export function useCorrectionPrompts({
 
     correctForm: async (excludedAnswers = []) => {
       await askText({
+        draftKey,
         title: t('forms.correction.start'),
         message: t('forms.correction.startMessage'),
         label,
@@ -55,6 +57,7 @@ export function useCorrectionPrompts({
 
     requestCorrection: async () => {
       const isRequested = await askText({
+        draftKey,
         title: t('forms.correction.request'),
         message: t('forms.correction.requestMessage', { name: signerName }),
         label,

@@ -105,6 +105,7 @@ export function useFormCommands(details: FormDetails): Command[] {
       isAvailable: isRemovable && isLead && !isDiscardable,
       run: () =>
         askText({
+          draftKey: `archive:${submission.id}`,
           title: archiveLabel,
           message: t('forms.archive.message'),
           label: t('forms.archive.reasonLabel'),

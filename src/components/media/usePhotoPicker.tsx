@@ -1,4 +1,5 @@
 import type { Photo } from '@rondel/domain';
+import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAdapters } from '@/hooks/useAdapters';
@@ -7,6 +8,8 @@ import type { CapturedPhoto } from '@/platform/camera';
 import { logError } from '@/utils/logError';
 import { useOverlays } from '../overlay/OverlayContext';
 import { PhotoCapture } from './PhotoCapture';
+
+const IMPORT_MUTATION_KEY = ['photoImport'];
 
 export type PhotoSource = 'camera' | 'gallery';
 
@@ -19,13 +22,17 @@ export interface PhotoPicker {
   isImporting: boolean;
 }
 
+/** True while any picker has a photo on its way. Submitting meanwhile would leave that photo out. */
+export function useIsImportingPhoto(): boolean {
+  return useIsMutating({ mutationKey: IMPORT_MUTATION_KEY }) > 0;
+}
+
 export function usePhotoPicker(): PhotoPicker {
   const { t } = useTranslation();
   const { camera } = useAdapters();
   const media = useMediaWriter();
   const { showOverlay, showToast } = useOverlays();
   const [deniedSource, setDeniedSource] = useState<PhotoSource | null>(null);
-  const [isImporting, setIsImporting] = useState(false);
 
   async function openCamera(): Promise<CapturedPhoto[]> {
     if (!(await camera.requestPermission())) {
@@ -46,13 +53,15 @@ export function usePhotoPicker(): PhotoPicker {
       setDeniedSource('gallery');
       return [];
     }
+    if (result.failedCount > 0) {
+      showToast({ tone: 'danger', message: t('media.unreadable', { count: result.failedCount }) });
+    }
     return result.photos;
   }
 
   async function importPhotos(choosePhotos: () => Promise<CapturedPhoto[]>): Promise<Photo[]> {
     const photos: Photo[] = [];
     setDeniedSource(null);
-    setIsImporting(true);
     try {
       for (const capturedPhoto of await choosePhotos()) {
         photos.push(await media.savePhoto(capturedPhoto));
@@ -61,14 +70,15 @@ export function usePhotoPicker(): PhotoPicker {
       logError(error);
       showToast({ tone: 'danger', message: t('media.importFailed') });
     }
-    setIsImporting(false);
     return photos;
   }
 
+  const photoImport = useMutation({ mutationKey: IMPORT_MUTATION_KEY, mutationFn: importPhotos });
+
   return {
-    takePhoto: () => importPhotos(openCamera),
-    pickFromGallery: maxCount => importPhotos(() => openGallery(maxCount)),
+    takePhoto: () => photoImport.mutateAsync(openCamera),
+    pickFromGallery: maxCount => photoImport.mutateAsync(() => openGallery(maxCount)),
     deniedSource,
-    isImporting,
+    isImporting: photoImport.isPending,
   };
 }

@@ -24,6 +24,8 @@ import { MediaImage } from '../media/MediaImage';
 import { usePhotoViewer } from '../media/usePhotoViewer';
 
 const PHOTO_WIDTH = 200;
+/** A taller photo is cropped. */
+const MIN_PHOTO_ASPECT_RATIO = 3 / 4;
 
 export function MessageBubble({ item }: { item: ThreadItem }): ReactNode {
   const styles = useStyles();
@@ -76,7 +78,13 @@ export function MessageBubble({ item }: { item: ThreadItem }): ReactNode {
           aria-label={t('messages.openPhoto')}
           onPress={() => openViewer({ photos: [photo], initialIndex: 0 })}
         >
-          <MediaImage photo={photo} style={styles.photo} />
+          <MediaImage
+            photo={photo}
+            style={[
+              styles.photo,
+              { aspectRatio: Math.max(MIN_PHOTO_ASPECT_RATIO, photo.width / photo.height) },
+            ]}
+          />
         </Touchable>
       )}
       {isMine && !item.isRejected && (
@@ -128,6 +136,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  photo: { width: PHOTO_WIDTH, aspectRatio: 4 / 3, borderRadius: Radius.dialog },
+  photo: { width: PHOTO_WIDTH, borderRadius: Radius.dialog },
   rejection: { alignSelf: 'stretch' },
 }));

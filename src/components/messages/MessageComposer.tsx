@@ -101,7 +101,7 @@ export function MessageComposer({ projectId, target, onSend }: MessageComposerPr
             aria-label={t('messages.write')}
             placeholder={t('messages.write')}
             placeholderTextColor={colors.mutedText}
-            maxFontSizeMultiplier={2}
+            maxFontSizeMultiplier={1.5}
             numberOfLines={draft.text === '' ? 1 : undefined}
             value={draft.text}
             onChangeText={typedText => draft.updateDraft({ text: typedText })}

@@ -1,6 +1,7 @@
 import { normalizeSearchText } from '@rondel/domain';
 import { FlashList } from '@shopify/flash-list';
-import Check from 'lucide-react-native/icons/check';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -27,6 +28,15 @@ interface OptionListProps<Value> {
   onSelect: (value: Value) => void;
 }
 
+function RadioIcon({ isChecked }: { isChecked: boolean }): ReactNode {
+  const { colors } = useTheme();
+  return isChecked ? (
+    <CircleCheck size={26} color={colors.onPrimary} fill={colors.primary} />
+  ) : (
+    <Circle size={26} strokeWidth={1.5} color={colors.strongBorder} />
+  );
+}
+
 export function OptionList<Value extends string | null>({
   options,
   selectedValue,
@@ -34,7 +44,6 @@ export function OptionList<Value extends string | null>({
   onSelect,
 }: OptionListProps<Value>): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const [searchText, setSearchText] = useState('');
 
@@ -47,7 +56,7 @@ export function OptionList<Value extends string | null>({
       title={label}
       subtitle={description}
       leading={leading}
-      trailing={value === selectedValue && <Check size={20} color={colors.text} />}
+      trailing={selectedValue !== undefined && <RadioIcon isChecked={value === selectedValue} />}
       onPress={() => onSelect(value)}
       {...(selectedValue !== undefined && {
         role: 'radio',

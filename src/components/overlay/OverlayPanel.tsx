@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Duration, Radius, Spacing } from '@/constants/layout';
+import { Duration, Radius, Spacing, TOUCH_TARGET_SIZE } from '@/constants/layout';
 import { createStyles } from '@/theme/createStyles';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
@@ -62,7 +62,9 @@ export function OverlayPanel({
             <AppText role="heading" variant="header" style={styles.title}>
               {title}
             </AppText>
-            <IconButton icon={X} accessibilityLabel={t('common.close')} onPress={onDismiss} />
+            {!isDialog && (
+              <IconButton icon={X} accessibilityLabel={t('common.close')} onPress={onDismiss} />
+            )}
           </Row>
           {presentation === 'list' ? (
             children
@@ -101,6 +103,7 @@ const useStyles = createStyles(({ colors }) => ({
   },
   tall: { flex: 1 },
   titleRow: {
+    minHeight: TOUCH_TARGET_SIZE,
     paddingLeft: Spacing.lg,
     paddingRight: Spacing.md,
     paddingTop: Spacing.md,

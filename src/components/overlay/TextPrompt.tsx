@@ -1,12 +1,15 @@
 import { MAX_TEXT_LENGTH } from '@rondel/domain';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useLocalMutation } from '@/hooks/useLocalMutation';
-import { useRequiredText } from '@/hooks/useRequiredText';
+import { useTextValidation } from '@/hooks/useTextValidation';
+import { useTextDraft } from '@/hooks/useTextDraft';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { TextField } from '../common/TextField';
 
 export interface TextPromptProps {
+  /** Text typed into a dismissed prompt returns in the next prompt with this key. */
+  draftKey: string;
   message?: string;
   label: string;
   submitLabel: string;
@@ -17,19 +20,25 @@ export interface TextPromptProps {
 
 /** Asks for a required text, such as a reason. */
 export function TextPrompt({
+  draftKey,
   message,
   label,
   submitLabel,
   saveText,
   onSaved,
 }: TextPromptProps): ReactNode {
-  const [text, setText] = useState('');
-  const { error, validateText } = useRequiredText(text, MAX_TEXT_LENGTH);
+  const { text, updateDraft, clearDraft } = useTextDraft(draftKey);
+  const { error, validateText } = useTextValidation(text, MAX_TEXT_LENGTH);
   const save = useLocalMutation(saveText);
+
+  function closePrompt(): void {
+    clearDraft();
+    onSaved();
+  }
 
   function submitText(): void {
     if (validateText()) {
-      save.mutate(text.trim(), { onSuccess: onSaved });
+      save.mutate(text.trim(), { onSuccess: closePrompt });
     }
   }
 
@@ -39,7 +48,7 @@ export function TextPrompt({
       <TextField
         label={label}
         value={text}
-        onChangeText={setText}
+        onChangeText={typedText => updateDraft({ text: typedText })}
         error={error}
         multiline
         autoFocus

@@ -134,6 +134,11 @@ const useStyles = createStyles(({ colors }) => ({
   dot: { width: 12, height: 12, borderRadius: Radius.pill },
   line: { flex: 1, width: 2, backgroundColor: colors.border },
   card: { flex: 1, paddingHorizontal: 14, paddingVertical: Spacing.md },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
-  link: { marginBottom: -Spacing.md, borderTopWidth: 1, borderTopColor: colors.border },
+  title: { flexShrink: 1 },
+  link: {
+    marginBottom: -Spacing.sm,
+    paddingTop: Spacing.xs,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
 }));

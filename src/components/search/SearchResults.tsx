@@ -5,7 +5,7 @@ import SearchIcon from 'lucide-react-native/icons/search';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Keyboard, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Spacing } from '@/constants/layout';
 import { type Search, useSearch } from '@/hooks/useSearch';
 import { useTheme } from '@/theme/ThemeProvider';
@@ -97,7 +97,7 @@ export function SearchResults({ text, projectId }: SearchResultsProps): ReactNod
             />
           )}
           onEndReached={search.showMore}
-          onScrollBeginDrag={Keyboard.dismiss}
+
           ListHeaderComponent={<ResultsHeader search={search} />}
           ListEmptyComponent={<NoResults search={search} />}
           ListFooterComponent={search.historyStatus === 'searching' ? HistoryProgress : null}

@@ -48,6 +48,7 @@ export function SigningConfirmation({ header, subject }: SigningConfirmationProp
               label={t('signing.viewForm')}
               variant="secondary"
               onPress={() => navigation.goBack()}
+              style={styles.button}
             />
           )}
           <Button
@@ -80,4 +81,4 @@ export function SigningConfirmation({ header, subject }: SigningConfirmationProp
   );
 }
 
-const styles = StyleSheet.create({ wide: { flexGrow: 1 } });
+const styles = StyleSheet.create({ button: { flexGrow: 1 }, wide: { flexGrow: 4 } });

@@ -70,17 +70,18 @@ export function SigningStep({ header, subject, onSigned }: SigningStepProps): Re
       }
     >
       <ScrollBody>
-        <SigningSummary subject={subject} />
-        <SignatureCapture
-          title={t('signing.yourSignature')}
-          pad={pad}
-          name={user.displayName}
-          detail={t(`common.roles.${user.role}`)}
-          time={formatDateTime(now)}
-        />
-        <Banner tone="info" icon={Lock}>
-          {t(`signing.notices.${getNoticeKind(subject)}`)}
-        </Banner>
+        <SigningSummary subject={subject}>
+          <SignatureCapture
+            title={t('signing.yourSignature')}
+            pad={pad}
+            name={user.displayName}
+            detail={t(`common.roles.${user.role}`)}
+            time={formatDateTime(now)}
+          />
+          <Banner tone="info" icon={Lock}>
+            {t(`signing.notices.${getNoticeKind(subject)}`)}
+          </Banner>
+        </SigningSummary>
       </ScrollBody>
     </Screen>
   );

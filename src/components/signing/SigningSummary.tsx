@@ -108,13 +108,17 @@ function PlannedActions({ actions }: { actions: ActionItem[] }): ReactNode {
   );
 }
 
-/** What the signature covers, and what it will cause. */
-export function SigningSummary({ subject }: SubjectProps): ReactNode {
+/** What the signature covers and causes, around the pad in `children`. The list of items can be long, so it comes last. */
+export function SigningSummary({
+  subject,
+  children,
+}: SubjectProps & { children: ReactNode }): ReactNode {
   return (
     <>
       <AnswerFigures subject={subject} />
-      {subject.mode === 'sign_items' && <ItemList subject={subject} />}
       {subject.plannedActions.length > 0 && <PlannedActions actions={subject.plannedActions} />}
+      {children}
+      {subject.mode === 'sign_items' && <ItemList subject={subject} />}
     </>
   );
 }

@@ -5,6 +5,10 @@ CREATE TABLE `local_reminders` (
 	`fires_at` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `reviewed_conflicts` (
+	`audit_event_id` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `text_drafts` (
 	`key` text PRIMARY KEY NOT NULL,
 	`text` text NOT NULL,

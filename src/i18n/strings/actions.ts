@@ -46,6 +46,7 @@ export const en = {
   markDone: 'Mark done',
   verify: 'Verify and close',
   reopen: 'Reopen',
+  reopenedBy: 'Reopened by {{name}}',
   awaitingVerification: 'A team lead will verify this work.',
   bystanderNotice: 'Only the assignee or a team lead can update this action.',
   transitions: {
@@ -117,6 +118,7 @@ export const fr: typeof en = {
   markDone: 'Terminer',
   verify: 'Vérifier et clore',
   reopen: 'Rouvrir',
+  reopenedBy: 'Rouverte par {{name}}',
   awaitingVerification: 'Un chef d’équipe va vérifier ce travail.',
   bystanderNotice: 'Seul le responsable ou un chef d’équipe peut faire avancer cette action.',
   transitions: {

@@ -119,7 +119,7 @@ export const fr: typeof en = {
   incompleteTitle_one: '{{count}} champ à compléter',
   incompleteTitle_other: '{{count}} champs à compléter',
   awaitingCountersignature:
-    'Les réponses sont verrouillées et attendent la contre-signature d’un chef d’équipe.',
+    'Les réponses sont verrouillées et attendent la contresignature d’un chef d’équipe.',
   remoteNotice:
     'Ce formulaire n’est pas stocké sur votre téléphone. Il est affiché depuis le serveur.',
   rejectedChange: 'Une modification de ce formulaire a été refusée. Voir ce qui s’est passé.',

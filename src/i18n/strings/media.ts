@@ -7,6 +7,8 @@ export const en = {
   limitReached_one: 'One photo at most. Remove it to add another.',
   limitReached_other: '{{count}} photos at most. Remove one to add another.',
   importFailed: 'A photo could not be added. Try another one, or free some storage.',
+  unreadable_one: '{{count}} photo could not be read and was left out.',
+  unreadable_other: '{{count}} photos could not be read and were left out.',
   placeholders: {
     uploading: 'Still uploading',
     offline: 'Shown when online',
@@ -69,6 +71,8 @@ export const fr: typeof en = {
   limitReached_one: 'Une photo au maximum. Retirez-la pour en ajouter une autre.',
   limitReached_other: '{{count}} photos au maximum. Retirez-en une pour en ajouter une autre.',
   importFailed: 'Une photo n’a pas pu être ajoutée. Essayez-en une autre ou libérez de l’espace.',
+  unreadable_one: '{{count}} photo illisible n’a pas été ajoutée.',
+  unreadable_other: '{{count}} photos illisibles n’ont pas été ajoutées.',
   placeholders: {
     uploading: 'Envoi en cours',
     offline: 'Visible en ligne',

@@ -12,7 +12,7 @@ export const en = {
 };
 
 export const fr: typeof en = {
-  field: 'Nom, référence ou équipement',
+  field: 'Nom, référence, équipement',
   inProject: 'Rechercher dans ce projet',
   recent: 'Formulaires récents',
   results: 'Résultats',

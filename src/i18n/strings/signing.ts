@@ -60,7 +60,7 @@ export const fr: typeof en = {
     locks: 'La signature verrouille les réponses.',
     thenCountersigned:
       'La signature verrouille les réponses. Un chef d’équipe contresigne ensuite.',
-    countersign: 'Votre contre-signature confirme que vous avez relu les réponses.',
+    countersign: 'Votre contresignature confirme que vous avez relu les réponses.',
   },
   submit: {
     sign: 'Signer et soumettre',

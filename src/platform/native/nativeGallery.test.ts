@@ -1,8 +1,9 @@
 import { type ImagePickerResponse, launchImageLibrary } from 'react-native-image-picker';
 import { pickFromGallery } from './nativeGallery';
+import { preparePhoto } from './preparePhoto';
 
 jest.mock('react-native-image-picker', () => ({ launchImageLibrary: jest.fn() }));
-jest.mock('./preparePhoto', () => ({ preparePhoto: async (uri: string) => ({ uri }) }));
+jest.mock('./preparePhoto', () => ({ preparePhoto: jest.fn(async (uri: string) => ({ uri })) }));
 
 function stubPicker(response: ImagePickerResponse) {
   jest.mocked(launchImageLibrary).mockResolvedValue(response);
@@ -11,13 +12,20 @@ function stubPicker(response: ImagePickerResponse) {
 it('returns no photos when the user cancels', async () => {
   stubPicker({ didCancel: true });
 
-  expect(await pickFromGallery(10)).toEqual({ status: 'picked', photos: [] });
+  expect(await pickFromGallery(10)).toEqual({ status: 'picked', photos: [], failedCount: 0 });
 });
 
 it('keeps to maxCount when the picker ignores the limit', async () => {
   stubPicker({ assets: [{ uri: 'first' }, { uri: 'second' }] });
 
-  expect(await pickFromGallery(1)).toEqual({ status: 'picked', photos: [{ uri: 'first' }] });
+  expect(await pickFromGallery(1)).toMatchObject({ photos: [{ uri: 'first' }] });
+});
+
+it('keeps the other photos when one cannot be decoded', async () => {
+  stubPicker({ assets: [{ uri: 'corrupt' }, { uri: 'second' }] });
+  jest.mocked(preparePhoto).mockRejectedValueOnce(new Error('Simulated decoding failure'));
+
+  expect(await pickFromGallery(10)).toMatchObject({ photos: [{ uri: 'second' }], failedCount: 1 });
 });
 
 it('reports denied access', async () => {

@@ -1,6 +1,7 @@
 import { MAX_PHOTO_EDGE_PX } from '@rondel/domain';
 import { launchImageLibrary } from 'react-native-image-picker';
-import type { CapturedPhoto, GalleryResult } from '../camera';
+import type { GalleryResult } from '../camera';
+import { prepareGalleryPhotos } from '../prepareGalleryPhotos';
 import { preparePhoto } from './preparePhoto';
 
 export async function pickFromGallery(maxCount: number): Promise<GalleryResult> {
@@ -22,10 +23,7 @@ export async function pickFromGallery(maxCount: number): Promise<GalleryResult> 
   if (errorCode) {
     throw new Error(`Gallery picker failed: errorCode=${errorCode}, errorMessage=${errorMessage}`);
   }
-  const photos: CapturedPhoto[] = [];
-  // Android's fallback picker ignores `selectionLimit`. One photo is decoded at a time, to bound memory.
-  for (const uri of assets.slice(0, maxCount).flatMap(asset => asset.uri ?? [])) {
-    photos.push(await preparePhoto(uri));
-  }
-  return { status: 'picked', photos };
+  // Android's fallback picker ignores `selectionLimit`.
+  const uris = assets.slice(0, maxCount).flatMap(asset => asset.uri ?? []);
+  return prepareGalleryPhotos(uris, preparePhoto);
 }

@@ -1,13 +1,10 @@
 import { type ActionItem, buildActionTarget } from '@rondel/domain';
 import { buildAction } from '@rondel/domain/testing';
-import { configure, render, screen } from '@testing-library/react-native';
+import { render, screen, waitFor } from '@testing-library/react-native';
 import { App } from '@/App';
 import { createTeam } from '../../../test/support/createTeam';
-// Configures the query cache's timers and notifications for Jest.
-import '../../../test/support/renderApp';
+import { pressText } from '../../../test/support/formScreen';
 import type { TestPhone } from '../../../test/support/TestPhone';
-
-configure({ asyncUtilTimeout: 15_000 });
 
 /** Starts the app as a press on a system alert about `action` does. */
 function launchFromAlert(phone: TestPhone, action: ActionItem) {
@@ -49,6 +46,31 @@ describe('ActionScreen', () => {
 
     await screen.findByText('Only the assignee or a team lead can update this action.');
     expect(screen.queryByText('Mark done')).toBeNull();
+  });
+
+  it('cannot be sent for verification while its photo is being saved', async () => {
+    const { team, action } = await openColleaguePhone();
+    const phone = await team.openPhone(team.operator);
+    jest.spyOn(phone.fileStore, 'importFile').mockReturnValue(new Promise(jest.fn()));
+    launchFromAlert(phone, action);
+
+    await pressText('Mark done');
+    await pressText('Gallery');
+
+    await waitFor(() => expect(screen.getByLabelText('Send for verification')).toBeDisabled());
+  });
+
+  it('is marked done with a photo alone', async () => {
+    const { team, action } = await openColleaguePhone();
+    launchFromAlert(await team.openPhone(team.operator), action);
+
+    await pressText('Mark done');
+    await pressText('Gallery');
+    await screen.findByLabelText('Remove the photo');
+    await waitFor(() => expect(screen.getByLabelText('Send for verification')).toBeEnabled());
+    await pressText('Send for verification');
+
+    expect(await screen.findByText('A team lead will verify this work.')).toBeOnTheScreen();
   });
 
   it('keeps a rejected message in the thread', async () => {

@@ -20,7 +20,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useNow } from '@/hooks/useNow';
 import { useCurrentUser, useProjectMembers } from '@/hooks/usePeople';
 import { useRecord } from '@/hooks/useRecord';
-import { useRequiredText } from '@/hooks/useRequiredText';
+import { useTextValidation } from '@/hooks/useTextValidation';
 import { useTextDraft } from '@/hooks/useTextDraft';
 import type { ScreenProps } from '@/navigation/types';
 
@@ -41,7 +41,7 @@ export function NewActionScreen({ route, navigation }: ScreenProps<'NewAction'>)
   const create = useCreateAction(projectId);
 
   const draft = useTextDraft(`action:${sourceSubmissionId ?? projectId}:${sourceFieldId ?? ''}`);
-  const title = useRequiredText(draft.text, MAX_NAME_LENGTH);
+  const title = useTextValidation(draft.text, MAX_NAME_LENGTH);
   const [assigneeId, setAssigneeId] = useState(hasLeadRights(user.role) ? user.id : null);
   const [equipmentId, setEquipmentId] = useState(route.params.equipmentId ?? null);
   const [dueAt, setDueAt] = useState(() =>

@@ -1,6 +1,6 @@
 import { formatReference } from '@rondel/domain';
 import { buildField, buildRule, buildSubmission } from '@rondel/domain/testing';
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import {
   createDraft,
@@ -59,6 +59,37 @@ describe('an operator', () => {
     await pressText(`Correction of ${formatReference(form.id)}`);
 
     expect(await screen.findByText('Correction in progress')).toBeOnTheScreen();
+  });
+
+  it('gets back the reason that they typed into a dismissed prompt', async () => {
+    const { phone, form } = await createSignedForm();
+    await renderForm(phone, form.id);
+    await runFormCommand('Correct this form');
+    await typeAnswer('What needs correcting?', 'Wrong pump');
+
+    await pressLabel('Close');
+    await runFormCommand('Correct this form');
+
+    expect(await screen.findByDisplayValue('Wrong pump')).toBeOnTheScreen();
+  });
+
+  it('finds a reviewed conflict in the scrolling list, not pinned, after a restart', async () => {
+    const { team, phone, form } = await createDraft();
+    await phone.syncNow();
+    const colleaguePhone = await team.openPhone(team.colleague);
+    await phone.saveAnswers(form, { seal: 'yes' });
+    await colleaguePhone.saveAnswers(form, { seal: 'no' });
+    await syncPhones(colleaguePhone, phone);
+    await renderForm(phone, form.id);
+    await pressText('Conflict resolved');
+    await pressText('Done');
+
+    screen.unmount();
+    await phone.restartApp();
+    await renderForm(phone, form.id);
+
+    const list = within(screen.getByTestId('form-fields'));
+    expect(await list.findByText('Conflict resolved')).toBeOnTheScreen();
   });
 
   it('gets a correction prefilled with the answer that a signature left out', async () => {

@@ -1,5 +1,5 @@
 import type { ActionItem, ActionStatus, ChangePayloads } from '../../index.ts';
-import { buildAction } from '../../testing/index.ts';
+import { buildAction, buildPhoto } from '../../testing/index.ts';
 import {
   API_KEY,
   buildInput,
@@ -76,6 +76,14 @@ describe('action.transition', () => {
     const transition = buildTransition(nextStatus, { comment: ' ' });
 
     expect(createProject({ status }).applyChanges(LEAD, transition)).toBe('reason_required');
+  });
+
+  it('accepts a photo without a comment for a done action', () => {
+    const transition = buildTransition('done', { comment: null, photo: buildPhoto('seal') });
+
+    expect(createProject({ status: 'in_progress' }).applyChanges(OPERATOR, transition)).toBe(
+      'applied',
+    );
   });
 
   it('does not verify work that the lead has not seen', () => {

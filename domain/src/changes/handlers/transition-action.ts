@@ -1,4 +1,4 @@
-import { canSetActionStatus, isValidTransition } from '../../actions/status.ts';
+import { canSetActionStatus, isCommentRequired, isValidTransition } from '../../actions/status.ts';
 import { isBlank } from '../../forms/answers.ts';
 import type { ActionItem, ActionStatus } from '../../records/action.ts';
 import { getLaterInstant } from '../../time.ts';
@@ -28,7 +28,7 @@ function isActorAllowed(
 
 function checkTransition(
   action: ActionItem,
-  { status, comment, doneChangeId }: ChangePayloads['action.transition'],
+  { status, comment, photo, doneChangeId }: ChangePayloads['action.transition'],
 ): void {
   if (!isValidTransition(action.status, status)) {
     throw new ChangeRejection('invalid_transition');
@@ -36,7 +36,7 @@ function checkTransition(
   if (status === 'verified' && doneChangeId !== action.doneChangeId) {
     throw new ChangeRejection('action_changed');
   }
-  if ((status === 'done' || status === 'reopened') && isBlank(comment)) {
+  if (isCommentRequired(status, photo !== null) && isBlank(comment)) {
     throw new ChangeRejection('reason_required');
   }
 }

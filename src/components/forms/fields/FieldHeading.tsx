@@ -6,6 +6,7 @@ import MessageSquare from 'lucide-react-native/icons/message-square';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useMessageCounts } from '@/hooks/useMessages';
 import { useStackNavigation } from '@/navigation/Stack';
 import { AppText } from '../../common/AppText';
@@ -25,6 +26,13 @@ function FieldButtons({ field, value }: AnswerProps): ReactNode {
   const { askConfirmation } = usePrompts();
   const openMenu = useCommandMenu();
   const messageCount = useMessageCounts(submissionId).countsByFieldId[field.id] ?? 0;
+  const isCompact = useIsCompactLayout();
+  // Without its own button, the thread opens from the menu.
+  const hasMessageButton = messageCount > 0 || isReadOnly || (canEdit && !isCompact);
+
+  function openMessages(): void {
+    navigation.push('Messages', { targetType: 'field', targetId: submissionId, fieldId: field.id });
+  }
 
   async function clearAnswer(): Promise<void> {
     const hasMedia = isSignatureAnswer(value) || getPhotos(value).length > 0;
@@ -40,6 +48,12 @@ function FieldButtons({ field, value }: AnswerProps): ReactNode {
   }
 
   const commands: Command[] = [
+    {
+      label: t('messages.write'),
+      icon: MessageSquare,
+      isAvailable: !hasMessageButton,
+      run: openMessages,
+    },
     {
       label: t('fields.raiseAction'),
       icon: Flag,
@@ -61,19 +75,15 @@ function FieldButtons({ field, value }: AnswerProps): ReactNode {
 
   return (
     <View style={styles.buttons}>
-      <IconButton
-        icon={MessageSquare}
-        variant="plain"
-        accessibilityLabel={t('fields.messages', { label: field.label, count: messageCount })}
-        badgeCount={messageCount}
-        onPress={() =>
-          navigation.push('Messages', {
-            targetType: 'field',
-            targetId: submissionId,
-            fieldId: field.id,
-          })
-        }
-      />
+      {hasMessageButton && (
+        <IconButton
+          icon={MessageSquare}
+          variant="plain"
+          accessibilityLabel={t('fields.messages', { label: field.label, count: messageCount })}
+          badgeCount={messageCount}
+          onPress={openMessages}
+        />
+      )}
       {!isReadOnly && (
         <IconButton
           icon={EllipsisVertical}

@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Radius, Spacing } from '@/constants/layout';
 import { useEquipment } from '@/hooks/useEquipment';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useUserNames } from '@/hooks/usePeople';
 import { createStyles } from '@/theme/createStyles';
 import { useTheme } from '@/theme/ThemeProvider';
@@ -51,6 +52,7 @@ function useStatusText({ item, content }: NestedFormRowProps): string {
 export function NestedFormRow(props: NestedFormRowProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
+  const isCompact = useIsCompactLayout();
   const { title, item, onPress } = props;
   const equipment = useEquipment(item?.equipmentId ?? null).data;
   const statusText = useStatusText(props);
@@ -58,7 +60,7 @@ export function NestedFormRow(props: NestedFormRowProps): ReactNode {
 
   return (
     <Touchable testID="nested-form" onPress={onPress} style={styles.row}>
-      <IconTile icon={Layers} tone={tone} />
+      {!isCompact && <IconTile icon={Layers} tone={tone} />}
       <Row gap="xs" isSpread canWrap style={styles.content}>
         <View style={styles.text}>
           <AppText weight="semibold">{equipment ? `${title} · ${equipment.tag}` : title}</AppText>

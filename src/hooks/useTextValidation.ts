@@ -1,17 +1,21 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-interface RequiredText {
+interface TextValidation {
   error: string | null;
   /** Returns whether the text is valid. Blank text shows its error only after this is called. */
   validateText: () => boolean;
 }
 
-export function useRequiredText(text: string, maxLength: number): RequiredText {
+export function useTextValidation(
+  text: string,
+  maxLength: number,
+  isRequired = true,
+): TextValidation {
   const { t } = useTranslation();
   const [isSubmitted, setIsSubmitted] = useState(false);
   const lengthError = text.length > maxLength ? t('common.tooLong', { max: maxLength }) : null;
-  const requiredError = text.trim() === '' ? t('common.required') : null;
+  const requiredError = isRequired && text.trim() === '' ? t('common.required') : null;
   return {
     error: lengthError ?? (isSubmitted ? requiredError : null),
     validateText: () => {
