@@ -1,5 +1,6 @@
-import { buildField, buildTemplateContent } from '@rondel/domain/testing';
+import { buildTemplateContent } from '@rondel/domain/testing';
 import { inflateSync } from 'node:zlib';
+import { BuilderPage } from './support/builderPage';
 import { expect, test } from './support/fixtures';
 import { signForm } from './support/formScreens';
 import { buildJpeg, drawMark, getThumbnails, pickFromGallery } from './support/photoScreens';
@@ -29,8 +30,11 @@ test('shows an upright, marked-up photo on the phone, in the console and in the 
   openPhone,
   consolePage,
 }) => {
-  const fields = [buildField({ id: 'photos', label: 'Seal photos', type: 'photo' })];
-  const { operator, project } = await organisation.createTeam(buildTemplateContent({ fields }));
+  const { operator, project, templateId } = await organisation.createTeam(buildTemplateContent());
+  const builder = new BuilderPage(consolePage);
+  await builder.openTemplate(templateId);
+  await builder.chooseOption('Answer type', 'Photo');
+  await builder.publish();
   const phone = await openPhone(operator);
   await openProject(phone);
   await startForm(phone);

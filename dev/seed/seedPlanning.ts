@@ -82,6 +82,6 @@ export async function seedDrawing({ users }: SeedContext, project: SeededProject
     client: users.admin.client,
     path: { projectId: project.id },
     query: { title: 'P-101 isolation points' },
-    body: { file: new Blob([new Uint8Array(content)]) },
+    body: { file: new File([new Uint8Array(content)], 'P-101 isolation points.png') },
   });
 }

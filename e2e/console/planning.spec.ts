@@ -1,3 +1,4 @@
+import { createDocument } from '@rondel/api-client';
 import { buildTemplateContent } from '@rondel/domain/testing';
 import {
   getRow,
@@ -8,6 +9,7 @@ import {
   selectRowAction,
   submitDialog,
 } from '../support/administrationPages';
+import { downloadFile } from '../support/consolePage';
 import { expect, test } from '../support/fixtures';
 
 const PDF_FILE = {
@@ -76,4 +78,36 @@ test('a revised document lists who has not opened the new revision', async ({
 
   await expect(dialog.getByRole('heading', { name: 'Who has opened revision 2' })).toBeVisible();
   await expect(dialog.getByText('Not opened')).toHaveCount(2);
+});
+
+test.describe('an uploaded document', () => {
+  test.beforeEach(async ({ organisation, consolePage }) => {
+    const project = await organisation.createProject();
+    await createDocument({
+      client: organisation.client,
+      path: { projectId: project.id },
+      query: { title: 'Lockout procedure' },
+      body: { file: new Blob([new Uint8Array(PDF_FILE.buffer)]) },
+    });
+    await openProjectTab(consolePage, project.id, 'documents');
+  });
+
+  test('downloads unchanged after it is renamed', async ({ consolePage }) => {
+    const dialog = consolePage.getByRole('dialog');
+    await selectRowAction(consolePage, 'Lockout procedure', 'Rename');
+    await dialog.getByLabel('Title').fill('Isolation procedure');
+    await submitDialog(dialog);
+    await openDialog(consolePage, 'Isolation procedure');
+
+    const content = await downloadFile(dialog.getByRole('button', { name: 'Download revision 1' }));
+
+    expect(content).toEqual(PDF_FILE.buffer);
+  });
+
+  test('leaves the list when it is deleted', async ({ consolePage }) => {
+    await selectRowAction(consolePage, 'Lockout procedure', 'Delete');
+    await submitDialog(consolePage.getByRole('dialog'), 'Delete');
+
+    await expect(consolePage.getByText('No document yet')).toBeVisible();
+  });
 });

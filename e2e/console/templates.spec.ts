@@ -34,3 +34,15 @@ test('opens a reviewed import in the builder', async ({ consolePage }) => {
     /Chain is oiled.*1 rule/,
   ]);
 });
+
+test('copies an earlier version to the draft', async ({ consolePage, organisation }) => {
+  const builder = new BuilderPage(consolePage);
+  await builder.openTemplate(await organisation.admin.publishTemplate(buildTemplateContent()));
+  await builder.setLabel('Is the gland dry?');
+  await builder.publish();
+
+  await builder.getButton('Version history').click();
+  await builder.getButton('Copy version 1 to the draft').click();
+
+  await expect(builder.outline.getByRole('listitem')).toHaveText(['Is the seal tight?']);
+});

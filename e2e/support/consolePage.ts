@@ -1,4 +1,5 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
+import { readFile } from 'node:fs/promises';
 import { takeSignInCode } from '../../dev/support/mailInbox';
 import { getEnvironment } from './environment';
 
@@ -19,4 +20,10 @@ export async function enterConsoleCode(page: Page, email: string) {
 export async function signInToConsole(page: Page, email: string) {
   await enterConsoleCode(page, email);
   await expect(page.getByRole('link', { name: 'Rondel' })).toBeVisible();
+}
+
+/** Presses `button` and returns the content of the file that it downloads. */
+export async function downloadFile(button: Locator) {
+  const [download] = await Promise.all([button.page().waitForEvent('download'), button.click()]);
+  return readFile(await download.path());
 }

@@ -1,13 +1,10 @@
 import type { Page } from '@playwright/test';
-import { readFile } from 'node:fs/promises';
 import { extractText } from 'unpdf';
-import { getConsoleUrl } from './consolePage';
+import { downloadFile, getConsoleUrl } from './consolePage';
 
 /** Presses the console page's "Export PDF" button and returns the downloaded file. */
 export async function downloadReport(page: Page) {
-  const download = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'Export PDF' }).click();
-  return new Uint8Array(await readFile(await (await download).path()));
+  return new Uint8Array(await downloadFile(page.getByRole('button', { name: 'Export PDF' })));
 }
 
 /** Like `downloadReport`, but returns the text of all pages on one line. */

@@ -1,3 +1,7 @@
+/* Keeps a visually hidden header inside the scroll container. */
+.table {
+  position: relative;
+}
 .table th {
   color: var(--mantine-color-dimmed);
   font-size: 12px;
@@ -9,6 +13,12 @@
 }
 .table :is(th, td):last-child {
   padding-right: 2px;
+}
+.table td:first-child:has(:global(.mantine-Anchor-root)) {
+  min-width: 200px;
+}
+.table td[data-single-line] {
+  white-space: nowrap;
 }
 .sortButton {
   display: inline-flex;

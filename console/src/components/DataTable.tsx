@@ -8,6 +8,8 @@ export interface Column<Row, Sort extends string = never> {
   header: string;
   /** For a column of buttons. */
   isHeaderHidden?: boolean;
+  /** For dates and other short values that must not wrap. */
+  isSingleLine?: boolean;
   sort?: Sort;
   width?: number | string;
   renderCell: (row: Row) => ReactNode;
@@ -68,7 +70,9 @@ export function DataTable<Row extends { id: string }, Sort extends string = neve
           {rows.map(row => (
             <Table.Tr key={row.id}>
               {columns.map(column => (
-                <Table.Td key={column.header}>{column.renderCell(row)}</Table.Td>
+                <Table.Td key={column.header} data-single-line={column.isSingleLine}>
+                  {column.renderCell(row)}
+                </Table.Td>
               ))}
             </Table.Tr>
           ))}

@@ -25,7 +25,7 @@ export function EmptyState({
         <Icon size={24} />
       </ThemeIcon>
       <Text fw={600}>{title}</Text>
-      <Text size="sm" c="dimmed" maw={420}>
+      <Text size="sm" c="dimmed" maw={420} style={{ textWrap: 'balance' }}>
         {message}
       </Text>
       {children && (

@@ -21,7 +21,11 @@ export function NameTags({ ids, emptyText }: { ids: string[]; emptyText: string 
   return (
     <Group gap={4}>
       {tags.slice(0, MAX_TAG_COUNT).map(({ id, name }) => (
-        <Tag key={id}>{name}</Tag>
+        <Tag key={id}>
+          <Text span inherit truncate display="block" maw={200} title={name}>
+            {name}
+          </Text>
+        </Tag>
       ))}
       {ids.length > MAX_TAG_COUNT && <Tag>+{ids.length - MAX_TAG_COUNT}</Tag>}
     </Group>

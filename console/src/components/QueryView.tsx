@@ -2,8 +2,9 @@ import { Skeleton, Stack } from '@mantine/core';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { describeError } from '@console/api/apiErrors';
+import { describeError, getProblem } from '@console/api/apiErrors';
 import { ErrorState } from './ErrorState';
+import { NotFoundState } from './NotFoundState';
 
 const SKELETON_WIDTHS = ['40%', '100%', '90%', '95%', '70%'];
 
@@ -27,6 +28,9 @@ interface QueryViewProps<Data> {
 export function QueryView<Data>({ query, children }: QueryViewProps<Data>): ReactNode {
   if (query.data !== undefined) {
     return children(query.data);
+  }
+  if (getProblem(query.error)?.code === 'not_found') {
+    return <NotFoundState />;
   }
   return query.isError ? (
     <ErrorState message={describeError(query.error)} onRetry={() => query.refetch()} />

@@ -40,7 +40,7 @@ export function RemoteSelect({
       nothingFoundMessage={t('common.noMatchTitle')}
       data={[...selectedOptions, ...options.filter(option => option.value !== value)]}
       filter={input => input.options}
-      value={value}
+      value={value || null}
       onChange={(nextValue, option) => {
         setSelectedLabel(option?.label ?? '');
         onChange?.(nextValue, option);

@@ -6,17 +6,18 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { signOut } from '@console/auth/authSession';
 import { changeLocale } from '@console/i18n/i18n';
+import classes from './Sidebar.module.css';
 
 export function AccountMenu({ user }: { user: User }): ReactNode {
   const { t, i18n } = useTranslation();
   const signOutMutation = useMutation({ mutationFn: signOut, meta: { keepsQueries: true } });
   return (
-    <Menu position="top-start" width="target">
+    <Menu position="top-start" width={208}>
       <Menu.Target>
         <UnstyledButton w="100%" p={8}>
           <Group gap={8} wrap="nowrap">
             <Avatar aria-hidden name={user.displayName} color="info" size={32} />
-            <Box flex={1} miw={0}>
+            <Box flex={1} miw={0} className={classes.label}>
               <Text size="sm" fw={600} truncate>
                 {user.displayName}
               </Text>
@@ -24,7 +25,7 @@ export function AccountMenu({ user }: { user: User }): ReactNode {
                 {user.email}
               </Text>
             </Box>
-            <ChevronsUpDown size={14} />
+            <ChevronsUpDown size={14} className={classes.label} />
           </Group>
         </UnstyledButton>
       </Menu.Target>

@@ -1,25 +1,30 @@
-import { AppShell, Burger, ScrollArea } from '@mantine/core';
+import { AppShell, Burger, Button, ScrollArea } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import type { User } from '@rondel/domain';
 import { useQuery } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Outlet } from 'react-router';
+import { Outlet, ScrollRestoration } from 'react-router';
 import { authSessionQuery } from '@console/auth/authSession';
 import { SignInPage } from '@console/auth/SignInPage';
 import { QueryView } from '@console/components/QueryView';
 import { AccountMenu } from './AccountMenu';
 import { Sidebar } from './Sidebar';
+import classes from './Sidebar.module.css';
 
 function SignedInLayout({ user }: { user: User }): ReactNode {
   const { t } = useTranslation();
   const [isMenuOpen, menu] = useDisclosure();
+  const mainRef = useRef<HTMLElement>(null);
   return (
     <AppShell
       header={{ height: { base: 52, sm: 0 } }}
-      navbar={{ width: 232, breakpoint: 'sm', collapsed: { mobile: !isMenuOpen } }}
+      navbar={{ width: { sm: 73, lg: 232 }, breakpoint: 'sm', collapsed: { mobile: !isMenuOpen } }}
       padding={{ base: 16, sm: 24 }}
     >
+      <Button className={classes.skipLink} onClick={() => mainRef.current?.focus()}>
+        {t('common.navigation.skipMenu')}
+      </Button>
       <AppShell.Header hiddenFrom="sm" p={8}>
         <Burger
           opened={isMenuOpen}
@@ -33,8 +38,9 @@ function SignedInLayout({ user }: { user: User }): ReactNode {
         </AppShell.Section>
         <AccountMenu user={user} />
       </AppShell.Navbar>
-      <AppShell.Main>
+      <AppShell.Main ref={mainRef} tabIndex={-1}>
         <Outlet />
+        <ScrollRestoration getKey={location => location.pathname} />
       </AppShell.Main>
     </AppShell>
   );

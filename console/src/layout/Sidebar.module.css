@@ -40,3 +40,35 @@
   background: var(--rondel-primary);
   color: var(--rondel-surface);
 }
+.skipLink {
+  position: fixed;
+  top: 12px;
+  left: 12px;
+  z-index: var(--mantine-z-index-max);
+}
+.skipLink:not(:focus) {
+  translate: 0 -200%;
+}
+
+/* Between Mantine's sm and lg breakpoints the sidebar shows icons only, which leaves room for tables. */
+@media (48em <= width < 75em) {
+  .label,
+  .wordmark {
+    position: absolute;
+    width: 1px;
+    height: 1px;
+    overflow: hidden;
+    clip-path: inset(50%);
+  }
+  .brand,
+  .link {
+    justify-content: center;
+    padding-inline: 0;
+  }
+  .groupTitle {
+    height: 0;
+    margin: 12px;
+    overflow: hidden;
+    border-top: 1px solid var(--rondel-border);
+  }
+}

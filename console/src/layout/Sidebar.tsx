@@ -57,9 +57,15 @@ export function Sidebar({ onNavigate }: { onNavigate: () => void }): ReactNode {
         <div key={group.name}>
           <p className={classes.groupTitle}>{t(`common.navigation.${group.name}`)}</p>
           {group.pages.map(({ name, icon: Icon }) => (
-            <NavLink key={name} to={`/${name}`} className={classes.link} onClick={onNavigate}>
+            <NavLink
+              key={name}
+              to={`/${name}`}
+              title={t(`common.navigation.${name}`)}
+              className={classes.link}
+              onClick={onNavigate}
+            >
               <Icon size={17} />
-              {t(`common.navigation.${name}`)}
+              <span className={classes.label}>{t(`common.navigation.${name}`)}</span>
             </NavLink>
           ))}
         </div>

@@ -1,7 +1,8 @@
 import { createBrowserRouter, replace } from 'react-router';
+import { NotFoundState } from '@console/components/NotFoundState';
 import { LoadingSkeleton } from '@console/components/QueryView';
 import { ConsoleLayout } from '@console/layout/ConsoleLayout';
-import { NotFoundPage, RenderErrorPage } from '@console/layout/FallbackPages';
+import { RenderErrorPage } from '@console/layout/RenderErrorPage';
 import { administrationRoutes } from './administrationRoutes';
 import { integrationRoutes } from './integrationRoutes';
 import { planningRoutes } from './planningRoutes';
@@ -15,7 +16,7 @@ const pageRoutes = [
   ...planningRoutes,
   ...administrationRoutes,
   ...integrationRoutes,
-  { path: '*', Component: NotFoundPage },
+  { path: '*', Component: NotFoundState },
 ];
 
 export const router = createBrowserRouter(

@@ -21,3 +21,16 @@ h1 {
   font-weight: 600;
   line-height: 1.3;
 }
+.mantine-Progress-section {
+  border-radius: inherit;
+}
+input.mantine-Input-input {
+  text-overflow: ellipsis;
+}
+button[data-variant='default']:disabled {
+  border-color: var(--rondel-border);
+  background: var(--rondel-surface);
+}
+main:focus {
+  outline: none;
+}

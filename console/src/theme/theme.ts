@@ -7,8 +7,12 @@ import {
   type VariantColorsResolver,
 } from '@mantine/core';
 import { LIGHT_PALETTE, type ToneColors } from '@rondel/domain';
+import { ChevronDown } from 'lucide-react';
+import { createElement } from 'react';
 
 const FONT_FAMILY = '"Noto Sans", sans-serif';
+const OVERLAY_PROPS = { color: LIGHT_PALETTE.text, backgroundOpacity: 0.45 };
+const SELECT_PROPS = { rightSection: createElement(ChevronDown, { size: 16 }) };
 
 /** Use these names for Mantine's `color` props. Shade 1 is the tint, 6 the solid and 8 the text. */
 const TONES: Record<string, ToneColors> = {
@@ -55,8 +59,13 @@ export function buildTheme(closeLabel: string): MantineThemeOverride {
       ActionIcon: { defaultProps: { variant: 'subtle', color: 'neutral' } },
       Button: { defaultProps: { radius: 'xl' } },
       CloseButton: { defaultProps: { 'aria-label': closeLabel } },
-      Modal: { defaultProps: { centered: true, radius: 16, padding: 'lg' } },
+      Drawer: { defaultProps: { overlayProps: OVERLAY_PROPS } },
+      Modal: {
+        defaultProps: { centered: true, radius: 16, padding: 'lg', overlayProps: OVERLAY_PROPS },
+      },
+      MultiSelect: { defaultProps: SELECT_PROPS },
       Progress: { defaultProps: { size: 6, radius: 'xl' } },
+      Select: { defaultProps: SELECT_PROPS },
     },
   });
 }

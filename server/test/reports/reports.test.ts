@@ -173,6 +173,16 @@ describe('photos in a form report', async () => {
     expect(source.match(/\/(Width|Height) \d+/g)).toEqual(['/Width 120', '/Height 160']);
   });
 
+  it('prints the photo with which an action was marked done', async () => {
+    const { id, actions } = await project.signForm({ seal: 'no' });
+    const photo = buildPhoto(await project.uploadImage());
+    await project.closeAction(actions[0]!, new Date().toISOString(), photo);
+
+    const source = Buffer.from(await downloadReport(`/forms/${id}`)).toString('latin1');
+
+    expect(source.match(/\/(Width|Height) \d+/g)).toEqual(['/Width 160', '/Height 120']);
+  });
+
   it('prints a placeholder for a photo that has not arrived', async () => {
     expect(await readReport(await createFormPath(randomUUID()))).toContain(
       'Image not uploaded yet',

@@ -5,6 +5,7 @@ import {
   type Answers,
   type ChangePayloads,
   deriveNestedSubmissionId,
+  type Photo,
   type TemplateContent,
 } from '@rondel/domain';
 import {
@@ -159,14 +160,19 @@ export class TestProject {
     });
   }
 
-  async closeAction({ id }: ActionItem, verifiedAt: string) {
+  async closeAction({ id }: ActionItem, verifiedAt: string, donePhoto: Photo | null = null) {
     const doneChangeId = randomUUID();
     const statuses: ActionStatus[] = ['in_progress', 'done', 'verified'];
     const changes = statuses.map((status): TestChange => ({
       type: 'action.transition',
       projectId: this.id,
       entityId: id,
-      payload: { status, comment: 'Seal replaced', photo: null, doneChangeId },
+      payload: {
+        status,
+        comment: 'Seal replaced',
+        photo: status === 'done' ? donePhoto : null,
+        doneChangeId,
+      },
       clientId: status === 'done' ? doneChangeId : undefined,
       updatedAt: verifiedAt,
     }));

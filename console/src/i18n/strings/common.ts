@@ -25,8 +25,10 @@ export const en = {
   rowRange: '{{first, number}}–{{last, number}} of {{totalCount, number}}',
   nextPage: 'Next page',
   previousPage: 'Previous page',
-  pageNotFoundTitle: 'Page not found',
-  pageNotFoundMessage: 'Check the address, or choose a page from the menu.',
+  notFoundTitle: 'Not found',
+  notFoundMessage: 'This page does not exist, or its item has been deleted.',
+  openDashboard: 'Go to the dashboard',
+  refreshFailed: 'This page may be out of date',
   unsaved: {
     title: 'Leave without saving?',
     message: 'Your changes on this page have not been saved.',
@@ -52,6 +54,7 @@ export const en = {
   stepStates: { planned: 'Planned', running: 'Running', finished: 'Finished', late: 'Late' },
   navigation: {
     menu: 'Menu',
+    skipMenu: 'Skip to the content',
     supervise: 'Supervise',
     build: 'Build',
     manage: 'Manage',
@@ -124,8 +127,10 @@ export const fr: typeof en = {
   rowRange: '{{first, number}}–{{last, number}} sur {{totalCount, number}}',
   nextPage: 'Page suivante',
   previousPage: 'Page précédente',
-  pageNotFoundTitle: 'Page introuvable',
-  pageNotFoundMessage: 'Vérifiez l’adresse ou choisissez une page dans le menu.',
+  notFoundTitle: 'Introuvable',
+  notFoundMessage: 'Cette page n’existe pas, ou son élément a été supprimé.',
+  openDashboard: 'Aller au tableau de bord',
+  refreshFailed: 'Cette page n’est peut-être plus à jour',
   unsaved: {
     title: 'Quitter sans enregistrer ?',
     message: 'Vos modifications sur cette page ne sont pas enregistrées.',
@@ -156,6 +161,7 @@ export const fr: typeof en = {
   },
   navigation: {
     menu: 'Menu',
+    skipMenu: 'Aller au contenu',
     supervise: 'Superviser',
     build: 'Concevoir',
     manage: 'Gérer',

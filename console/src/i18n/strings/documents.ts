@@ -22,7 +22,7 @@ export const en = {
   openedAt: 'Opened {{time}}',
   notOpened: 'Not opened',
   deleteMessage: 'The document and all its revisions leave the project and its phones.',
-  emptyTitle: 'No document yet',
+  emptyTitle: 'No documents yet',
   emptyMessage: 'Add procedures and drawings. Phones keep them for use offline.',
 };
 

@@ -29,7 +29,7 @@ export const en = {
   unassigned_one: '{{count}} form is unassigned, because no member has its role.',
   unassigned_other: '{{count}} forms are unassigned, because no member has their role.',
   deleteMessage: 'Projects keep the steps and forms that this plan created.',
-  emptyTitle: 'No control plan yet',
+  emptyTitle: 'No control plans yet',
   emptyMessage:
     'Create a plan to list the inspections of a job once, with who does each and on which day.',
 };

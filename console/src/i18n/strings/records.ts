@@ -17,8 +17,8 @@ export const en = {
   timeZone: 'Time zone',
   details: 'Details',
   removeFilter: 'Remove the filter {{label}}',
-  searchForms: 'Search name, reference or tag',
-  searchActions: 'Search title or equipment',
+  searchForms: 'Name, reference or tag',
+  searchActions: 'Title or equipment',
   formViews: {
     active: 'Not archived',
     overdue: 'Overdue',

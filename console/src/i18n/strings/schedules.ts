@@ -34,7 +34,7 @@ export const en = {
   resume: 'Resume',
   deleteTitle: 'Delete the schedule of “{{name}}”?',
   deleteMessage: 'No more forms are created. Existing forms and past results are kept.',
-  emptyTitle: 'No schedule yet',
+  emptyTitle: 'No schedules yet',
   emptyMessage:
     'Add a schedule for each daily round or periodic inspection, and its forms create themselves.',
 };

@@ -7,12 +7,11 @@ export const en = {
   lastSync: 'Last sync',
   neverSynced: 'Never',
   noGroup: 'No group',
-  noMember: 'No member',
+  noMember: 'No members',
   noProject: 'No project',
   searchPeople: 'Search by name or email',
   searchGroups: 'Search groups',
-  allRoles: 'All roles',
-  allGroups: 'All groups',
+  group: 'Group',
   statuses: { active: 'Active', invited: 'Invited', removed: 'Removed' },
   invitePerson: 'Invite a person',
   inviteList: 'Invite a list',
@@ -54,7 +53,7 @@ export const en = {
   deleteGroupTitle: 'Delete “{{name}}”?',
   deleteGroupMessage:
     'Its members keep their accounts, but lose the projects that only this group gave them.',
-  noGroupsTitle: 'No group yet',
+  noGroupsTitle: 'No groups yet',
   noGroupsMessage: 'Create a group for each crew or site, then give it projects.',
 };
 
@@ -71,8 +70,7 @@ export const fr: typeof en = {
   noProject: 'Aucun projet',
   searchPeople: 'Rechercher un nom ou un e-mail',
   searchGroups: 'Rechercher un groupe',
-  allRoles: 'Tous les rôles',
-  allGroups: 'Tous les groupes',
+  group: 'Groupe',
   statuses: { active: 'Actif', invited: 'Invité', removed: 'Retiré' },
   invitePerson: 'Inviter une personne',
   inviteList: 'Inviter une liste',

@@ -67,22 +67,17 @@ export function AuditPage(): ReactNode {
       <Panel>
         <Toolbar>
           <SearchFilter state={state} label={t('audit.search')} />
-          <SelectFilter
-            state={state}
-            name="type"
-            label={t('audit.allEvents')}
-            options={typeOptions}
-          />
+          <SelectFilter state={state} name="type" label={t('audit.event')} options={typeOptions} />
           <SelectFilter
             state={state}
             name="projectId"
-            label={t('audit.allProjects')}
+            label={t('projects.project')}
             options={buildSelectOptions(projects)}
           />
           <SelectFilter
             state={state}
             name="userId"
-            label={t('audit.allPeople')}
+            label={t('audit.actor')}
             options={buildSelectOptions(users)}
           />
         </Toolbar>

@@ -41,7 +41,7 @@ function EventCell({ entry }: { entry: AuditLogEntry }): ReactNode {
       <Text size="sm" fw={600}>
         {headline}
       </Text>
-      <Text fz={13} c="dimmed">
+      <Text fz={13} c="dimmed" lineClamp={2}>
         {path ? (
           <Anchor component={Link} to={`${path}/${entityId}`} inherit c="dimmed" underline="always">
             {name}
@@ -96,7 +96,15 @@ export function AuditTable({
       ),
     },
     { header: t('audit.event'), width: '25%', renderCell: entry => <EventCell entry={entry} /> },
-    { header: t('projects.project'), width: '15%', renderCell: entry => getName(entry.projectId) },
+    {
+      header: t('projects.project'),
+      width: '17%',
+      renderCell: entry => (
+        <Text size="sm" lineClamp={2}>
+          {getName(entry.projectId)}
+        </Text>
+      ),
+    },
     {
       header: t('audit.details'),
       renderCell: entry => <AuditChanges entry={entry} equipment={page.equipment} />,

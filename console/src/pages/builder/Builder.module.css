@@ -16,7 +16,7 @@
   height: clamp(480px, 100vh - 120px, 680px);
   justify-self: center;
 }
-@media (width >= 920px) {
+@media (width >= 768px) {
   .columns {
     grid-template-columns: minmax(0, 3fr) minmax(300px, 2fr);
   }
@@ -27,7 +27,7 @@
     overflow-y: auto;
   }
 }
-@media (width >= 1260px) {
+@media (width >= 1020px) {
   .columns {
     grid-template-columns: minmax(0, 3fr) minmax(300px, 2.1fr) clamp(280px, 22vw, 340px);
   }

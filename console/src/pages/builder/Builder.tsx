@@ -1,14 +1,7 @@
 import { useDisclosure } from '@mantine/hooks';
 import type { NestableTemplate, Template } from '@rondel/api-client';
 import { listFields, listTemplateProblems, type TemplateProblemCode } from '@rondel/domain';
-import {
-  type ReactNode,
-  useDeferredValue,
-  useLayoutEffect,
-  useMemo,
-  useState,
-  useSyncExternalStore,
-} from 'react';
+import { type ReactNode, useLayoutEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Page } from '@console/components/Page';
 import { TemplateStatusTag } from '@console/pages/templates/TemplateStatusTag';
@@ -44,7 +37,6 @@ export function Builder({ initialTemplate, nestableTemplates }: BuilderProps): R
   const saveState = useSyncExternalStore(saver.subscribe, saver.getState);
   const history = useDraftHistory(initialTemplate.draft, saver.initialDraft);
   const { draft, editDraft } = history;
-  const previewDraft = useDeferredValue(draft);
   const [selection, setSelection] = useState<Selection>({ fieldId: listFields(draft)[0]?.id });
   const [showsAllProblems, setShowsAllProblems] = useState(false);
   const [isPublishOpen, publishDialog] = useDisclosure();
@@ -101,7 +93,7 @@ export function Builder({ initialTemplate, nestableTemplates }: BuilderProps): R
           </div>
           <div className={classes.preview}>
             <PhonePreview
-              template={previewDraft}
+              template={draft}
               selectedFieldId={selection.fieldId}
               nestableTemplates={nestableTemplates}
             />

@@ -20,6 +20,9 @@ export interface BuilderState {
   nestableTemplates: NestableTemplate[];
 }
 
+/** The stable functions. A memoised component takes them as props, because the context changes on every edit. */
+export type BuilderCommands = Pick<BuilderState, 'editDraft' | 'setSelection'>;
+
 export const BuilderContext = createContext<BuilderState | null>(null);
 
 export function useBuilder(): BuilderState {

@@ -32,13 +32,13 @@ function DashboardFigures(props: FigureProps): ReactNode {
     <>
       <FigureTiles {...props} />
       <Grid columns={100}>
-        <Grid.Col span={{ base: 100, lg: 47 }}>
+        <Grid.Col span={{ base: 100, md: 47 }}>
           <WeekChart {...props} />
         </Grid.Col>
-        <Grid.Col span={{ base: 100, xs: 50, lg: 24 }}>
+        <Grid.Col span={{ base: 100, xs: 50, md: 24 }}>
           <ActionStatusPanel {...props} />
         </Grid.Col>
-        <Grid.Col span={{ base: 100, xs: 50, lg: 29 }}>
+        <Grid.Col span={{ base: 100, xs: 50, md: 29 }}>
           <FailedChecksPanel {...props} />
         </Grid.Col>
       </Grid>

@@ -48,7 +48,7 @@ export function FigureTiles({ dashboard, projectId }: FigureProps): ReactNode {
   const { formatCount, formatPercentage } = useFormatters();
   const { compliance, periodStart } = dashboard;
   return (
-    <SimpleGrid cols={{ base: 1, xs: 2, lg: 4 }}>
+    <SimpleGrid cols={{ base: 1, xs: 2, md: 4 }}>
       <Tile
         label={t('dashboard.completion')}
         value={formatPercentage(dashboard.completion)}

@@ -73,6 +73,7 @@ export function DocumentsTab(): ReactNode {
     {
       header: t('documents.published'),
       sort: 'publishedAt',
+      isSingleLine: true,
       renderCell: document => formatDateTime(document.publishedAt, project.timeZone),
     },
     {

@@ -26,7 +26,7 @@ export function EquipmentSelect(props: EquipmentSelectProps): ReactNode {
     data?.items.map(({ id, tag, name }) => ({ value: id, label: `${tag} · ${name}` })) ?? [];
   return (
     <RemoteSelect
-      label={t('projects.tabs.equipment')}
+      label={t('records.equipment')}
       placeholder={t('projects.none')}
       options={options}
       onSearch={setSearch}

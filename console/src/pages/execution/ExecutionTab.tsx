@@ -56,16 +56,18 @@ export function ExecutionTab(): ReactNode {
             </Text>
           </>
         ) : (
-          '—'
+          '–'
         ),
     },
     {
       header: t('projects.steps.planned'),
+      isSingleLine: true,
       renderCell: step => formatDateTime(step.plannedAt, timeZone),
     },
     {
       header: t('projects.steps.actual'),
-      renderCell: ({ finishedAt }) => (finishedAt ? formatDateTime(finishedAt, timeZone) : '—'),
+      isSingleLine: true,
+      renderCell: ({ finishedAt }) => (finishedAt ? formatDateTime(finishedAt, timeZone) : '–'),
     },
     { header: t('common.status'), renderCell: step => <StepStateTag state={step.state} /> },
     {

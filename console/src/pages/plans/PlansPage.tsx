@@ -63,6 +63,7 @@ export function PlansPage(): ReactNode {
     {
       header: t('plans.updated'),
       sort: 'updatedAt',
+      isSingleLine: true,
       renderCell: plan => formatDate(plan.updatedAt),
     },
     {

@@ -109,8 +109,9 @@ export function OpenWorkTab(): ReactNode {
     {
       header: t('projects.due'),
       sort: 'dueAt',
+      isSingleLine: true,
       renderCell: ({ dueAt }) =>
-        dueAt ? <DueCell dueAt={dueAt} now={query.dataUpdatedAt} /> : '—',
+        dueAt ? <DueCell dueAt={dueAt} now={query.dataUpdatedAt} /> : '–',
     },
   ];
 

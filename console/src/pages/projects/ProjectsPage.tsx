@@ -41,7 +41,12 @@ export function ProjectsPage(): ReactNode {
       renderCell: ({ id, name }) => <RowLink to={`/projects/${id}`}>{name}</RowLink>,
     },
     { header: t('projects.site'), sort: 'site', renderCell: project => project.site },
-    { header: t('projects.dates'), sort: 'startDate', renderCell: formatPeriod },
+    {
+      header: t('projects.dates'),
+      sort: 'startDate',
+      isSingleLine: true,
+      renderCell: formatPeriod,
+    },
     {
       header: t('common.navigation.forms'),
       width: '16%',
@@ -95,7 +100,7 @@ export function ProjectsPage(): ReactNode {
           <SelectFilter
             state={state}
             name="groupId"
-            label={t('users.allGroups')}
+            label={t('users.group')}
             options={buildSelectOptions(groups)}
           />
         </Toolbar>

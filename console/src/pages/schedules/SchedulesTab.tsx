@@ -102,8 +102,9 @@ export function SchedulesTab(): ReactNode {
     },
     {
       header: t('schedules.nextDue'),
+      isSingleLine: true,
       renderCell: ({ nextDueAt }) =>
-        nextDueAt ? formatDateTime(nextDueAt, project.timeZone) : '—',
+        nextDueAt ? formatDateTime(nextDueAt, project.timeZone) : '–',
     },
     {
       header: t('common.status'),

@@ -9,7 +9,7 @@ export function joinParts(...parts: (string | null | undefined | false)[]): stri
 
 export function Caption({ children }: { children: ReactNode }): ReactNode {
   return (
-    <Text fz={13} c="dimmed">
+    <Text fz={13} c="dimmed" className={classes.caption}>
       {children}
     </Text>
   );
@@ -68,10 +68,10 @@ export function TwoColumnLayout({
 }): ReactNode {
   return (
     <Grid>
-      <Grid.Col span={{ base: 12, lg: 8 }}>
+      <Grid.Col span={{ base: 12, md: 8 }}>
         <Stack>{children}</Stack>
       </Grid.Col>
-      <Grid.Col span={{ base: 12, lg: 4 }}>
+      <Grid.Col span={{ base: 12, md: 4 }}>
         <Stack>{aside}</Stack>
       </Grid.Col>
     </Grid>

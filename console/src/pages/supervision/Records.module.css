@@ -1,3 +1,9 @@
+td > .caption {
+  display: -webkit-box;
+  overflow: hidden;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
+}
 .dividedList {
   margin: 0;
   padding: 0;
@@ -38,15 +44,12 @@
   gap: 8px;
 }
 .filters > * {
-  flex: 1 1 140px;
+  flex: 1 1 128px;
   max-width: 220px;
 }
 .filters > :first-child {
   flex-basis: 220px;
   max-width: 320px;
-}
-.filters input {
-  text-overflow: ellipsis;
 }
 .chips:empty {
   display: none;

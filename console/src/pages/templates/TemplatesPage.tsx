@@ -64,6 +64,7 @@ function useColumns(): Column<TemplateSummary, (typeof SORTS)[number]>[] {
     {
       header: t('templates.columns.updatedAt'),
       sort: 'updatedAt',
+      isSingleLine: true,
       renderCell: ({ updatedAt, updatedByName }) => (
         <>
           {formatDate(updatedAt)}

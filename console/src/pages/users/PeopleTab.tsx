@@ -70,6 +70,7 @@ export function PeopleTab(): ReactNode {
     {
       header: t('users.lastSync'),
       sort: 'lastSyncAt',
+      isSingleLine: true,
       renderCell: ({ lastSyncAt }) =>
         lastSyncAt ? (
           formatDateTime(lastSyncAt)
@@ -106,13 +107,13 @@ export function PeopleTab(): ReactNode {
         <SelectFilter
           state={state}
           name="role"
-          label={t('users.allRoles')}
+          label={t('users.role')}
           options={ROLES.map(role => ({ value: role, label: t(`common.roles.${role}`) }))}
         />
         <SelectFilter
           state={state}
           name="groupId"
-          label={t('users.allGroups')}
+          label={t('users.group')}
           options={buildSelectOptions(groups)}
         />
         <SelectFilter

@@ -1,15 +1,18 @@
 import { Menu } from '@mantine/core';
 import { FIELD_TYPES, type FieldType, insertField, type Section } from '@rondel/domain';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AddButton } from '../AddButton';
-import { useBuilder } from '../BuilderContext';
+import type { BuilderCommands } from '../BuilderContext';
 import { FIELD_TYPE_ICONS } from '../fieldTypeIcons';
 import { generateShortId } from '../generateShortId';
 
-export function AddFieldMenu({ section }: { section: Section }): ReactNode {
+export const AddFieldMenu = memo(function AddFieldMenu({
+  section,
+  editDraft,
+  setSelection,
+}: BuilderCommands & { section: Section }): ReactNode {
   const { t } = useTranslation();
-  const { editDraft, setSelection } = useBuilder();
 
   function addField(type: FieldType): void {
     const field = { id: generateShortId(), label: '', type, required: true };
@@ -35,4 +38,4 @@ export function AddFieldMenu({ section }: { section: Section }): ReactNode {
       </Menu.Dropdown>
     </Menu>
   );
-}
+});

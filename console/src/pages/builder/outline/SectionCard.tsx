@@ -20,7 +20,8 @@ interface SectionCardProps {
 
 export function SectionCard({ section, tags, onShiftField }: SectionCardProps): ReactNode {
   const { t } = useTranslation();
-  const { selection, setSelection, problems } = useBuilder();
+  const { draft, editDraft, selection, setSelection, problems } = useBuilder();
+  const menuProps = { section, editDraft, setSelection };
   const title = section.title.trim() || t('builder.untitledSection');
   const conditionText = tags.describeVisibility(section);
   return (
@@ -57,7 +58,12 @@ export function SectionCard({ section, tags, onShiftField }: SectionCardProps): 
             </Tag>
           )}
         </Group>
-        <SectionMenu section={section} title={title} />
+        <SectionMenu
+          {...menuProps}
+          title={title}
+          index={draft.sections.indexOf(section)}
+          isLast={section === draft.sections.at(-1)}
+        />
       </Group>
       <div role="list">
         {section.fields.map((field, index) => (
@@ -79,7 +85,7 @@ export function SectionCard({ section, tags, onShiftField }: SectionCardProps): 
           {t('builder.section.empty')}
         </Text>
       )}
-      <AddFieldMenu section={section} />
+      <AddFieldMenu {...menuProps} />
     </Paper>
   );
 }

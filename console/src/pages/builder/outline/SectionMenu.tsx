@@ -1,15 +1,27 @@
 import { ActionIcon, Menu } from '@mantine/core';
 import { moveSection, removeSection, type Section } from '@rondel/domain';
 import { ArrowDown, ArrowUp, Ellipsis, Pencil, Trash2 } from 'lucide-react';
-import { type ReactNode, useRef } from 'react';
+import { memo, type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useBuilder } from '../BuilderContext';
+import type { BuilderCommands } from '../BuilderContext';
 
-export function SectionMenu({ section, title }: { section: Section; title: string }): ReactNode {
+interface SectionMenuProps extends BuilderCommands {
+  section: Section;
+  title: string;
+  index: number;
+  isLast: boolean;
+}
+
+export const SectionMenu = memo(function SectionMenu({
+  section,
+  title,
+  index,
+  isLast,
+  editDraft,
+  setSelection,
+}: SectionMenuProps): ReactNode {
   const { t } = useTranslation();
-  const { draft, editDraft, setSelection } = useBuilder();
   const buttonRef = useRef<HTMLButtonElement>(null);
-  const index = draft.sections.indexOf(section);
 
   function shiftSection(offset: -1 | 1): void {
     editDraft(current => moveSection(current, section, index + offset));
@@ -39,7 +51,7 @@ export function SectionMenu({ section, title }: { section: Section; title: strin
         </Menu.Item>
         <Menu.Item
           leftSection={<ArrowDown size={16} />}
-          disabled={index === draft.sections.length - 1}
+          disabled={isLast}
           onClick={() => shiftSection(1)}
         >
           {t('builder.section.moveDown')}
@@ -55,4 +67,4 @@ export function SectionMenu({ section, title }: { section: Section; title: strin
       </Menu.Dropdown>
     </Menu>
   );
-}
+});

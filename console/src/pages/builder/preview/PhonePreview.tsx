@@ -9,7 +9,16 @@ import {
   type TemplateContent,
 } from '@rondel/domain';
 import { RotateCcw } from 'lucide-react';
-import { Fragment, memo, type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
+import {
+  Fragment,
+  memo,
+  type ReactNode,
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import classes from './PhonePreview.module.css';
 import { PreviewField } from './PreviewField';
@@ -25,7 +34,7 @@ interface PhonePreviewProps {
 }
 
 /** Visibility, progress, validation and rules come from the functions that the phone runs. */
-export const PhonePreview = memo(function PhonePreview({
+const PreviewScreen = memo(function PreviewScreen({
   template,
   selectedFieldId,
   nestableTemplates,
@@ -111,3 +120,9 @@ export const PhonePreview = memo(function PhonePreview({
     </section>
   );
 });
+
+/** Redraws after the rest of the builder, so that a long template does not delay typing. */
+export function PhonePreview({ template, ...props }: PhonePreviewProps): ReactNode {
+  const deferredTemplate = useDeferredValue(template);
+  return <PreviewScreen template={deferredTemplate} {...props} />;
+}
