@@ -136,3 +136,16 @@ describe('appendEdit', () => {
     expect(edits).toMatchObject([{ editId: 'c', value: 6, baseEditId: 'a' }]);
   });
 });
+
+it("keeps a user's offline answer over a value that an API key prefilled later", () => {
+  const stamp = { editId: 'prefill', authorId: null, editedAt: '2027-01-08T10:00:00.000Z' };
+  const edit = {
+    fieldId: 'pressure',
+    value: 5,
+    editId: 'reading',
+    editedAt: '2027-01-08T09:00:00.000Z',
+    baseEditId: null,
+  };
+
+  expect(mergeEdit({ value: 7, stamp }, edit, 'operator').value).toBe(5);
+});

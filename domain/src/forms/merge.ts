@@ -79,7 +79,10 @@ function mergePhotoEdit(
   };
 }
 
-/** An edit of the current value always applies. Between concurrent edits the later one wins. */
+/**
+ * An edit of the current value always applies. Between concurrent edits the later one wins, except
+ * that a user's answer always replaces a value that an API key prefilled.
+ */
 export function mergeEdit(
   stored: StoredAnswer,
   edit: FieldEdit,
@@ -93,7 +96,8 @@ export function mergeEdit(
     return { value: edit.value, stamp, loser: null };
   }
   const isConflict = !areAnswersEqual(stored.value, edit.value);
-  if (isLaterThan(edit, stored.stamp)) {
+  const replacesPrefill = stored.stamp.authorId === null && authorId !== null;
+  if (replacesPrefill || isLaterThan(edit, stored.stamp)) {
     const loser = { value: stored.value, authorId: stored.stamp.authorId };
     return { value: edit.value, stamp, loser: isConflict ? loser : null };
   }
