@@ -1,7 +1,7 @@
 import { createGroup, createProject, inviteUser } from '@rondel/api-client';
 import { addDays, type TemplateContent } from '@rondel/domain';
 import { ApiUser, type ServiceUrls } from '../support/ApiUser';
-import { runServerCli } from '../support/serverCli';
+import { createOrganisation } from '../support/createOrganisation';
 import { TEST_LOGINS } from '../testLogins';
 import { FormWriter } from './FormWriter';
 import { renderSeedImages } from './images';
@@ -32,14 +32,7 @@ interface SeedTarget extends ServiceUrls {
 }
 
 async function seedUsers(target: SeedTarget): Promise<SeedContext['users']> {
-  const { email, displayName } = TEST_LOGINS.admin;
-  await runServerCli(target.serverEnvironment, [
-    'create-organisation',
-    '--name=Demo Industries',
-    `--admin-email=${email}`,
-    `--admin-name=${displayName}`,
-  ]);
-  const admin = await ApiUser.signIn(target, email);
+  const admin = await createOrganisation(target, 'Demo Industries', TEST_LOGINS.admin);
 
   async function inviteAndSignIn(name: keyof typeof TEST_LOGINS): Promise<ApiUser> {
     await inviteUser({ client: admin.client, body: TEST_LOGINS[name] });

@@ -6,6 +6,7 @@ export * from './records/index.ts';
 export * from './templates/index.ts';
 export * from './text/index.ts';
 export * from './color.ts';
+export * from './geometry.ts';
 export * from './ids.ts';
 export * from './integrations.ts';
 export * from './limits.ts';

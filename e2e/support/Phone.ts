@@ -13,11 +13,13 @@ export class Phone {
     this.toolbar = page.getByRole('complementary', { name: 'Preview toolbar' });
   }
 
+  /** Leaves out the screens and sheets that another one covers. */
+  filterVisible(locator: Locator) {
+    return locator.and(this.page.locator(':not([aria-hidden="true"] *)')).filter({ visible: true });
+  }
+
   getText(text: string | RegExp) {
-    return this.screen
-      .getByText(text, { exact: true })
-      .and(this.page.locator(':not([aria-hidden="true"] *)'))
-      .filter({ visible: true });
+    return this.filterVisible(this.screen.getByText(text, { exact: true }));
   }
 
   getButton(name: string | RegExp) {

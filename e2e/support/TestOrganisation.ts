@@ -9,8 +9,9 @@ import {
 } from '@rondel/api-client';
 import type { Role, TemplateContent, User } from '@rondel/domain';
 import { randomUUID } from 'node:crypto';
+import { buildProject } from '@rondel/domain/testing';
 import { ApiUser } from '../../dev/support/ApiUser';
-import { runServerCli } from '../../dev/support/serverCli';
+import { createOrganisation } from '../../dev/support/createOrganisation';
 import { getEnvironment } from './environment';
 
 export function generateEmail(prefix: string) {
@@ -22,15 +23,8 @@ export class TestOrganisation {
   private constructor(readonly admin: ApiUser) {}
 
   static async create() {
-    const environment = getEnvironment();
-    const email = generateEmail('admin');
-    await runServerCli(environment.serverEnvironment, [
-      'create-organisation',
-      '--name=Test Plant',
-      `--admin-email=${email}`,
-      '--admin-name=Plant Admin',
-    ]);
-    return new TestOrganisation(await ApiUser.signIn(environment, email));
+    const admin = { email: generateEmail('admin'), displayName: 'Plant Admin' };
+    return new TestOrganisation(await createOrganisation(getEnvironment(), 'Test Plant', admin));
   }
 
   get id() {
@@ -55,16 +49,8 @@ export class TestOrganisation {
   }
 
   async createProject(overrides: Partial<ProjectInput> = {}) {
-    const defaults = {
-      name: 'Pump house',
-      site: 'North plant',
-      startDate: '2027-01-01',
-      endDate: null,
-      timeZone: 'UTC',
-      groupIds: [],
-      templateIds: [],
-    };
-    return (await createProject({ client: this.client, body: { ...defaults, ...overrides } })).data;
+    const body = buildProject({ groupIds: [], templateIds: [], ...overrides });
+    return (await createProject({ client: this.client, body })).data;
   }
 
   async assignForm(projectId: string, templateId: string, overrides: Partial<FormAssignment> = {}) {

@@ -1,13 +1,8 @@
-import { expect, type Locator } from '@playwright/test';
+import { expect } from '@playwright/test';
 import type { Phone } from './Phone';
 
-/** Leaves out the screens and sheets that another one covers. */
-function keepExposed(phone: Phone, locator: Locator) {
-  return locator.and(phone.page.locator(':not([aria-hidden="true"] *)')).filter({ visible: true });
-}
-
 export function getFieldCard(phone: Phone, label: string) {
-  return keepExposed(phone, phone.screen.getByTestId('field-card')).filter({ hasText: label });
+  return phone.filterVisible(phone.screen.getByTestId('field-card')).filter({ hasText: label });
 }
 
 export function getFormProgress(phone: Phone) {
@@ -16,13 +11,13 @@ export function getFormProgress(phone: Phone) {
 
 /** The card with a read-only form's status, sync state and score. */
 export function getFormStatus(phone: Phone) {
-  return keepExposed(phone, phone.screen.getByTestId('form-status'));
+  return phone.filterVisible(phone.screen.getByTestId('form-status'));
 }
 
 /** Scrolls down until the virtualised list has drawn the field, and returns its card. */
 export async function scrollToField(phone: Phone, label: string) {
   const card = getFieldCard(phone, label);
-  const list = keepExposed(phone, phone.screen.getByTestId('form-fields'));
+  const list = phone.filterVisible(phone.screen.getByTestId('form-fields'));
   await expect(getFieldCard(phone, '').first()).toBeVisible();
   await expect(async () => {
     if ((await card.count()) === 0) {

@@ -56,10 +56,14 @@ export function describeAuthContract(getServer: GetTestServer) {
   });
 
   describe('a removed user', () => {
-    it('gets 401 user_removed for a pull', async () => {
-      const { server, operator } = await createProjectTeam(getServer);
+    async function createRemovedOperator() {
+      const team = await createProjectTeam(getServer);
+      await team.server.setUserRemoved(team.operator.userId, true);
+      return team;
+    }
 
-      await server.setUserRemoved(operator.userId, true);
+    it('gets 401 user_removed for a pull', async () => {
+      const { operator } = await createRemovedOperator();
 
       expect(await operator.sendGet('/sync')).toMatchObject({
         status: 401,
@@ -67,18 +71,26 @@ export function describeAuthContract(getServer: GetTestServer) {
       });
     });
 
-    it('can still refresh, push and upload, and gets no record back', async () => {
-      const { server, operator, form, projectId } = await createProjectTeam(getServer);
-      await server.setUserRemoved(operator.userId, true);
+    it('can still refresh', async () => {
+      const { operator } = await createRemovedOperator();
+      const { refreshToken } = operator.authSession;
 
-      const refresh = await operator.sendPost('/auth/refresh', {
-        refreshToken: operator.authSession.refreshToken,
+      expect((await operator.sendPost('/auth/refresh', { refreshToken })).status).toBe(200);
+    });
+
+    it('can still push, without getting a record back', async () => {
+      const { operator, form } = await createRemovedOperator();
+
+      expect(await operator.pushChanges(buildChanges(buildCreateInput(form)))).toMatchObject({
+        status: 200,
+        data: { records: { submissions: [], actions: [] } },
       });
-      const push = await operator.pushChanges(buildChanges(buildCreateInput(form)));
-      const upload = await operator.uploadImage(projectId, randomUUID());
+    });
 
-      expect([refresh.status, push.status, upload.status]).toEqual([200, 200, 201]);
-      expect(push.data.records).toEqual({ submissions: [], actions: [] });
+    it('can still upload', async () => {
+      const { operator, projectId } = await createRemovedOperator();
+
+      expect((await operator.uploadImage(projectId, randomUUID())).status).toBe(201);
     });
   });
 }

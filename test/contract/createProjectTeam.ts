@@ -25,6 +25,6 @@ export async function createProjectTeam(getServer: GetTestServer) {
     form: { id: randomUUID(), projectId, templateId },
     operator: await signInUser(groupIds),
     signInColleague: () => signInUser(groupIds),
-    signInOutsider: () => signInUser([]),
+    signInNonMember: () => signInUser([]),
   };
 }

@@ -32,12 +32,18 @@ export function describeMediaContract(getServer: GetTestServer) {
       expect((await operator.downloadMedia(randomUUID())).status).toBe(404);
     });
 
-    it('lets a user outside the project neither upload nor download', async () => {
-      const { signInOutsider, projectId, mediaId } = await uploadImage();
-      const outsider = await signInOutsider();
+    it('refuses an upload by a user outside the project', async () => {
+      const { signInNonMember, projectId } = await createProjectTeam(getServer);
+      const nonMember = await signInNonMember();
 
-      expect((await outsider.uploadImage(projectId, randomUUID())).status).toBe(403);
-      expect((await outsider.downloadMedia(mediaId)).status).toBe(404);
+      expect((await nonMember.uploadImage(projectId, randomUUID())).status).toBe(403);
+    });
+
+    it('hides a file from a user outside the project', async () => {
+      const { signInNonMember, mediaId } = await uploadImage();
+      const nonMember = await signInNonMember();
+
+      expect((await nonMember.downloadMedia(mediaId)).status).toBe(404);
     });
   });
 }

@@ -27,27 +27,33 @@ export function describePullContract(getServer: GetTestServer) {
     });
 
     it("requires a full sync for another user's cursor", async () => {
-      const { operator, signInOutsider } = await createProjectTeam(getServer);
+      const { operator, signInNonMember } = await createProjectTeam(getServer);
       const { cursor } = await operator.pullAllPages();
 
-      const { data } = await (await signInOutsider()).sendGet('/sync', { since: cursor });
+      const { data } = await (await signInNonMember()).sendGet('/sync', { since: cursor });
 
       expect([data.requiresFullSync, data.cursor, data.records]).toEqual([true, null, {}]);
     });
 
-    it("leaves out another group's project, and backfills it when the user joins", async () => {
-      const { server, operator, signInOutsider, form, groupIds } =
+    it("leaves out another group's project", async () => {
+      const { operator, signInNonMember, form } = await createProjectTeam(getServer);
+      await operator.pushChanges(buildChanges(buildCreateInput(form)));
+
+      const view = await (await signInNonMember()).pullAllPages();
+
+      expect([view.projectIds, view.listRecords('submissions')]).toEqual([[], []]);
+    });
+
+    it('backfills a project when the user joins its group', async () => {
+      const { server, operator, signInNonMember, form, groupIds } =
         await createProjectTeam(getServer);
       await operator.pushChanges(buildChanges(buildCreateInput(form)));
-      const outsider = await signInOutsider();
-      const firstView = await outsider.pullAllPages();
-      expect([firstView.projectIds, firstView.listRecords('submissions')]).toEqual([[], []]);
+      const user = await signInNonMember();
+      const { cursor } = await user.pullAllPages();
 
-      await server.updateUser(outsider.userId, { groupIds });
+      await server.updateUser(user.userId, { groupIds });
 
-      expect(
-        (await outsider.pullAllPages(firstView.cursor)).listRecords('submissions'),
-      ).toHaveLength(1);
+      expect((await user.pullAllPages(cursor)).listRecords('submissions')).toHaveLength(1);
     });
 
     it('sends a favourite only to its user', async () => {

@@ -81,10 +81,10 @@ export function describePushContract(getServer: GetTestServer) {
     });
 
     it("answers 403 outside the user's groups", async () => {
-      const { signInOutsider, form } = await createProjectTeam(getServer);
-      const outsider = await signInOutsider();
+      const { signInNonMember, form } = await createProjectTeam(getServer);
+      const nonMember = await signInNonMember();
 
-      expect((await outsider.pushChanges(buildChanges(buildCreateInput(form)))).status).toBe(403);
+      expect((await nonMember.pushChanges(buildChanges(buildCreateInput(form)))).status).toBe(403);
     });
 
     it('accepts and marks the work of a user who has just left the group', async () => {

@@ -1,5 +1,5 @@
 import axios from 'axios';
-import { syncInOrder } from '../support/openDraft';
+import { syncInOrder } from '../support/phoneSync';
 import { type CreateScenario, ROWS_OF_ONE_FORM } from './support/faultSuite';
 import {
   blockPushes,

@@ -1,8 +1,6 @@
 import type { AuditKind, TemplateContent } from '@rondel/domain';
 import { buildField, buildRule, buildTemplateContent } from '@rondel/domain/testing';
-import { outbox } from '@/database/syncTables';
 import { createTeam } from './createTeam';
-import type { TestPhone } from './TestPhone';
 
 /** Returns a team whose operator has synced an empty draft. Answering `seal` with No raises an action. */
 export async function openDraft(overrides: Partial<TemplateContent> = {}) {
@@ -29,18 +27,4 @@ export async function openDraft(overrides: Partial<TemplateContent> = {}) {
         .filter(event => event.kind === kind)
         .flatMap(event => event.changes),
   };
-}
-
-export async function syncInOrder(...phones: TestPhone[]) {
-  for (const phone of phones) {
-    await phone.syncNow();
-  }
-}
-
-export function listOutboxRows(phone: TestPhone) {
-  return phone.session.database.runRead(db => db.select().from(outbox));
-}
-
-export async function getSyncState(phone: TestPhone, id: string) {
-  return (await phone.readSyncSummary()).syncStates[id] ?? 'synced';
 }

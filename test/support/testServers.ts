@@ -12,8 +12,8 @@ import axios from 'axios';
 import { randomUUID } from 'node:crypto';
 import { InMemoryServer } from '../../dev/inMemoryServer/InMemoryServer';
 import { ApiUser } from '../../dev/support/ApiUser';
+import { createOrganisation } from '../../dev/support/createOrganisation';
 import { takeSignInCode } from '../../dev/support/mailInbox';
-import { runServerCli } from '../../dev/support/serverCli';
 import { startTemporaryServer, type TemporaryServer } from '../../dev/support/temporaryServer';
 import type { ServerConnection } from './TestDevice';
 
@@ -37,19 +37,15 @@ export type GetTestServer = () => Promise<TestServer>;
 
 const generateEmail = () => `${randomUUID()}@plant.test`;
 
-export async function createOrganisation(
+export async function createTestServer(
   server: Pick<TemporaryServer, 'apiUrl' | 'inboxUrl' | 'serverEnvironment'>,
 ): Promise<TestServer & { admin: ApiUser }> {
-  const email = generateEmail();
   // Unread invitations would slow down every later search for a sign-in code.
   await axios.delete(`${server.inboxUrl}/api/email/all`);
-  await runServerCli(server.serverEnvironment, [
-    'create-organisation',
-    '--name=Test Plant',
-    `--admin-email=${email}`,
-    '--admin-name=Plant Admin',
-  ]);
-  const admin = await ApiUser.signIn(server, email);
+  const admin = await createOrganisation(server, 'Test Plant', {
+    email: generateEmail(),
+    displayName: 'Plant Admin',
+  });
   const { client } = admin;
   return {
     admin,
@@ -91,7 +87,7 @@ export function describeEachServer(
 
     declareTests(async () => {
       if (useCount % USES_PER_ORGANISATION === 0) {
-        organisation = await createOrganisation(server);
+        organisation = await createTestServer(server);
       }
       useCount += 1;
       return organisation;

@@ -1,5 +1,6 @@
 import { DAY_MS } from '@rondel/domain';
-import { listOutboxRows, openDraft, syncInOrder } from '../support/openDraft';
+import { openDraft } from '../support/openDraft';
+import { listOutboxRows, syncInOrder } from '../support/phoneSync';
 import { deliverRequest, dropRequest, replyWithStatus } from '../support/TestNetwork';
 
 describe('a removed user', () => {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { getSyncState, openDraft, syncInOrder } from '../support/openDraft';
+import { openDraft } from '../support/openDraft';
+import { getSyncState, syncInOrder } from '../support/phoneSync';
 import { deliverRequest, dropRequest, replyWithStatus } from '../support/TestNetwork';
 import type { TestPhone } from '../support/TestPhone';
 
@@ -40,17 +41,26 @@ describe('uploads', () => {
   });
 
   it('survive a move of the documents directory', async () => {
-    const { team, phone, form, store } = await openDraft();
+    const { phone, form, store } = await openDraft();
     const { mediaId } = await phone.addPhoto(form, 'photos');
-
     phone.fileStore.documentsDirectory = '/moved';
+
     await phone.restartApp();
     await phone.syncNow();
+
+    expect(store.tables.media.has(mediaId)).toBe(true);
+  });
+
+  it('load from the documents directory after it has moved', async () => {
+    const { team, phone, form } = await openDraft();
+    const { mediaId } = await phone.addPhoto(form, 'photos');
+    phone.fileStore.documentsDirectory = '/moved';
+
+    await phone.restartApp();
 
     expect(await loadFileUri(phone, mediaId)).toBe(
       `file:///moved/media/${team.operator.id}/${mediaId}.jpg`,
     );
-    expect(store.tables.media.has(mediaId)).toBe(true);
   });
 
   it.each([

@@ -1,5 +1,6 @@
 import { DAY_MS, MINUTE_MS } from '@rondel/domain';
-import { getSyncState, listOutboxRows, openDraft, syncInOrder } from '../support/openDraft';
+import { openDraft } from '../support/openDraft';
+import { getSyncState, listOutboxRows, syncInOrder } from '../support/phoneSync';
 import { dropReply } from '../support/TestNetwork';
 
 describe('concurrent answers', () => {

@@ -1,6 +1,7 @@
 import { outbox } from '@/database/syncTables';
 import { createTeam } from '../support/createTeam';
-import { getSyncState, openDraft, syncInOrder } from '../support/openDraft';
+import { openDraft } from '../support/openDraft';
+import { getSyncState, syncInOrder } from '../support/phoneSync';
 import { deliverRequest, dropRequest } from '../support/TestNetwork';
 
 /** Takes a backup, then shares a new form between the operator's and the lead's phones. */

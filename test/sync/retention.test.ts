@@ -1,14 +1,15 @@
 import { DAY_MS } from '@rondel/domain';
 import { randomUUID } from 'node:crypto';
 import { textDrafts } from '@/database/deviceTables';
-import { listOutboxRows, openDraft } from '../support/openDraft';
+import { openDraft } from '../support/openDraft';
+import { listOutboxRows } from '../support/phoneSync';
 import { CAPTURED_PHOTO } from '../support/TestDevice';
 import { replyWithStatus } from '../support/TestNetwork';
 
 type Draft = Awaited<ReturnType<typeof openDraft>>;
 
 /** Syncs, and signs in again `dayCount` days later. */
-async function returnAfterDays({ team, phone }: Draft, dayCount: number) {
+async function signInAfterDays({ team, phone }: Draft, dayCount: number) {
   await phone.syncNow();
   await phone.auth.signOut();
   team.advanceClocks(dayCount * DAY_MS);
@@ -36,7 +37,7 @@ describe('a signed form', () => {
   it('stays complete for 90 days', async () => {
     const draft = await openSignedForm('yes');
 
-    await returnAfterDays(draft, 89);
+    await signInAfterDays(draft, 89);
 
     expect(await countStoredItems(draft)).toEqual({ forms: 1, signatures: 1, events: 4, files: 2 });
   });
@@ -44,7 +45,7 @@ describe('a signed form', () => {
   it('then leaves the phone with its History and files', async () => {
     const draft = await openSignedForm('yes');
 
-    await returnAfterDays(draft, 91);
+    await signInAfterDays(draft, 91);
 
     expect(await countStoredItems(draft)).toEqual({ forms: 0, signatures: 0, events: 0, files: 0 });
   });
@@ -59,7 +60,7 @@ describe('a signed form', () => {
       ],
     });
 
-    await returnAfterDays(draft, 91);
+    await signInAfterDays(draft, 91);
 
     expect(await draft.phone.listRecords('submissions')).toHaveLength(1);
   });
@@ -67,7 +68,7 @@ describe('a signed form', () => {
   it('does not come back without its signature when it is archived later', async () => {
     const draft = await openSignedForm('yes');
     const { phone, store, getServerForm } = draft;
-    await returnAfterDays(draft, 91);
+    await signInAfterDays(draft, 91);
 
     store.saveRecords({
       submissions: [{ ...getServerForm(), status: 'archived', updatedAt: store.getNow() }],
@@ -83,7 +84,7 @@ describe('after 90 days', () => {
     const draft = await openDraft();
     await draft.phone.addPhoto(draft.form, 'photos');
 
-    await returnAfterDays(draft, 91);
+    await signInAfterDays(draft, 91);
 
     expect(await countStoredItems(draft)).toEqual({ forms: 1, signatures: 0, events: 2, files: 1 });
   });
@@ -92,7 +93,7 @@ describe('after 90 days', () => {
     const draft = await openDraft({ requiresCountersign: true });
     await draft.phone.signForm(draft.form);
 
-    await returnAfterDays(draft, 91);
+    await signInAfterDays(draft, 91);
 
     expect(await draft.phone.listRecords('submissions')).toHaveLength(1);
   });
@@ -100,7 +101,7 @@ describe('after 90 days', () => {
   it('an open action stays with its source answer', async () => {
     const draft = await openSignedForm('no');
 
-    await returnAfterDays(draft, 91);
+    await signInAfterDays(draft, 91);
 
     expect(await draft.phone.listRecords('actions')).toMatchObject([
       { sourceAnswer: { value: 'no' } },
@@ -113,7 +114,7 @@ describe('after 90 days', () => {
     const [action] = draft.store.listRecords('actions');
     draft.store.saveRecords({ actions: [{ ...action!, status: 'verified' }] });
 
-    await returnAfterDays(draft, 91);
+    await signInAfterDays(draft, 91);
 
     expect(await draft.phone.listRecords('actions')).toEqual([]);
   });
@@ -123,7 +124,7 @@ describe('after 90 days', () => {
     await draft.phone.addPhoto(draft.form, 'photos');
     draft.phone.network.interceptRequests('POST /sync/push', replyWithStatus(403, 'forbidden'));
 
-    await returnAfterDays(draft, 91);
+    await signInAfterDays(draft, 91);
 
     expect(await listOutboxRows(draft.phone)).toMatchObject([{ state: 'rejected' }]);
     expect(draft.phone.fileStore.files.size).toBe(1);
@@ -137,7 +138,7 @@ describe('a confirmed change', () => {
   ])('after %d days leaves the outbox holding %j', async (dayCount, states) => {
     const draft = await openDraft();
 
-    await returnAfterDays(draft, dayCount);
+    await signInAfterDays(draft, dayCount);
 
     expect((await listOutboxRows(draft.phone)).map(row => row.state)).toEqual(states);
   });
@@ -148,7 +149,7 @@ describe('a photo that no change refers to', () => {
     const draft = await openDraft();
     await draft.phone.session.media.savePhoto(CAPTURED_PHOTO);
 
-    await returnAfterDays(draft, 15);
+    await signInAfterDays(draft, 15);
 
     expect(draft.phone.fileStore.files.size).toBe(0);
   });
@@ -161,7 +162,7 @@ describe('a photo that no change refers to', () => {
       db.insert(textDrafts).values({ key: 'message', text: '', photo }),
     );
 
-    await returnAfterDays(draft, 15);
+    await signInAfterDays(draft, 15);
 
     expect(draft.phone.fileStore.files.size).toBe(1);
   });

@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@rondel/domain';
 import { NORMAL_CONDITIONS } from '../../dev/fakes/networkConditions';
-import { getSyncState, openDraft, syncInOrder } from '../support/openDraft';
+import { openDraft } from '../support/openDraft';
+import { getSyncState, syncInOrder } from '../support/phoneSync';
 import { dropRequest, replyWithStatus, timeOutRequest } from '../support/TestNetwork';
 import type { TestPhone } from '../support/TestPhone';
 

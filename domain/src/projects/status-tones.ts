@@ -1,5 +1,6 @@
 import type { Tone } from '../palettes.ts';
 import type { ActionStatus } from '../records/action.ts';
+import type { HomeTile } from '../records/people.ts';
 import type { Submission, SubmissionStatus } from '../records/submission.ts';
 import type { StepState } from './execution.ts';
 import type { ScheduleView } from './list-views.ts';
@@ -33,6 +34,15 @@ export const SCHEDULE_VIEW_TONES: Record<ScheduleView, Tone> = {
   on_time: 'success',
   late: 'warning',
   missed: 'danger',
+};
+
+export const HOME_TILE_TONES: Record<HomeTile, Tone> = {
+  due_today: 'info',
+  overdue: 'danger',
+  my_drafts: 'warning',
+  to_countersign: 'accent',
+  my_actions: 'accent',
+  to_verify: 'success',
 };
 
 /** Returns the status to show. A superseded form keeps its stored status, which would mislead. */

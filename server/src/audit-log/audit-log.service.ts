@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { getFormVersionId, indexFields, normalizeReference, type AuditEvent } from '@rondel/domain';
 import { and, eq, gte, isNotNull, isNull, lte, type SQL } from 'drizzle-orm';
 import { Database, type Executor } from '../database/database.js';
+import { compareIfSet } from '../database/filters.js';
 import { auditEvents } from '../database/schema/streams.js';
 import { submissions } from '../database/schema/submissions.js';
 import { readNamedEquipment } from '../equipment/named-equipment.js';
@@ -48,11 +49,11 @@ async function buildCondition(
   return and(
     eq(auditEvents.orgId, orgId),
     category ? CATEGORY_CONDITIONS[category] : undefined,
-    entityType ? eq(auditEvents.entityType, entityType) : undefined,
-    projectId ? eq(auditEvents.streamId, projectId) : undefined,
-    userId ? eq(auditEvents.userId, userId) : undefined,
-    receivedFrom ? gte(auditEvents.receivedAt, receivedFrom) : undefined,
-    receivedUntil ? lte(auditEvents.receivedAt, receivedUntil) : undefined,
+    compareIfSet(eq, auditEvents.entityType, entityType),
+    compareIfSet(eq, auditEvents.streamId, projectId),
+    compareIfSet(eq, auditEvents.userId, userId),
+    compareIfSet(gte, auditEvents.receivedAt, receivedFrom),
+    compareIfSet(lte, auditEvents.receivedAt, receivedUntil),
     search ? await buildSearchCondition(db, orgId, search) : undefined,
   );
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 /** The error catalogue. Codes are stable; clients choose their own wording from them. */
-export const ERROR_CATALOGUE = {
+const ERROR_CATALOGUE = {
   invalid_request: { status: 400, title: 'The request is invalid' },
   unauthenticated: { status: 401, title: 'A valid bearer token is required' },
   token_expired: { status: 401, title: 'The access token has expired' },

@@ -11,6 +11,7 @@ import {
 import { MAX_IMPORT_MEGABYTES } from '@rondel/domain';
 import type { FastifyRequest } from 'fastify';
 import { Access, type Caller, CurrentCaller } from '../auth/access.js';
+import { XLSX_CONTENT_TYPE } from '../exports/formats/xlsx.js';
 import { Returns, ReturnsFile } from '../http/responses.js';
 import { AcceptsFile, readUploadedFile } from '../http/uploads.js';
 import {
@@ -29,7 +30,6 @@ import { ImportsService } from './imports.service.js';
 import { buildSampleWorkbook } from './sample-workbook.js';
 
 const MAX_UPLOAD_BYTES = MAX_IMPORT_MEGABYTES * 1024 * 1024;
-const XLSX_CONTENT_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 
 @Controller('admin/templates/import')
 @Access('admin')

@@ -89,7 +89,6 @@ export type ImportWarning = z.infer<typeof importWarningSchema>;
 const importColumnSchema = z
   .object({ heading: z.string(), sample: z.string(), role: columnRoleSchema })
   .meta({ id: 'ImportColumn' });
-export type ImportColumn = z.infer<typeof importColumnSchema>;
 
 const importTableSchema = z
   .object({
@@ -98,7 +97,6 @@ const importTableSchema = z
     columns: z.array(importColumnSchema),
   })
   .meta({ id: 'ImportTable' });
-export type ImportTable = z.infer<typeof importTableSchema>;
 
 export const importResultSchema = z
   .object({

@@ -1,7 +1,7 @@
 import { type FieldType, normalizeSearchText, type TernaryValue } from '@rondel/domain';
 import type { ColumnRole } from './imports.schemas.js';
 
-// The English and French words that checklists use. Patterns match the output of `toKeyword`.
+// The English and French words that checklists use. Patterns match the output of `normalizeKeyword`.
 
 type Vocabulary<Meaning> = [Meaning, RegExp][];
 
@@ -106,7 +106,7 @@ const BOOLEAN_SYMBOLS: Vocabulary<boolean> = [
 ];
 
 /** Removes case, accents, spacing, punctuation and a trailing remark in brackets. */
-export function toKeyword(text: string): string {
+export function normalizeKeyword(text: string): string {
   return normalizeSearchText(text)
     .replace(/(?<=.)[([][^([]*[)\]]$/, '')
     .replace(/[^\p{L}\p{N}]/gu, '');
@@ -120,20 +120,20 @@ function findMeaning<Meaning>(
 }
 
 export function parseFieldType(text: string): FieldType | undefined {
-  return findMeaning(FIELD_TYPE_NAMES, toKeyword(text));
+  return findMeaning(FIELD_TYPE_NAMES, normalizeKeyword(text));
 }
 
 export function parseTernaryWord(text: string): TernaryValue | undefined {
-  return findMeaning(TERNARY_WORDS, toKeyword(text));
+  return findMeaning(TERNARY_WORDS, normalizeKeyword(text));
 }
 
 /** Blank text is false. */
 export function parseBoolean(text: string): boolean | undefined {
-  return findMeaning(BOOLEAN_SYMBOLS, text) ?? findMeaning(BOOLEAN_WORDS, toKeyword(text));
+  return findMeaning(BOOLEAN_SYMBOLS, text) ?? findMeaning(BOOLEAN_WORDS, normalizeKeyword(text));
 }
 
 export function parseColumnHeading(text: string): ColumnRole | undefined {
-  const role = findMeaning(COLUMN_HEADINGS, toKeyword(text.replace('#', 'number')));
+  const role = findMeaning(COLUMN_HEADINGS, normalizeKeyword(text.replace('#', 'number')));
   return (
     role ?? (parseTernaryWord(text) || parseFieldType(text) === 'ternary' ? 'answer' : undefined)
   );

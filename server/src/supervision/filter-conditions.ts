@@ -2,7 +2,6 @@ import { parseSearchCriteria, type ActionView, type FormView } from '@rondel/dom
 import {
   and,
   arrayContains,
-  type BinaryOperator,
   type Column,
   eq,
   gt,
@@ -17,6 +16,7 @@ import {
   sql,
 } from 'drizzle-orm';
 import { NOW } from '../database/columns.js';
+import { compareIfSet } from '../database/filters.js';
 import { actions } from '../database/schema/actions.js';
 import { equipment } from '../database/schema/equipment.js';
 import { scheduleOccurrences } from '../database/schema/schedules.js';
@@ -65,10 +65,6 @@ export const ACTION_VIEW_CONDITIONS: Record<ActionView, Condition> = {
   unfinished: isNull(actions.doneAt),
   overdue: and(isNull(actions.doneAt), lte(actions.dueAt, NOW)),
 };
-
-function compareIfSet(operator: BinaryOperator, column: Column, value?: string): Condition {
-  return value === undefined ? undefined : operator(column, value);
-}
 
 function matchEquipment(orgId: string, column: Column, search: string): SQL {
   const isMatch = containsText([equipment.tag, equipment.name], search);

@@ -73,9 +73,9 @@ describe('projects', () => {
 
 describe('open work', () => {
   it('lists the work whose assignee has left', async () => {
-    const crewId = await createGroup(admin);
-    const formerMember = await inviteAndSignIn(server, admin, 'operator', [crewId]);
-    const path = await createProjectPath([groupId, crewId]);
+    const otherGroupId = await createGroup(admin);
+    const formerMember = await inviteAndSignIn(server, admin, 'operator', [otherGroupId]);
+    const path = await createProjectPath([groupId, otherGroupId]);
     for (const assigneeId of [formerMember.id, operator.id, null]) {
       await postAssignment(path, { assigneeId }).expect(201);
     }

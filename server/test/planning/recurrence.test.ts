@@ -7,7 +7,7 @@ function buildDaily(times: string[], weekdays = [1, 2, 3, 4, 5, 6, 7]): Recurren
   return { frequency: 'daily', weekdays, times };
 }
 
-function listBetween(
+function listDueTimesBetween(
   recurrence: Recurrence,
   timeZone: string,
   firstDate: string,
@@ -28,7 +28,12 @@ afterEach(() => {
 describe('listDueTimes', () => {
   it('lists each time on the chosen weekdays only', () => {
     expect(
-      listBetween(buildDaily(['06:00', '14:00'], [1, 5]), 'UTC', '2027-01-08', '2027-01-12'),
+      listDueTimesBetween(
+        buildDaily(['06:00', '14:00'], [1, 5]),
+        'UTC',
+        '2027-01-08',
+        '2027-01-12',
+      ),
     ).toEqual([
       '2027-01-08T06:00:00.000Z',
       '2027-01-08T14:00:00.000Z',
@@ -40,27 +45,31 @@ describe('listDueTimes', () => {
   it('takes the weekday from the time zone', () => {
     const recurrence: Recurrence = { frequency: 'weekly', weekday: 1, times: ['08:00'] };
 
-    expect(listBetween(recurrence, 'Pacific/Auckland', '2027-01-08', '2027-01-14')).toEqual([
-      '2027-01-10T19:00:00.000Z',
-    ]);
+    expect(listDueTimesBetween(recurrence, 'Pacific/Auckland', '2027-01-08', '2027-01-14')).toEqual(
+      ['2027-01-10T19:00:00.000Z'],
+    );
   });
 
   it('keeps the local time across a daylight-saving change', () => {
-    expect(listBetween(buildDaily(['08:00']), 'Europe/Paris', '2027-03-27', '2027-03-28')).toEqual([
-      '2027-03-27T07:00:00.000Z',
-      '2027-03-28T06:00:00.000Z',
-    ]);
+    expect(
+      listDueTimesBetween(buildDaily(['08:00']), 'Europe/Paris', '2027-03-27', '2027-03-28'),
+    ).toEqual(['2027-03-27T07:00:00.000Z', '2027-03-28T06:00:00.000Z']);
   });
 
   it('moves a skipped local time forward by the gap', () => {
-    expect(listBetween(buildDaily(['02:30']), 'Europe/Paris', '2027-03-28', '2027-03-28')).toEqual([
-      '2027-03-28T01:30:00.000Z',
-    ]);
+    expect(
+      listDueTimesBetween(buildDaily(['02:30']), 'Europe/Paris', '2027-03-28', '2027-03-28'),
+    ).toEqual(['2027-03-28T01:30:00.000Z']);
   });
 
   it('lists a skipped time once when it moves onto another due time', () => {
     expect(
-      listBetween(buildDaily(['02:30', '03:30']), 'Europe/Paris', '2027-03-28', '2027-03-28'),
+      listDueTimesBetween(
+        buildDaily(['02:30', '03:30']),
+        'Europe/Paris',
+        '2027-03-28',
+        '2027-03-28',
+      ),
     ).toEqual(['2027-03-28T01:30:00.000Z']);
   });
 
@@ -71,7 +80,7 @@ describe('listDueTimes', () => {
       Settings.resetCaches();
 
       expect(
-        listBetween(buildDaily(['02:30']), 'Europe/Paris', '2027-10-31', '2027-10-31'),
+        listDueTimesBetween(buildDaily(['02:30']), 'Europe/Paris', '2027-10-31', '2027-10-31'),
       ).toEqual(['2027-10-31T00:30:00.000Z']);
     },
   );
@@ -79,7 +88,7 @@ describe('listDueTimes', () => {
   it('uses the last day of a shorter month', () => {
     const recurrence: Recurrence = { frequency: 'monthly', dayOfMonth: 31, times: ['09:00'] };
 
-    expect(listBetween(recurrence, 'UTC', '2028-02-01', '2028-04-30')).toEqual([
+    expect(listDueTimesBetween(recurrence, 'UTC', '2028-02-01', '2028-04-30')).toEqual([
       '2028-02-29T09:00:00.000Z',
       '2028-03-31T09:00:00.000Z',
       '2028-04-30T09:00:00.000Z',

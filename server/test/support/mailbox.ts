@@ -4,13 +4,11 @@ import type { AddressInfo } from 'node:net';
 import { SMTPServer } from 'smtp-server';
 import { vi } from 'vitest';
 
-export interface ReceivedMail {
+interface ReceivedMail {
   to: string;
   subject: string;
   text: string;
 }
-
-export type Mailbox = Awaited<ReturnType<typeof startMailbox>>;
 
 /** Starts an SMTP server on loopback that keeps what it receives. */
 export async function startMailbox(port = 0) {

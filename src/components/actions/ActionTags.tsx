@@ -1,10 +1,10 @@
 import {
-  type ActionItem,
-  type ActionStatus,
+  ACTION_STATUS_TONES,
   formatActionStatus,
   isActionOpen,
   isActionOverdue,
-  type Tone,
+  type ActionItem,
+  type ActionStatus,
 } from '@rondel/domain';
 import type { LucideIcon } from 'lucide-react-native';
 import Calendar from 'lucide-react-native/icons/calendar';
@@ -21,12 +21,12 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useNow } from '@/hooks/useNow';
 import { Tag } from '../common/Tag';
 
-export const ACTION_STATUS_STYLES: Record<ActionStatus, { tone: Tone; icon: LucideIcon }> = {
-  open: { tone: 'neutral', icon: CircleDot },
-  in_progress: { tone: 'warning', icon: Play },
-  done: { tone: 'info', icon: Check },
-  verified: { tone: 'success', icon: CheckCheck },
-  reopened: { tone: 'danger', icon: RotateCcw },
+export const ACTION_STATUS_ICONS: Record<ActionStatus, LucideIcon> = {
+  open: CircleDot,
+  in_progress: Play,
+  done: Check,
+  verified: CheckCheck,
+  reopened: RotateCcw,
 };
 
 interface ActionStatusTagProps {
@@ -40,7 +40,9 @@ export function ActionStatusTag({ status, isPast }: ActionStatusTagProps): React
   const { locale } = useFormatters();
   const label =
     status === 'done' && !isPast ? t('actions.doneToVerify') : formatActionStatus(status, locale);
-  return <Tag label={label} {...ACTION_STATUS_STYLES[status]} />;
+  return (
+    <Tag label={label} tone={ACTION_STATUS_TONES[status]} icon={ACTION_STATUS_ICONS[status]} />
+  );
 }
 
 export function ActionDueTag({

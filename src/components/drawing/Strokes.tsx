@@ -1,8 +1,7 @@
-import type { StrokeLayer } from '@rondel/domain';
+import type { Size, StrokeLayer } from '@rondel/domain';
 import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import type { Size } from './strokePaths';
 
 export interface StrokesProps {
   svgRef?: Ref<Svg>;

@@ -5,11 +5,6 @@ export interface Point {
   y: number;
 }
 
-export interface Size {
-  width: number;
-  height: number;
-}
-
 const ARROWHEAD_ANGLE_RADIANS = Math.PI / 6;
 
 function formatPoint({ x, y }: Point): string {

@@ -1,9 +1,10 @@
 import {
+  ACTION_STATUS_TONES,
+  findNewActionStatus,
+  formatAuditEvent,
   type AuditEvent,
   type AuditKind,
   type Equipment,
-  findNewActionStatus,
-  formatAuditEvent,
   type Tone,
 } from '@rondel/domain';
 import type { LucideIcon } from 'lucide-react-native';
@@ -24,7 +25,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useStackNavigation } from '@/navigation/Stack';
 import { createStyles } from '@/theme/createStyles';
 import type { HistoryEntry } from '@/utils/buildHistory';
-import { ACTION_STATUS_STYLES } from '../actions/ActionTags';
+import { ACTION_STATUS_ICONS } from '../actions/ActionTags';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
@@ -55,7 +56,9 @@ const MARKERS: Partial<Record<AuditKind, MarkerStyle>> = {
 
 function getMarkerStyle(event: AuditEvent): MarkerStyle {
   const status = findNewActionStatus(event);
-  return status ? ACTION_STATUS_STYLES[status] : (MARKERS[event.kind] ?? EDIT_MARKER);
+  return status
+    ? { tone: ACTION_STATUS_TONES[status], icon: ACTION_STATUS_ICONS[status] }
+    : (MARKERS[event.kind] ?? EDIT_MARKER);
 }
 
 interface HistoryEntryRowProps {

@@ -1,4 +1,10 @@
-import { arePhotosEqual, getMarkupLayers, MAX_MARKUP_PATH_COUNT, type Photo } from '@rondel/domain';
+import {
+  arePhotosEqual,
+  fitSize,
+  getMarkupLayers,
+  MAX_MARKUP_PATH_COUNT,
+  type Photo,
+} from '@rondel/domain';
 import MoveUpRight from 'lucide-react-native/icons/move-up-right';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -15,7 +21,6 @@ import { buildArrowPath, buildFreehandPath, type Point } from '../drawing/stroke
 import { usePrompts } from '../overlay/usePrompts';
 import { MediaImage } from './MediaImage';
 import { MediaScreen } from './MediaScreen';
-import { fitSize } from './photoGeometry';
 
 const TOOLS = [
   { name: 'freehand', icon: PenLine },

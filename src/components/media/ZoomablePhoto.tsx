@@ -1,4 +1,4 @@
-import type { Photo } from '@rondel/domain';
+import { fitSize, type Photo } from '@rondel/domain';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -16,7 +16,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { MediaImage } from './MediaImage';
-import { clampOffset, fitSize } from './photoGeometry';
+import { clampOffset } from './photoGeometry';
 
 const MAX_SCALE = 6;
 const DOUBLE_TAP_SCALE = 3;

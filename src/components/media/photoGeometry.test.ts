@@ -1,11 +1,4 @@
-import { clampOffset, fitSize } from './photoGeometry';
-
-it('fits a portrait photo to the width of a tall viewport', () => {
-  expect(fitSize({ width: 1200, height: 1600 }, { width: 300, height: 700 })).toEqual({
-    width: 300,
-    height: 400,
-  });
-});
+import { clampOffset } from './photoGeometry';
 
 it('stops a zoomed photo at its edge', () => {
   expect(clampOffset(-500, 900, 300)).toBe(-300);

@@ -1,4 +1,4 @@
-import type { HomeTile, Tone } from '@rondel/domain';
+import { HOME_TILE_TONES, type HomeTile } from '@rondel/domain';
 import type { LucideIcon } from 'lucide-react-native';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Clock from 'lucide-react-native/icons/clock';
@@ -22,13 +22,13 @@ import { Row } from '../common/Row';
 /** Two tiles fit a row at normal text size, and one at large sizes. */
 const MIN_TILE_WIDTH = 136;
 
-const APPEARANCES: Record<HomeTile, { tone: Tone; icon: LucideIcon }> = {
-  due_today: { tone: 'info', icon: Clock },
-  overdue: { tone: 'danger', icon: TriangleAlert },
-  my_drafts: { tone: 'warning', icon: PencilLine },
-  to_countersign: { tone: 'accent', icon: Signature },
-  my_actions: { tone: 'accent', icon: Flag },
-  to_verify: { tone: 'success', icon: BadgeCheck },
+const TILE_ICONS: Record<HomeTile, LucideIcon> = {
+  due_today: Clock,
+  overdue: TriangleAlert,
+  my_drafts: PencilLine,
+  to_countersign: Signature,
+  my_actions: Flag,
+  to_verify: BadgeCheck,
 };
 
 function CountTile({ tile }: { tile: HomeTile }): ReactNode {
@@ -36,7 +36,7 @@ function CountTile({ tile }: { tile: HomeTile }): ReactNode {
   const navigation = useStackNavigation();
   const { fontScale } = useWindowDimensions();
   const count = useTileCount(tile);
-  const { tone, icon } = APPEARANCES[tile];
+  const tone = HOME_TILE_TONES[tile];
   const { tint } = useTheme().colors.tones[tone];
   return (
     <Card
@@ -58,7 +58,7 @@ function CountTile({ tile }: { tile: HomeTile }): ReactNode {
         <AppText variant="title" tone={tone}>
           {count ?? '–'}
         </AppText>
-        <IconTile icon={icon} tone={tone} isSolid size={36} />
+        <IconTile icon={TILE_ICONS[tile]} tone={tone} isSolid size={36} />
       </Row>
       <AppText variant="detail" weight="semibold">
         {t(`projects.tiles.${tile}`)}

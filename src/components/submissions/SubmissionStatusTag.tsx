@@ -1,4 +1,5 @@
-import type { Submission, SubmissionStatus } from '@rondel/domain';
+import { FORM_STATE_TONES, getFormState, type FormState, type Submission } from '@rondel/domain';
+import type { LucideIcon } from 'lucide-react-native';
 import Archive from 'lucide-react-native/icons/archive';
 import Check from 'lucide-react-native/icons/check';
 import FilePenLine from 'lucide-react-native/icons/file-pen-line';
@@ -6,14 +7,14 @@ import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Signature from 'lucide-react-native/icons/signature';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Tag, type TagProps } from '../common/Tag';
+import { Tag } from '../common/Tag';
 
-const APPEARANCES: Record<SubmissionStatus | 'corrected', Omit<TagProps, 'label'>> = {
-  draft: { tone: 'neutral', icon: PencilLine },
-  submitted: { tone: 'info', icon: Signature },
-  signed: { tone: 'success', icon: Check },
-  corrected: { tone: 'accent', icon: FilePenLine },
-  archived: { tone: 'neutral', icon: Archive },
+const STATE_ICONS: Record<FormState, LucideIcon> = {
+  draft: PencilLine,
+  submitted: Signature,
+  signed: Check,
+  superseded: FilePenLine,
+  archived: Archive,
 };
 
 interface SubmissionStatusTagProps {
@@ -22,7 +23,12 @@ interface SubmissionStatusTagProps {
 
 export function SubmissionStatusTag({ submission }: SubmissionStatusTagProps): ReactNode {
   const { t } = useTranslation();
-  const isCorrected = submission.supersededById !== null && submission.status !== 'archived';
-  const status = isCorrected ? 'corrected' : submission.status;
-  return <Tag label={t(`projects.formStatuses.${status}`)} {...APPEARANCES[status]} />;
+  const state = getFormState(submission);
+  return (
+    <Tag
+      label={t(`projects.formStatuses.${state}`)}
+      tone={FORM_STATE_TONES[state]}
+      icon={STATE_ICONS[state]}
+    />
+  );
 }

@@ -9,7 +9,7 @@ import axios, { type AxiosAdapter } from 'axios';
 import { randomUUID } from 'node:crypto';
 import { openPhone } from '../../support/createTeam';
 import type { TestPhone } from '../../support/TestPhone';
-import { createOrganisation } from '../../support/testServers';
+import { createTestServer } from '../../support/testServers';
 import { createDeployment, type Deployment, type Instance } from './deployment';
 
 const TEMPLATE = buildTemplateContent({
@@ -24,7 +24,7 @@ const TEMPLATE = buildTemplateContent({
 /** What `countRows` returns after one `signFailingForm`. */
 export const ROWS_OF_ONE_FORM = { submissions: 1, signatures: 1, actions: 1, signedEvents: 1 };
 
-type Organisation = Awaited<ReturnType<typeof createOrganisation>>;
+type Organisation = Awaited<ReturnType<typeof createTestServer>>;
 export type Scenario = Awaited<ReturnType<typeof createScenario>>;
 export type CreateScenario = () => Promise<Scenario>;
 
@@ -104,7 +104,7 @@ export function setUpFaultSuite(): CreateScenario {
     jest.spyOn(console, 'warn').mockImplementation();
     deployment = await createDeployment();
     await deployment.startStoppedServices();
-    organisation = await createOrganisation({
+    organisation = await createTestServer({
       apiUrl: deployment.first.url,
       inboxUrl: deployment.mailServer.inboxUrl,
       serverEnvironment: deployment.serverEnvironment,

@@ -1,13 +1,19 @@
 import { Box, Group, Indicator, Paper, SimpleGrid, Stack, Text, ThemeIcon } from '@mantine/core';
 import type { StudioSettings } from '@rondel/api-client';
-import { ensureContrast, HOME_TILES, type HomeTile, LIGHT_PALETTE } from '@rondel/domain';
+import {
+  ensureContrast,
+  HOME_TILE_TONES,
+  HOME_TILES,
+  LIGHT_PALETTE,
+  type HomeTile,
+} from '@rondel/domain';
 import { Bell, CalendarDays, Factory, ListChecks, Search, User } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ProgressMeter } from '@console/components/ProgressMeter';
 import { OrganisationLogo } from './OrganisationLogo';
 import classes from './StudioPreview.module.css';
-import { TILE_STYLES } from './tileStyles';
+import { TILE_ICONS } from './tileIcons';
 
 const TABS = [
   { name: 'projects', icon: Factory },
@@ -25,7 +31,8 @@ const SAMPLE_PROJECTS = [
 
 function TilePreview({ tile }: { tile: HomeTile }): ReactNode {
   const { t } = useTranslation();
-  const { tone, icon: Icon } = TILE_STYLES[tile];
+  const tone = HOME_TILE_TONES[tile];
+  const Icon = TILE_ICONS[tile];
   const sampleCount = HOME_TILES.length - HOME_TILES.indexOf(tile);
   return (
     <Paper

@@ -1,11 +1,11 @@
 import { Group, Stack, Switch, Text, ThemeIcon } from '@mantine/core';
 import type { UseFormReturnType } from '@mantine/form';
 import type { StudioSettings } from '@rondel/api-client';
-import { HOME_TILES } from '@rondel/domain';
+import { HOME_TILE_TONES, HOME_TILES } from '@rondel/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MoveButtons } from '@console/components/MoveButtons';
-import { TILE_STYLES } from './tileStyles';
+import { TILE_ICONS } from './tileIcons';
 
 export function HomeTilesField({ form }: { form: UseFormReturnType<StudioSettings> }): ReactNode {
   const { t } = useTranslation();
@@ -14,7 +14,8 @@ export function HomeTilesField({ form }: { form: UseFormReturnType<StudioSetting
   return (
     <Stack gap={8}>
       {tiles.map((tile, index) => {
-        const { tone, icon: Icon } = TILE_STYLES[tile];
+        const tone = HOME_TILE_TONES[tile];
+        const Icon = TILE_ICONS[tile];
         const name = t(`studio.tiles.${tile}`);
         const isShown = index < shownTiles.length;
         return (

@@ -30,7 +30,7 @@ describe('message.create', () => {
 
     project.applyChanges(
       OPERATOR,
-      buildMessage({ mentionedUserIds: ['lead', 'lead', 'operator', 'outsider'] }),
+      buildMessage({ mentionedUserIds: ['lead', 'lead', 'operator', 'nonMember'] }),
     );
 
     expect(project.listRecipientIds('mention')).toEqual(['lead']);

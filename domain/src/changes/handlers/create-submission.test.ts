@@ -15,7 +15,7 @@ describe('submission.create', () => {
 
   it.each([
     ['operator', 'teammate', OPERATOR],
-    ['lead', 'outsider', LEAD],
+    ['lead', 'nonMember', LEAD],
   ])('assigns the form to the %s who may not assign it to %s', (creatorId, assigneeId, actor) => {
     const project = new TestProject();
 

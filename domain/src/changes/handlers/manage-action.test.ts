@@ -22,7 +22,7 @@ describe('action.create', () => {
     ['the member whom a lead chooses', LEAD, 'teammate', 'teammate'],
     ['operators who choose themselves', OPERATOR, 'operator', 'operator'],
     ['a lead when an operator chooses a colleague', OPERATOR, 'teammate', 'lead'],
-    ['a lead when the chosen user is not a member', LEAD, 'outsider', 'lead'],
+    ['a lead when the chosen user is not a member', LEAD, 'nonMember', 'lead'],
   ])('assigns %s', (_name, actor, requestedId, assigneeId) => {
     const project = new TestProject();
 
@@ -74,7 +74,7 @@ describe('action.update', () => {
 
   it.each([
     ['an operator', OPERATOR, 'open', 'teammate', 'forbidden'],
-    ['an assignee outside the project', LEAD, 'open', 'outsider', 'assignee_not_member'],
+    ['an assignee outside the project', LEAD, 'open', 'nonMember', 'assignee_not_member'],
     ['a verified action', LEAD, 'verified', 'teammate', 'invalid_transition'],
   ] as const)('rejects %s', (_name, actor, status, assigneeId, outcome) => {
     const project = new TestProject({ actions: [buildAction({ status })] });

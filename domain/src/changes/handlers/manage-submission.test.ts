@@ -24,7 +24,7 @@ describe('submission.assign', () => {
   });
 
   it('rejects an assignee outside the project', () => {
-    expect(new TestProject().applyChanges(LEAD, buildAssignment('outsider'))).toBe(
+    expect(new TestProject().applyChanges(LEAD, buildAssignment('nonMember'))).toBe(
       'assignee_not_member',
     );
   });

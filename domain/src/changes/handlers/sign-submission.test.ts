@@ -154,24 +154,30 @@ describe('signing with nested forms', () => {
     expect(project.getForm().progress).toBe(50);
   });
 
-  it('keeps the item whose signature the signer saw, and counts its checks', () => {
+  function signFormWithItem() {
     const project = createNestedProject();
     const item = signItem(project);
-
+    const nestedSignatureIds = [item.signatureId!];
     project.applyChanges(
       OPERATOR,
-      buildSignInput(
-        project.getForm(),
-        { seal: 'no' },
-        { nestedSignatureIds: [item.signatureId!] },
-      ),
+      buildSignInput(project.getForm(), { seal: 'no' }, { nestedSignatureIds }),
     );
+    return { project, item };
+  }
+
+  it('counts the checks of a signed item', () => {
+    const { project } = signFormWithItem();
 
     expect(project.getForm()).toMatchObject({
       status: 'signed',
       checkCount: 2,
       passedCheckCount: 1,
     });
+  });
+
+  it('keeps the item whose signature the signer saw', () => {
+    const { project, item } = signFormWithItem();
+
     expect(project.getForm(item.id).status).toBe('signed');
   });
 

@@ -10,14 +10,14 @@ import {
 } from '@rondel/domain';
 import type { ImportContext } from '../import-context.js';
 import type { ColumnRole } from '../imports.schemas.js';
-import { toSingleLine } from '../readers/source-sheet.js';
+import { collapseWhitespace } from '../readers/source-sheet.js';
 import type { SectionHeading, TemplateAssembler } from '../template-assembler.js';
 import {
   isTernaryList,
   parseBoolean,
   parseFieldType,
   parseTernaryWord,
-  toKeyword,
+  normalizeKeyword,
 } from '../vocabulary.js';
 import { type ChecklistLine, getCell, getSetting } from './checklist-line.js';
 import { type LabelHints, readLabelHints } from './label-hints.js';
@@ -88,7 +88,7 @@ function readFailingValue(context: ImportContext, line: ChecklistLine): FailingV
   if (value === 'yes' || value === 'no') {
     return value;
   }
-  if (/^(none|neither|aucune?)$/.test(toKeyword(text))) {
+  if (/^(none|neither|aucune?)$/.test(normalizeKeyword(text))) {
     return 'none';
   }
   reportCell(context, line, 'failingValue');
@@ -143,7 +143,7 @@ function listRules(
   field: Field,
   tolerance: Tolerance,
 ): RuleInput[] {
-  const actionTitle = toSingleLine(getSetting(line, 'actionTitle'));
+  const actionTitle = collapseWhitespace(getSetting(line, 'actionTitle'));
   if (hasFailingAnswer(field) && actionTitle) {
     return [{ condition: buildDefaultCondition(field), actionTitle }];
   }

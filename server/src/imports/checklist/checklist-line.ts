@@ -1,6 +1,6 @@
 import type { ImportContext } from '../import-context.js';
 import type { ColumnRole } from '../imports.schemas.js';
-import { listFilledCells, type SourceRow, toSingleLine } from '../readers/source-sheet.js';
+import { listFilledCells, type SourceRow, collapseWhitespace } from '../readers/source-sheet.js';
 import { isNumbering, mapColumns } from './map-columns.js';
 import { type BodyRow, hasYesAndNo, type SourceTable, splitTables } from './split-tables.js';
 
@@ -38,7 +38,7 @@ function readTableLine(bodyRow: BodyRow, roles: ColumnRole[]): ChecklistLine {
   const { row } = bodyRow;
   const numberingCell = row.cells[roles.lastIndexOf('numbering')] ?? '';
   const numbering = isNumbering(numberingCell) ? numberingCell : '';
-  const label = toSingleLine(getCell({ row, roles }, 'label'));
+  const label = collapseWhitespace(getCell({ row, roles }, 'label'));
   const hasBoxes = hasYesAndNo(row) || /[☐□❑]/.test(getCell({ row, roles }, 'answer'));
   return {
     ...bodyRow,
@@ -52,7 +52,7 @@ function readTableLine(bodyRow: BodyRow, roles: ColumnRole[]): ChecklistLine {
 
 function readTextLine(bodyRow: BodyRow, numberPattern: RegExp): ChecklistLine {
   const cells = listFilledCells(bodyRow.row);
-  const text = cells.length === 1 ? toSingleLine(cells.join('')) : '';
+  const text = cells.length === 1 ? collapseWhitespace(cells.join('')) : '';
   const unbulletedText = text.replace(MARKDOWN_HEADING_PATTERN, '').replace(BULLET_PATTERN, '');
   const numbering = numberPattern.exec(unbulletedText)?.[1] ?? '';
   return {

@@ -1,5 +1,5 @@
-import { toSingleLine } from '../readers/source-sheet.js';
-import { toKeyword } from '../vocabulary.js';
+import { collapseWhitespace } from '../readers/source-sheet.js';
+import { normalizeKeyword } from '../vocabulary.js';
 import { type ChecklistLine, getCell } from './checklist-line.js';
 import { readLabelHints } from './label-hints.js';
 
@@ -32,14 +32,14 @@ function isFilledDown({ table, roles }: ChecklistLine, columnIndex: number): boo
 }
 
 /** Returns the row's text when it has only one, apart from its number. */
-export function getLoneText(line: ChecklistLine): string | undefined {
+export function getSingleText(line: ChecklistLine): string | undefined {
   const texts = line.table
     ? line.row.cells.filter(
         (cell, index) => cell !== '' && cell !== line.numbering && !isFilledDown(line, index),
       )
     : [line.label];
   const [text = ''] = texts;
-  return texts.length === 1 && toKeyword(text) !== '' ? toSingleLine(text) : undefined;
+  return texts.length === 1 && normalizeKeyword(text) !== '' ? collapseWhitespace(text) : undefined;
 }
 
 function isUpperCase(text: string): boolean {
@@ -67,15 +67,15 @@ function inferHeadingKind(
   if (label.length > MAX_INFERRED_HEADING_LENGTH || (type && !mayBeHeading)) {
     return undefined;
   }
-  const standsOut = isUpperCase(label) && !style.usesUpperCase;
+  const isEmphasized = isUpperCase(label) && !style.usesUpperCase;
   if (line.hasMarker) {
-    return standsOut && line.numbering && !next.numbering ? 'heading' : undefined;
+    return isEmphasized && line.numbering && !next.numbering ? 'heading' : undefined;
   }
   const opensList = next.hasMarker || (line.precedesHeader && !line.table);
   if ((opensList && !label.endsWith('.')) || (mayBeHeading && !next.label.endsWith(':'))) {
     return 'heading';
   }
-  return standsOut || (line.table && getCell(next, 'type')) ? 'assumed_heading' : undefined;
+  return isEmphasized || (line.table && getCell(next, 'type')) ? 'assumed_heading' : undefined;
 }
 
 function findHeadingKind(
@@ -83,14 +83,15 @@ function findHeadingKind(
   next: ChecklistLine | undefined,
   style: SheetStyle,
 ): LineKind | undefined {
-  const text = getLoneText(line);
+  const text = getSingleText(line);
   if (!text || text.endsWith('?') || FOOTER_PATTERN.test(text)) {
     return undefined;
   }
   if (line.table && line.label === '') {
     // A heading that is merged across the table has its text before the label column.
     const isBeforeLabel =
-      line.row.cells.findIndex(cell => toSingleLine(cell) === text) < line.roles.indexOf('label');
+      line.row.cells.findIndex(cell => collapseWhitespace(cell) === text) <
+      line.roles.indexOf('label');
     return isBeforeLabel || getCell(line, 'section') ? 'heading' : undefined;
   }
   if ((line.isHeading && !style.usesHeadingStyle) || isParentNumber(line, next)) {
@@ -100,7 +101,7 @@ function findHeadingKind(
 }
 
 function isQuestion(line: ChecklistLine, style: SheetStyle): boolean {
-  if (toKeyword(line.label) === '' || FOOTER_PATTERN.test(line.label)) {
+  if (normalizeKeyword(line.label) === '' || FOOTER_PATTERN.test(line.label)) {
     return false;
   }
   if (line.table || line.hasMarker || line.label.endsWith('?')) {
@@ -114,13 +115,13 @@ function isQuestion(line: ChecklistLine, style: SheetStyle): boolean {
 }
 
 export function classifyLines(lines: ChecklistLine[]): ClassifiedLine[] {
-  const holdsForMost = (predicate: (line: ChecklistLine) => boolean): boolean =>
+  const matchesMostLines = (predicate: (line: ChecklistLine) => boolean): boolean =>
     lines.filter(predicate).length > lines.length * 0.75;
   const style: SheetStyle = {
     hasTable: lines.some(line => line.table ?? line.precedesHeader),
     usesMarkers: lines.filter(line => line.hasMarker).length > 1,
-    usesUpperCase: holdsForMost(line => !/\p{Ll}/u.test(line.label)),
-    usesHeadingStyle: holdsForMost(line => line.isHeading),
+    usesUpperCase: matchesMostLines(line => !/\p{Ll}/u.test(line.label)),
+    usesHeadingStyle: matchesMostLines(line => line.isHeading),
   };
   return lines.map((line, index) => ({
     ...line,

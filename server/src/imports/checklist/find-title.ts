@@ -1,10 +1,10 @@
 import { MAX_NAME_LENGTH } from '@rondel/domain';
-import { listFilledCells, toSingleLine } from '../readers/source-sheet.js';
+import { listFilledCells, collapseWhitespace } from '../readers/source-sheet.js';
 import { type ClassifiedLine, isHeadingLine } from './classify-lines.js';
 import { readLabelHints } from './label-hints.js';
 
 export function getTitleText(line: ClassifiedLine): string {
-  return line.label || toSingleLine(listFilledCells(line.row)[0] ?? '');
+  return line.label || collapseWhitespace(listFilledCells(line.row)[0] ?? '');
 }
 
 function precedesBlankRow(line: ClassifiedLine, next: ClassifiedLine | undefined): boolean {

@@ -4,7 +4,7 @@ import {
   joinCells,
   listFilledCells,
   type SourceRow,
-  toSingleLine,
+  collapseWhitespace,
 } from '../readers/source-sheet.js';
 import { type SectionHeading, TemplateAssembler } from '../template-assembler.js';
 import { addQuestion } from './add-question.js';
@@ -12,7 +12,7 @@ import { getSetting, readLines } from './checklist-line.js';
 import {
   type ClassifiedLine,
   classifyLines,
-  getLoneText,
+  getSingleText,
   isHeadingLine,
 } from './classify-lines.js';
 import { findTitleLine, getTitleText } from './find-title.js';
@@ -23,7 +23,7 @@ function reportUnusedCells(context: ImportContext, lines: ClassifiedLine[]): voi
   const reportedColumns = new Set<string>();
   for (const line of lines.filter(({ table, kind }) => table && kind !== 'skipped')) {
     const { row, roles, table } = line;
-    const sectionTitle = isHeadingLine(line) ? getLoneText(line) : undefined;
+    const sectionTitle = isHeadingLine(line) ? getSingleText(line) : undefined;
     for (const [index, cell] of row.cells.entries()) {
       const role = roles[index];
       const heading = table?.header?.cells[index];
@@ -34,7 +34,7 @@ function reportUnusedCells(context: ImportContext, lines: ClassifiedLine[]): voi
         ((role === 'answer' || role === 'reading') && !isAnswerMark(cell));
       if (
         cell === '' ||
-        toSingleLine(cell) === sectionTitle ||
+        collapseWhitespace(cell) === sectionTitle ||
         !isUnused ||
         reportedColumns.has(columnKey)
       ) {
@@ -61,13 +61,13 @@ function addLines(
 
   for (const line of lines) {
     const { row } = line;
-    const sectionTitle = toSingleLine(getSetting(line, 'section'));
+    const sectionTitle = collapseWhitespace(getSetting(line, 'section'));
     if (sectionTitle) {
       const key = normalizeSearchText(sectionTitle);
       heading = headingsByTitle.get(key) ?? { row, title: sectionTitle };
       headingsByTitle.set(key, heading);
     } else if (isHeadingLine(line)) {
-      heading = { row, title: getLoneText(line)?.replace(/ ?:$/, '') ?? '' };
+      heading = { row, title: getSingleText(line)?.replace(/ ?:$/, '') ?? '' };
     }
     heading ??= { row, title: '' };
     headingsByLine.set(line, heading);

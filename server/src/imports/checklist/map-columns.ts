@@ -2,7 +2,12 @@ import { MAX_NAME_LENGTH } from '@rondel/domain';
 import type { ImportContext } from '../import-context.js';
 import type { ColumnRole } from '../imports.schemas.js';
 import { joinCells, listFilledCells, type SourceRow } from '../readers/source-sheet.js';
-import { parseColumnHeading, parseFieldType, parseTernaryWord, toKeyword } from '../vocabulary.js';
+import {
+  parseColumnHeading,
+  parseFieldType,
+  parseTernaryWord,
+  normalizeKeyword,
+} from '../vocabulary.js';
 import type { SourceTable } from './split-tables.js';
 
 const NUMBERING_PATTERN = /^([A-Z]{0,3}[-.]?\d+([.,-]\d+)*[a-z]?|[A-Za-z]|[IVX]+)[.)]?$/;
@@ -23,13 +28,13 @@ export function isNumbering(text: string): boolean {
 /** True for a box, a tick, a blank to fill in, or a printed Yes, No or N/A. */
 export function isAnswerMark(text: string): boolean {
   return (
-    /^x?$/.test(toKeyword(text)) ||
+    /^x?$/.test(normalizeKeyword(text)) ||
     parseTernaryWord(text) !== undefined ||
     parseFieldType(text) === 'ternary'
   );
 }
 
-function holdsMostly(values: string[], predicate: (value: string) => unknown): boolean {
+function matchesMajority(values: string[], predicate: (value: string) => unknown): boolean {
   return values.filter(predicate).length > values.length / 2;
 }
 
@@ -59,10 +64,10 @@ function inferRole(column: Column, isBeforeLabel: boolean): ColumnRole {
   if (role === 'label') {
     return isBeforeLabel ? 'section' : 'helpText';
   }
-  if (role === undefined && holdsMostly(values, isAnswerMark)) {
+  if (role === undefined && matchesMajority(values, isAnswerMark)) {
     return heading === '' ? 'answer' : 'ignored';
   }
-  return role ?? (holdsMostly(values, parseFieldType) ? 'type' : 'ignored');
+  return role ?? (matchesMajority(values, parseFieldType) ? 'type' : 'ignored');
 }
 
 function inferRoles(columns: Column[]): ColumnRole[] {
@@ -90,7 +95,7 @@ function readColumns({ header, rows }: SourceTable): Column[] {
     const heading = header?.cells[index] ?? '';
     const values = rows.flatMap(row => row.cells[index] || []);
     // Merged section headings also land in the number column, so rows of one cell do not count.
-    const holdsNumbering = holdsMostly(
+    const holdsNumbering = matchesMajority(
       fullRows.flatMap(row => row.cells[index] || []),
       isNumbering,
     );

@@ -1,5 +1,10 @@
 import { listFilledCells, type SourceRow } from '../readers/source-sheet.js';
-import { parseColumnHeading, parseFieldType, parseTernaryWord, toKeyword } from '../vocabulary.js';
+import {
+  parseColumnHeading,
+  parseFieldType,
+  parseTernaryWord,
+  normalizeKeyword,
+} from '../vocabulary.js';
 
 export interface SourceTable {
   header?: SourceRow;
@@ -65,7 +70,7 @@ function splitAtHeaders(rows: SourceRow[]): BodyRow[] {
   let table: SourceTable | undefined;
 
   function startTable(header: SourceRow): SourceTable {
-    const key = header.cells.map(toKeyword).join();
+    const key = header.cells.map(normalizeKeyword).join();
     const startedTable = tablesByHeader.get(key) ?? { header, rows: [] };
     tablesByHeader.set(key, startedTable);
     const previousRow = bodyRows.at(-1);

@@ -3,7 +3,7 @@ import { type HTMLElement, parse } from 'node-html-parser';
 import { isTernaryList } from '../vocabulary.js';
 import { listElements, listPartElements, readPartTexts } from './office-xml.js';
 import { WORKSHEET_PATH_PATTERN } from './prepare-worksheets.js';
-import { type SkippedContent, toSingleLine } from './source-sheet.js';
+import { type SkippedContent, collapseWhitespace } from './source-sheet.js';
 
 const DRAWING_PATH_PATTERN = /^xl\/drawings\/drawing\d*\.xml$/;
 /** The position, font, colour and field codes of a worksheet's page header, such as `&C` and `&P`. */
@@ -18,7 +18,7 @@ const TEXT_PARTS = [
 ] as const;
 
 function buildItems(code: SkippedContent['code'], texts: string[]): SkippedContent[] {
-  const distinctTexts = new Set(texts.map(text => toSingleLine(text).trim()).filter(Boolean));
+  const distinctTexts = new Set(texts.map(text => collapseWhitespace(text).trim()).filter(Boolean));
   return [...distinctTexts].map(text => ({ code, text }));
 }
 

@@ -39,6 +39,6 @@ export function joinCells(row: SourceRow): string {
 }
 
 /** Joins the lines of a wrapped cell. */
-export function toSingleLine(text: string): string {
+export function collapseWhitespace(text: string): string {
   return text.replace(/\s+/g, ' ');
 }

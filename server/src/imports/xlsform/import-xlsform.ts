@@ -1,6 +1,6 @@
 import { type Condition, MAX_NESTING_DEPTH } from '@rondel/domain';
 import type { ImportContext } from '../import-context.js';
-import { joinCells, toSingleLine } from '../readers/source-sheet.js';
+import { joinCells, collapseWhitespace } from '../readers/source-sheet.js';
 import { type FieldInput, type SectionHeading, TemplateAssembler } from '../template-assembler.js';
 import { parseBoolean } from '../vocabulary.js';
 import { parseConstraint, parseRelevant, type Question } from './expressions.js';
@@ -31,7 +31,7 @@ interface Scope {
 }
 
 function getLabel({ row, values }: SheetRecord): string {
-  return toSingleLine(values.get('label') ?? values.get('name') ?? joinCells(row));
+  return collapseWhitespace(values.get('label') ?? values.get('name') ?? joinCells(row));
 }
 
 class SurveyImporter {
@@ -147,7 +147,7 @@ class SurveyImporter {
     parseText: (text: string) => Value | undefined,
   ): Value | undefined {
     const text = values.get(key);
-    const value = text === undefined ? undefined : parseText(toSingleLine(text));
+    const value = text === undefined ? undefined : parseText(collapseWhitespace(text));
     if (text !== undefined && value === undefined) {
       this.context.addWarning('unsupported_expression', row, `${key}: ${text}`);
     }

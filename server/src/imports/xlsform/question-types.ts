@@ -1,5 +1,5 @@
 import type { FieldType } from '@rondel/domain';
-import { isTernaryList, parseTernaryWord, toKeyword } from '../vocabulary.js';
+import { isTernaryList, parseTernaryWord, normalizeKeyword } from '../vocabulary.js';
 import type { SheetRecord } from './xlsform-sheets.js';
 
 const SELECT_PATTERN =
@@ -73,6 +73,7 @@ export function readQuestionType(
   }
   const questionType = SIMPLE_TYPES.get(typeText.toLowerCase());
   const isSignature =
-    questionType?.type === 'photo' && toKeyword(values.get('appearance') ?? '') === 'signature';
+    questionType?.type === 'photo' &&
+    normalizeKeyword(values.get('appearance') ?? '') === 'signature';
   return isSignature ? { type: 'signature' } : questionType;
 }

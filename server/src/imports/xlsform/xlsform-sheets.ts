@@ -1,7 +1,7 @@
 import type { SourceRow, SourceSheet } from '../readers/source-sheet.js';
-import { toKeyword } from '../vocabulary.js';
+import { normalizeKeyword } from '../vocabulary.js';
 
-/** Spellings that pyxform accepts for the same column, as `toKeyword` returns them. */
+/** Spellings that pyxform accepts for the same column, as `normalizeKeyword` returns them. */
 const COLUMN_ALIASES = new Map([
   ['caption', 'label'],
   ['relevance', 'relevant'],
@@ -34,15 +34,16 @@ export interface XlsForm {
 
 function listColumnKeys(headings: string[], defaultLanguage: string): string[] {
   const keys = headings.map(
-    heading => COLUMN_ALIASES.get(toKeyword(heading)) ?? toKeyword(heading),
+    heading => COLUMN_ALIASES.get(normalizeKeyword(heading)) ?? normalizeKeyword(heading),
   );
   for (const name of ['label', 'hint']) {
     const translationIndexes = headings.flatMap((heading, index) =>
       TRANSLATED_COLUMN_PATTERN.exec(heading)?.[1]?.toLowerCase() === name ? [index] : [],
     );
     const index =
-      translationIndexes.find(candidate => keys[candidate] === name + toKeyword(defaultLanguage)) ??
-      translationIndexes[0];
+      translationIndexes.find(
+        candidate => keys[candidate] === name + normalizeKeyword(defaultLanguage),
+      ) ?? translationIndexes[0];
     if (index !== undefined && !keys.includes(name)) {
       keys[index] = name;
     }
@@ -79,7 +80,7 @@ function readRecordSheet(
 /** Returns undefined unless `sheets` have a survey sheet, or are one sheet with XLSForm's columns. */
 export function findXlsForm(sheets: SourceSheet[]): XlsForm | undefined {
   const [surveySheet, choicesSheet, settingsSheet] = ['survey', 'choices', 'settings'].map(name =>
-    sheets.find(sheet => toKeyword(sheet.name ?? '') === name),
+    sheets.find(sheet => normalizeKeyword(sheet.name ?? '') === name),
   );
   const readSetting = (key: string): string | undefined =>
     readRecordSheet(settingsSheet, [key])?.records.at(-1)?.values.get(key);

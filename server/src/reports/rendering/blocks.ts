@@ -10,7 +10,7 @@ const SECTION_GAP_PT = 14;
 
 export const SMALL_TEXT = { fontSize: 7.5, color: mutedText } satisfies TextStyle;
 
-export function buildRule(lineColor: string, lineWidth: number): Content {
+export function buildHorizontalRule(lineColor: string, lineWidth: number): Content {
   return {
     canvas: [{ type: 'line', x1: 0, y1: 0, x2: CONTENT_WIDTH_PT, y2: 0, lineColor, lineWidth }],
   };

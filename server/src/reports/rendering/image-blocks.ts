@@ -1,4 +1,4 @@
-import { getMarkupLayers, LIGHT_PALETTE, type Photo } from '@rondel/domain';
+import { fitSize, getMarkupLayers, LIGHT_PALETTE, type Photo, type Size } from '@rondel/domain';
 import type { Content } from 'pdfmake/interfaces.js';
 import { SMALL_TEXT } from './blocks.js';
 import { buildText } from './fonts.js';
@@ -6,16 +6,6 @@ import type { RenderContext } from './render-context.js';
 
 const PHOTOS_PER_LINE = 3;
 const PHOTO_EDGE_PT = 158;
-
-interface Size {
-  width: number;
-  height: number;
-}
-
-function fitSize({ width, height }: Size, box: Size): Size {
-  const scale = Math.min(box.width / width, box.height / height);
-  return { width: width * scale, height: height * scale };
-}
 
 function buildPlaceholder(
   { images, strings }: RenderContext,

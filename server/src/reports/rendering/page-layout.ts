@@ -1,6 +1,6 @@
 import { ensureContrast, LIGHT_PALETTE } from '@rondel/domain';
 import type { Column, Content, TDocumentDefinitions } from 'pdfmake/interfaces.js';
-import { buildRule, CONTENT_WIDTH_PT, SMALL_TEXT } from './blocks.js';
+import { buildHorizontalRule, CONTENT_WIDTH_PT, SMALL_TEXT } from './blocks.js';
 import { buildText } from './fonts.js';
 import type { RenderContext } from './render-context.js';
 
@@ -60,7 +60,7 @@ function buildHeader(context: RenderContext): Content {
           },
         ],
       },
-      buildRule(color, 1.5),
+      buildHorizontalRule(color, 1.5),
     ],
   };
 }
@@ -71,7 +71,7 @@ function buildFooter(context: RenderContext, title: string, pageLabel: string): 
     ...SMALL_TEXT,
     margin: [SIDE_MARGIN_PT, 10, SIDE_MARGIN_PT, 0],
     stack: [
-      buildRule(LIGHT_PALETTE.border, 0.5),
+      buildHorizontalRule(LIGHT_PALETTE.border, 0.5),
       {
         marginTop: 5,
         columns: [
