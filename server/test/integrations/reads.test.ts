@@ -115,7 +115,7 @@ const limitedKey = await issueApiKey(server, admin, { projectIds: [otherProject.
 describe.each([
   ['a key of another project', limitedKey],
   ['a key of another organisation', await issueApiKey(server, await createOrganisation(server))],
-])('%s', (_name, outsider) => {
+])('%s', (_name, otherKey) => {
   const hiddenIds = [
     project.id,
     project.templateId,
@@ -127,7 +127,7 @@ describe.each([
   it.each([...LIST_PATHS, 'changes?includeAuditEvents=true'])(
     'finds nothing of the project in %s',
     async path => {
-      const { text } = await outsider.http.get(`/v1/${path}`).expect(200);
+      const { text } = await otherKey.http.get(`/v1/${path}`).expect(200);
 
       expect(hiddenIds.filter(id => text.includes(id))).toEqual([]);
     },
@@ -139,11 +139,11 @@ describe.each([
     ['photo', `media/${mediaId}`],
     ['template', `templates/${project.templateId}?version=1`],
   ])('cannot read its %s', async (_kind, path) => {
-    await outsider.http.get(`/v1/${path}`).expect(404);
+    await otherKey.http.get(`/v1/${path}`).expect(404);
   });
 
   it.each(['forms', 'actions'])('exports none of its %s', async path => {
-    const { text } = await outsider.http
+    const { text } = await otherKey.http
       .get(`/v1/exports/${path}`)
       .query({ format: 'csv', projectId: project.id })
       .expect(200);
@@ -152,14 +152,14 @@ describe.each([
   });
 
   it('cannot create a record in it', async () => {
-    await outsider.http
+    await otherKey.http
       .post('/v1/equipment')
       .send({ projectId: project.id, tag: 'P-9', name: 'Pump' })
       .expect(400);
   });
 
   it('cannot update its records', async () => {
-    await outsider.http.patch(`/v1/equipment/${equipmentId}`).send({ name: 'Renamed' }).expect(404);
+    await otherKey.http.patch(`/v1/equipment/${equipmentId}`).send({ name: 'Renamed' }).expect(404);
   });
 });
 

@@ -6,6 +6,7 @@ export const SPREADSHEET_NAMESPACE = 'http://schemas.openxmlformats.org/spreadsh
 
 /** The serial number of 1970-01-01 in Excel's 1900 date system. */
 const UNIX_EPOCH_SERIAL = 25_569;
+const SERIAL_PRECISION = 1e10;
 const MIN_COLUMN_WIDTH = 18;
 const MAX_COLUMN_WIDTH = 40;
 
@@ -45,6 +46,11 @@ function getColumnName(index: number): string {
   return index < 26 ? letter : getColumnName(Math.floor(index / 26) - 1) + letter;
 }
 
+/** Rounds up, because a reader that truncates would otherwise turn 00:30:00 into 00:29:59. */
+function getDateSerial(timestamp: number): number {
+  return Math.ceil((timestamp / DAY_MS + UNIX_EPOCH_SERIAL) * SERIAL_PRECISION) / SERIAL_PRECISION;
+}
+
 function formatTextCell(address: string, text: string, styleIndex: number): string {
   return `<c r="${address}" s="${styleIndex}" t="inlineStr"><is><t xml:space="preserve">${escapeXml(text)}</t></is></c>`;
 }
@@ -65,7 +71,7 @@ function formatCell(address: string, cell: Cell): string {
     return `<c r="${address}"><v>${cell}</v></c>`;
   }
   const styleIndex = cell.hasTime ? STYLE_INDEXES.dateTime : STYLE_INDEXES.date;
-  return `<c r="${address}" s="${styleIndex}"><v>${cell.timestamp / DAY_MS + UNIX_EPOCH_SERIAL}</v></c>`;
+  return `<c r="${address}" s="${styleIndex}"><v>${getDateSerial(cell.timestamp)}</v></c>`;
 }
 
 function formatColumn(header: string, index: number): string {
