@@ -24,6 +24,8 @@ export interface BatchResult {
   outcomes: ChangeOutcome[];
   /** The records to save. A rejected change can write records too. */
   records: WrittenRecords;
+  /** The snapshot's counts after the batch. */
+  openActionCounts: ReadonlyMap<string, number>;
 }
 
 function runHandler(context: HandlerContext, change: ProjectChange): void {
@@ -88,5 +90,9 @@ export function applyChanges(
       throw error;
     }
   });
-  return { outcomes, records: records.getWrittenRecords() };
+  return {
+    outcomes,
+    records: records.getWrittenRecords(),
+    openActionCounts: records.openActionCounts,
+  };
 }

@@ -1,4 +1,5 @@
 import { listAnswerMediaIds } from '../forms/answers.ts';
+import { isEditable } from '../forms/permissions.ts';
 import { getTemplateVersionId } from '../ids.ts';
 import type { ActionItem } from '../records/action.ts';
 import type { Notification } from '../records/notification.ts';
@@ -100,6 +101,18 @@ async function loadSubmissions(
     .map(submission => submission.correctsSubmissionId)
     .filter(id => !loadedIds.has(id));
   return [...submissions, ...(await readByIds(reader.listSubmissionTrees, originalIds))];
+}
+
+/** False for answers to drafts, which raise no action and so never read `openActionCounts`. */
+export function needsOpenActionCounts(
+  changes: ProjectChange[],
+  submissions: Submission[],
+): boolean {
+  const tree = new Map(submissions.map(submission => [submission.id, submission]));
+  return changes.some(({ type, entityId }) => {
+    const submission = tree.get(entityId);
+    return type !== 'submission.answer' || !submission || !isEditable(submission, tree);
+  });
 }
 
 /** Reads the records that `applyChanges` needs for `changes`. */

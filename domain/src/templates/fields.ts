@@ -1,7 +1,9 @@
 import type { Field, TemplateContent } from '../records/template.ts';
 
 export function listFields(template: Pick<TemplateContent, 'sections'>): Field[] {
-  return template.sections.flatMap(section => section.fields);
+  // This runs several times for each answer, and `flatMap` is many times slower.
+  const fields: Field[] = [];
+  return fields.concat(...template.sections.map(section => section.fields));
 }
 
 export function findField(

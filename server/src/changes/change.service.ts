@@ -13,7 +13,7 @@ import { randomUUID } from 'node:crypto';
 import { ApiError } from '../http/api-error.js';
 import { deriveId } from '../records/derive-id.js';
 import type { Stream } from '../streams/stream.js';
-import { saveWrittenRecords } from './record-writer.js';
+import { saveBatchResult } from './record-writer.js';
 import { createSnapshotReader, readProjectContext } from './snapshot-reader.js';
 
 /** Runs inside the transaction of each batch, after its records are saved. */
@@ -36,7 +36,7 @@ export class ChangeService {
       changes,
     );
     const result = applyChanges(snapshot, changes, actor, deriveId);
-    await saveWrittenRecords(stream, result.records);
+    await saveBatchResult(stream, snapshot.project, result);
     for (const listener of this.batchListeners) {
       await listener(stream, result.records);
     }

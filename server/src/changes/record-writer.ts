@@ -1,13 +1,20 @@
 import {
+  type BatchResult,
   formatReference,
   normalizeReference,
   SIGNATURE_EVENT_KINDS,
   type Notification,
+  type Project,
   type WrittenRecords,
 } from '@rondel/domain';
-import { eq, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
-import { type BulkInsert, defineBulkInsert, definePreparedQuery } from '../database/queries.js';
+import {
+  type BuildInsert,
+  defineInsert,
+  defineUpdate,
+  executeWrites,
+} from '../database/queries.js';
 import { actions } from '../database/schema/actions.js';
 import { readReceipts } from '../database/schema/documents.js';
 import { messages, notifications } from '../database/schema/messages.js';
@@ -19,44 +26,42 @@ import type { Stream } from '../streams/stream.js';
 /** Never overwrites a row of another project, whose lock the transaction does not hold. */
 function defineProjectUpsert<Table extends PgTable & { id: PgColumn; projectId: PgColumn }>(
   table: Table,
-): BulkInsert<Table> {
-  return defineBulkInsert(table, {
+): BuildInsert<Table> {
+  return defineInsert(table, {
     target: [table.id],
     setWhere: sql`${table.projectId} = excluded.project_id`,
   });
 }
 
-const upsertSubmissions = defineProjectUpsert(submissions);
-const upsertActions = defineProjectUpsert(actions);
-const upsertNotifications = defineProjectUpsert(notifications);
-const upsertFavourites = defineProjectUpsert(favourites);
-const upsertReadReceipts = defineProjectUpsert(readReceipts);
-const insertSignatures = defineBulkInsert(signatures);
-const insertMessages = defineBulkInsert(messages);
-
-const getTotalsQuery = definePreparedQuery(db =>
-  db
-    .update(projects)
-    .set({
-      formCount: sql`${sql.placeholder('formCount')}`,
-      formProgressSum: sql`${sql.placeholder('formProgressSum')}`,
-      actionCount: sql`${sql.placeholder('actionCount')}`,
-      completedActionCount: sql`${sql.placeholder('completedActionCount')}`,
-    })
-    .where(eq(projects.id, sql.placeholder('id')))
-    .prepare('update_project_totals'),
-);
+const buildSubmissionsUpsert = defineProjectUpsert(submissions);
+const buildActionsUpsert = defineProjectUpsert(actions);
+const buildNotificationsUpsert = defineProjectUpsert(notifications);
+const buildFavouritesUpsert = defineProjectUpsert(favourites);
+const buildReadReceiptsUpsert = defineProjectUpsert(readReceipts);
+const buildSignaturesInsert = defineInsert(signatures);
+const buildMessagesInsert = defineInsert(messages);
+const buildTotalsUpdate = defineUpdate(projects, [
+  'formCount',
+  'formProgressSum',
+  'actionCount',
+  'completedActionCount',
+  'openActionCounts',
+]);
 
 function addOrgId<Row>({ orgId }: Stream, rows: Row[]): (Row & { orgId: string })[] {
   return rows.map(row => ({ ...row, orgId }));
 }
 
-/** Overwrites a notification with the same id, including its `read` flag. */
-export async function saveNotifications(stream: Stream, rows: Notification[]): Promise<void> {
-  await upsertNotifications(stream.db, addOrgId(stream, rows));
+function publishNotifications(stream: Stream, rows: Notification[]): void {
   rows.forEach(({ id, userId, targetId }) =>
     stream.publishRecord('notifications', { id, userId, ownerId: targetId }),
   );
+}
+
+/** Overwrites a notification with the same id, including its `read` flag. */
+export async function saveNotifications(stream: Stream, rows: Notification[]): Promise<void> {
+  await executeWrites(stream.db, [buildNotificationsUpsert(addOrgId(stream, rows))]);
+  publishNotifications(stream, rows);
 }
 
 function publishRecords(stream: Stream, records: WrittenRecords): void {
@@ -75,6 +80,7 @@ function publishRecords(stream: Stream, records: WrittenRecords): void {
   records.readReceipts.forEach(({ id, userId }) =>
     stream.publishRecord('readReceipts', { id, userId }),
   );
+  publishNotifications(stream, records.notifications);
 }
 
 /** Ties each signed form and each signature into the chain, through the event that records it. */
@@ -83,22 +89,28 @@ function appendAuditEvents(
   records: WrittenRecords,
   contentHashes: Map<string, string | null>,
 ): void {
+  const signatureHashes = new Map(
+    records.signatures.map(signature => [
+      `${signature.submissionId}:${SIGNATURE_EVENT_KINDS[signature.role]}`,
+      hashSignature(signature),
+    ]),
+  );
   for (const event of records.auditEvents) {
-    const signature = records.signatures.find(
-      ({ submissionId, role }) =>
-        submissionId === event.entityId && SIGNATURE_EVENT_KINDS[role] === event.kind,
-    );
     const contentHash = event.kind === 'signed' ? contentHashes.get(event.entityId) : null;
     stream.appendAuditEvent({
       ...event,
       contentHash: contentHash ?? null,
-      signatureHash: signature ? hashSignature(signature) : null,
+      signatureHash: signatureHashes.get(`${event.entityId}:${event.kind}`) ?? null,
     });
   }
 }
 
-/** Stores what the domain's handlers wrote, and publishes it on `stream`. */
-export async function saveWrittenRecords(stream: Stream, records: WrittenRecords): Promise<void> {
+/** Stores what the domain's handlers wrote to `storedProject`, and publishes it on `stream`. */
+export async function saveBatchResult(
+  stream: Stream,
+  storedProject: Project,
+  { records, openActionCounts }: BatchResult,
+): Promise<void> {
   const { db, orgId } = stream;
   const submissionRows = records.submissions.map(submission => ({
     ...submission,
@@ -106,17 +118,22 @@ export async function saveWrittenRecords(stream: Stream, records: WrittenRecords
     reference: normalizeReference(formatReference(submission.id)),
     contentHash: submission.signatureId ? hashSignedContent(submission) : null,
   }));
+  const totalsUpdate = buildTotalsUpdate({
+    ...(records.projects[0] ?? storedProject),
+    openActionCounts: Object.fromEntries(openActionCounts),
+  });
+  const hasNewTotals = records.projects.length > 0 || records.actions.length > 0;
 
-  await upsertSubmissions(db, submissionRows);
-  await insertSignatures(db, addOrgId(stream, records.signatures));
-  await upsertActions(db, addOrgId(stream, records.actions));
-  await insertMessages(db, addOrgId(stream, records.messages));
-  await upsertFavourites(db, addOrgId(stream, records.favourites));
-  await upsertReadReceipts(db, addOrgId(stream, records.readReceipts));
-  for (const project of records.projects) {
-    await getTotalsQuery(db).execute({ ...project });
-  }
+  await executeWrites(db, [
+    buildSubmissionsUpsert(submissionRows),
+    buildSignaturesInsert(addOrgId(stream, records.signatures)),
+    buildActionsUpsert(addOrgId(stream, records.actions)),
+    buildMessagesInsert(addOrgId(stream, records.messages)),
+    buildNotificationsUpsert(addOrgId(stream, records.notifications)),
+    buildFavouritesUpsert(addOrgId(stream, records.favourites)),
+    buildReadReceiptsUpsert(addOrgId(stream, records.readReceipts)),
+    ...(hasNewTotals ? [totalsUpdate] : []),
+  ]);
   publishRecords(stream, records);
-  await saveNotifications(stream, records.notifications);
   appendAuditEvents(stream, records, new Map(submissionRows.map(row => [row.id, row.contentHash])));
 }

@@ -18,12 +18,7 @@ const getContextQuery = definePreparedQuery(db =>
         select coalesce(json_agg(json_build_object('id', users.id, 'role', users.role)), '[]')
         from project_members join users on users.id = project_members.user_id
         where project_members.project_id = projects.id and project_members.access_lost_at is null)`,
-      openActionCounts: sql<[string, number][]>`(
-        select coalesce(json_agg(json_build_array(assignee_id, open_count)), '[]')
-        from (
-          select assignee_id, count(*) as open_count from actions
-          where actions.project_id = projects.id and done_at is null and assignee_id is not null
-          group by assignee_id) as counts)`,
+      openActionCounts: projects.openActionCounts,
     })
     .from(projects)
     .where(eq(projects.id, sql.placeholder('projectId')))
@@ -75,7 +70,7 @@ export async function readProjectContext({ db, id: projectId }: Stream): Promise
   const { project, members, openActionCounts } = requireRow(
     await getContextQuery(db).execute({ projectId }),
   );
-  return { project, members, openActionCounts: new Map(openActionCounts) };
+  return { project, members, openActionCounts: new Map(Object.entries(openActionCounts)) };
 }
 
 export function createSnapshotReader({ db, orgId, id: projectId }: Stream): SnapshotReader {

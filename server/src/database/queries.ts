@@ -1,4 +1,4 @@
-import { type Column, getTableColumns, getTableName, type SQL, sql } from 'drizzle-orm';
+import { type Column, getTableColumns, type Placeholder, type SQL, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { ApiError } from '../http/api-error.js';
@@ -21,10 +21,16 @@ export function inPlaceholder(column: Column, placeholderName: string): SQL {
   return sql`${column} = any(${sql.placeholder(placeholderName)})`;
 }
 
-export type BulkInsert<Table extends PgTable> = (
-  db: Executor,
-  rows: Table['$inferSelect'][],
-) => Promise<void>;
+type BuildStatement = (db: Executor, rows: Placeholder) => SQL;
+
+/** A statement that takes any number of rows as one JSON parameter. `executeWrites` runs it. */
+export interface BulkWrite {
+  statementId: string;
+  buildStatement: BuildStatement;
+  rows: object[];
+}
+
+export type BuildInsert<Table extends PgTable> = (rows: Table['$inferSelect'][]) => BulkWrite;
 
 interface UpsertOptions {
   target: PgColumn[];
@@ -32,33 +38,99 @@ interface UpsertOptions {
   setWhere?: SQL;
 }
 
-/**
- * Returns a function that inserts any number of rows through one prepared statement and one JSON
- * parameter. With `upsert`, it overwrites the rows that conflict on `upsert.target`.
- */
-export function defineBulkInsert<Table extends PgTable>(
+type PreparedWrites = { execute: (rowsByStatementId: Record<string, string>) => Promise<unknown> };
+
+/** Keyed by the ids of the statements that each query combines. */
+const getPreparedWrites = definePreparedQuery(() => new Map<string, PreparedWrites>());
+let statementCount = 0;
+
+function defineWrite(buildStatement: BuildStatement): (rows: object[]) => BulkWrite {
+  statementCount += 1;
+  // Short, because PostgreSQL truncates the name of a prepared statement to 63 characters.
+  const statementId = `w${statementCount}`;
+  return rows => ({ statementId, buildStatement, rows });
+}
+
+function buildColumnDefinitions(columns: [key: string, column: Column][]): SQL {
+  return sql.raw(columns.map(([key, column]) => `"${key}" ${column.getSQLType()}`).join(', '));
+}
+
+/** With `upsert`, the write overwrites the rows that conflict on `upsert.target`. */
+export function defineInsert<Table extends PgTable>(
   table: Table,
   upsert?: UpsertOptions,
-): BulkInsert<Table> {
+): BuildInsert<Table> {
   const columns = Object.entries<Column>(getTableColumns(table));
-  const definitions = sql.raw(
-    columns.map(([key, column]) => `"${key}" ${column.getSQLType()}`).join(', '),
-  );
-  const source = sql`select * from json_to_recordset(${sql.placeholder('rows')}) as source(${definitions})`;
   const set = Object.fromEntries(
     columns.map(([key]) => [key, sql`excluded.${sql.identifier(toSnakeCase(key))}`]),
   );
-  const getQuery = definePreparedQuery(db => {
-    const insert = db.insert<PgTable>(table).select(source);
-    return upsert
-      ? insert.onConflictDoUpdate({ ...upsert, set }).prepare(`upsert_${getTableName(table)}`)
-      : insert.prepare(`insert_${getTableName(table)}`);
+  return defineWrite((db, rows) => {
+    const source = sql`json_to_recordset(${rows}) as source(${buildColumnDefinitions(columns)})`;
+    const insert = db.insert<PgTable>(table).select(sql`select * from ${source}`);
+    return (upsert ? insert.onConflictDoUpdate({ ...upsert, set }) : insert).getSQL();
   });
-  return async (db, rows) => {
-    if (rows.length > 0) {
-      await getQuery(db).execute({ rows: JSON.stringify(rows) });
-    }
-  };
+}
+
+/** The write sets the columns in `keys` on the one row with the given `id`. */
+export function defineUpdate<
+  Table extends PgTable & { id: PgColumn },
+  Key extends keyof Table['$inferSelect'] & string,
+>(
+  table: Table,
+  keys: Key[],
+): (row: Pick<Table['$inferSelect'], Key> & { id: string }) => BulkWrite {
+  const columns = Object.entries<Column>(getTableColumns(table)).filter(([key]) =>
+    ['id', ...keys].includes(key),
+  );
+  const buildWrite = defineWrite((db, rows) =>
+    db
+      .update<PgTable>(table)
+      .set(Object.fromEntries(keys.map(key => [key, sql`source.${sql.identifier(key)}`])))
+      .from(sql`json_to_record(${rows}::json -> 0) as source(${buildColumnDefinitions(columns)})`)
+      .where(sql`${table.id} = source.id`)
+      .getSQL(),
+  );
+  return row => buildWrite([row]);
+}
+
+function prepareWrites(db: Executor, name: string, writes: BulkWrite[]): PreparedWrites {
+  const statements = writes.map(({ statementId, buildStatement }) =>
+    db.$with(statementId, {}).as(buildStatement(db, sql.placeholder(statementId))),
+  );
+  return db
+    .with(...statements)
+    .select({})
+    .from(sql`(select) as result`)
+    .prepare(name);
+}
+
+/**
+ * Runs `writes` as one prepared statement, which costs one round trip. Each must go to a different
+ * table. Foreign keys are checked after all of them, so their order does not matter.
+ */
+export async function executeWrites(db: Executor, writes: BulkWrite[]): Promise<void> {
+  const effectiveWrites = writes.filter(write => write.rows.length > 0);
+  if (effectiveWrites.length === 0) {
+    return;
+  }
+  const name = effectiveWrites.map(write => write.statementId).join('');
+  const queries = getPreparedWrites(db);
+  const query = queries.get(name) ?? prepareWrites(db, name, effectiveWrites);
+  queries.set(name, query);
+  await query.execute(
+    Object.fromEntries(
+      effectiveWrites.map(write => [write.statementId, JSON.stringify(write.rows)]),
+    ),
+  );
+}
+
+/** Like `defineInsert`, for a write that runs alone. */
+export function defineBulkInsert<Table extends PgTable>(
+  table: Table,
+  upsert?: UpsertOptions,
+): (db: Executor, rows: Table['$inferSelect'][]) => Promise<void> {
+  const buildInsert = defineInsert(table, upsert);
+  return (db, rows) => executeWrites(db, [buildInsert(rows)]);
 }
 
 /** Returns the first row, or throws `not_found`. */

@@ -3,6 +3,8 @@ import { z } from 'zod';
 
 const MAX_POSTGRES_INTEGER = 2 ** 31 - 1;
 const YEAR_PATTERN = /^[1-8]/;
+/** Matches a time that is already an `Instant`, as each answer's is. Converting it would be slow. */
+const INSTANT_END_PATTERN = /\.\d{3}Z$/;
 
 /** Lowercase, because ids are compared as strings with the ids that PostgreSQL returns. */
 export const idSchema = z.uuid().toLowerCase();
@@ -21,7 +23,7 @@ export const versionSchema = z.int().min(1).max(MAX_POSTGRES_INTEGER);
 export const instantSchema = z.iso
   .datetime({ offset: true, abort: true })
   .refine(text => YEAR_PATTERN.test(text), 'Expected a year from 1000 to 8999')
-  .overwrite(text => new Date(text).toISOString());
+  .overwrite(text => (INSTANT_END_PATTERN.test(text) ? text : new Date(text).toISOString()));
 
 export const calendarDateSchema = z.iso
   .date()

@@ -1,13 +1,13 @@
 import { getSignedContent, type Signature, type Submission } from '@rondel/domain';
-import canonicalize from 'canonicalize';
 import { hash } from 'node:crypto';
+import { stringify } from 'safe-stable-stringify';
 import type { auditEvents } from '../database/schema/streams.js';
 
 export type UnhashedAuditRow = Omit<typeof auditEvents.$inferSelect, 'hash'>;
 
-/** Returns the hexadecimal SHA-256 of the RFC 8785 canonical JSON of `value`. */
-function hashCanonicalJson(value: object): string {
-  return hash('sha256', canonicalize(value) ?? '');
+/** Returns the hexadecimal SHA-256 of `value` as JSON with sorted keys, which is RFC 8785's form. */
+export function hashCanonicalJson(value: object): string {
+  return hash('sha256', stringify(value) ?? '');
 }
 
 export function hashSignedContent(submission: Submission): string {

@@ -2,7 +2,14 @@ import type { Actor, AuditEvent, Collection, Instant } from '@rondel/domain';
 import { and, eq, sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import type { Executor } from '../database/database.js';
-import { defineBulkInsert, definePreparedQuery, requireRow } from '../database/queries.js';
+import {
+  type BulkWrite,
+  defineInsert,
+  definePreparedQuery,
+  defineUpdate,
+  executeWrites,
+  requireRow,
+} from '../database/queries.js';
 import { auditEvents, streams, syncEntries } from '../database/schema/streams.js';
 import { hashAuditRow, type UnhashedAuditRow } from '../records/hashes.js';
 
@@ -25,28 +32,18 @@ const getLockQuery = definePreparedQuery(db =>
     .prepare('lock_stream'),
 );
 
-const getAdvanceQuery = definePreparedQuery(db =>
-  db
-    .update(streams)
-    .set({
-      version: sql`${sql.placeholder('version')}`,
-      auditSequence: sql`${sql.placeholder('auditSequence')}`,
-      auditHash: sql`${sql.placeholder('auditHash')}`,
-    })
-    .where(eq(streams.id, sql.placeholder('id')))
-    .prepare('advance_stream'),
-);
-
-const upsertSyncEntries = defineBulkInsert(syncEntries, {
+const buildHeadUpdate = defineUpdate(streams, ['version', 'auditSequence', 'auditHash']);
+const buildEntriesUpsert = defineInsert(syncEntries, {
   target: [syncEntries.streamId, syncEntries.collection, syncEntries.recordId],
 });
-const insertAuditEvents = defineBulkInsert(auditEvents);
+const buildAuditEventsInsert = defineInsert(auditEvents);
 
 /** A locked project or organisation. It buffers sync entries and audit events until `flushWrites`. */
 export class Stream {
   readonly receivedAt: Instant = new Date().toISOString();
   private readonly entries = new Map<string, typeof syncEntries.$inferSelect>();
   private readonly auditRows: (typeof auditEvents.$inferSelect)[] = [];
+  private readonly deferredWrites: BulkWrite[] = [];
 
   private constructor(
     /** The transaction that holds the lock. */
@@ -117,14 +114,20 @@ export class Stream {
     });
   }
 
-  /** Returns whether there was anything to write. */
+  /** Runs `write` with `flushWrites`, which saves a round trip. Until then, no query sees its rows. */
+  deferWrite(write: BulkWrite): void {
+    this.deferredWrites.push(write);
+  }
+
+  /** Returns whether the stream has advanced. */
   async flushWrites(): Promise<boolean> {
-    if (this.entries.size === 0 && this.auditRows.length === 0) {
-      return false;
-    }
-    await upsertSyncEntries(this.db, [...this.entries.values()]);
-    await insertAuditEvents(this.db, this.auditRows);
-    await getAdvanceQuery(this.db).execute(this.head);
-    return true;
+    const hasAdvanced = this.entries.size > 0 || this.auditRows.length > 0;
+    await executeWrites(this.db, [
+      ...this.deferredWrites,
+      buildEntriesUpsert([...this.entries.values()]),
+      buildAuditEventsInsert(this.auditRows),
+      ...(hasAdvanced ? [buildHeadUpdate(this.head)] : []),
+    ]);
+    return hasAdvanced;
   }
 }

@@ -40,18 +40,25 @@ const getHeadsQuery = definePreparedQuery(db => {
     .prepare('read_stream_heads');
 });
 
-/** Also deletes the auth session's cursors from before `previousCursor`, which its phone has replaced. */
+/**
+ * Also deletes the auth session's replaced cursors. A phone pulls from `previousCursor` before it
+ * has saved that cursor, so the one that led to it stays valid too.
+ */
 const getInsertQuery = definePreparedQuery(db => {
-  const previousTime = db
-    .select({ createdAt: syncCursors.createdAt })
+  const savedCursor = db
+    .select({ id: syncCursors.previousId })
     .from(syncCursors)
     .where(eq(syncCursors.id, sql.placeholder('previousCursor')));
+  const savedTime = db
+    .select({ createdAt: syncCursors.createdAt })
+    .from(syncCursors)
+    .where(eq(syncCursors.id, savedCursor));
   const deleteReplaced = db
     .delete(syncCursors)
     .where(
       and(
         eq(syncCursors.authSessionId, sql.placeholder('authSessionId')),
-        lt(syncCursors.createdAt, previousTime),
+        lt(syncCursors.createdAt, savedTime),
       ),
     );
   return db
@@ -62,6 +69,7 @@ const getInsertQuery = definePreparedQuery(db => {
       orgId: sql.placeholder('orgId'),
       userId: sql.placeholder('userId'),
       authSessionId: sql.placeholder('authSessionId'),
+      previousId: sql.placeholder('previousCursor'),
       positions: sql.placeholder('positions'),
     })
     .prepare('insert_sync_cursor');

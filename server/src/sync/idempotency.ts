@@ -1,5 +1,5 @@
 import type { Change, ChangeOutcome, RejectionCode } from '@rondel/domain';
-import { defineBulkInsert, definePreparedQuery, inPlaceholder } from '../database/queries.js';
+import { defineInsert, definePreparedQuery, inPlaceholder } from '../database/queries.js';
 import { processedChanges } from '../database/schema/streams.js';
 import type { Stream } from '../streams/stream.js';
 
@@ -11,7 +11,7 @@ const getOutcomesQuery = definePreparedQuery(db =>
     .prepare('read_processed_changes'),
 );
 
-const insertProcessedChanges = defineBulkInsert(processedChanges);
+const buildOutcomesInsert = defineInsert(processedChanges);
 
 export function buildOutcome(clientId: string, rejectionCode: RejectionCode | null): ChangeOutcome {
   return rejectionCode
@@ -43,14 +43,12 @@ export async function applyChangesOnce<Input extends Change>(
   const newOutcomes = newChanges.length > 0 ? await applyNewChanges(newChanges) : [];
   // A missing record may still arrive from another phone, for example after a restored backup.
   const finalOutcomes = newOutcomes.filter(outcome => outcome.code !== 'record_not_found');
-  await insertProcessedChanges(
-    stream.db,
-    finalOutcomes.map(({ clientId, code }) => ({
-      clientId,
-      orgId: stream.orgId,
-      streamId: stream.id,
-      rejectionCode: code ?? null,
-    })),
-  );
+  const rows = finalOutcomes.map(({ clientId, code }) => ({
+    clientId,
+    orgId: stream.orgId,
+    streamId: stream.id,
+    rejectionCode: code ?? null,
+  }));
+  stream.deferWrite(buildOutcomesInsert(rows));
   return [...storedRows.map(row => buildOutcome(row.clientId, row.rejectionCode)), ...newOutcomes];
 }

@@ -20,7 +20,9 @@ const malformedChangeSchema = z
 export const pushRequestSchema = z
   .object({
     sentAt: instantSchema.describe('The time of sending, on the clock that stamped the changes.'),
-    changes: z.array(z.union([changeSchema, malformedChangeSchema])).max(MAX_CHANGES_PER_PUSH),
+    changes: z
+      .array(z.compile(z.union([changeSchema, malformedChangeSchema]), { strict: true }))
+      .max(MAX_CHANGES_PER_PUSH),
   })
   .meta({ id: 'PushRequest' });
 export type PushRequest = z.infer<typeof pushRequestSchema>;

@@ -46,6 +46,18 @@ describe('GET /sync', () => {
     });
   });
 
+  it('keeps the saved cursor of a phone that pulls one page ahead', async () => {
+    const { member, form } = await createProjectMember();
+    const savedCursor = (await member.pullPage()).cursor;
+    await member.pushChanges(buildCreateInput(form));
+    const unsavedCursor = (await member.pullPage(savedCursor)).cursor;
+    await member.pushChanges(buildCreateInput({ ...form, id: randomUUID() }));
+
+    await member.pullPage(unsavedCursor);
+
+    expect((await member.pullPage(savedCursor)).requiresFullSync).toBe(false);
+  });
+
   it('delivers a write that commits after a later one was pulled', async () => {
     const { member, groupIds, form } = await createProjectMember();
     const laterForm = {

@@ -7,11 +7,11 @@ import {
 } from '@rondel/domain/testing';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { createTeam } from '../support/test-organisation.js';
+import { createGroup, createTeam, inviteAndSignIn } from '../support/test-organisation.js';
 import { startTestServer } from '../support/test-server.js';
 
 const server = await startTestServer();
-const { lead, operator, templateId, createTeamProject } = await createTeam(server);
+const { admin, lead, operator, templateId, createTeamProject } = await createTeam(server);
 
 async function createFormKey() {
   return { id: randomUUID(), projectId: (await createTeamProject()).id, templateId };
@@ -32,6 +32,35 @@ describe('POST /sync/push', () => {
       submissions: [{ id: form.id, status: 'signed', answers: { seal: 'no' } }],
       actions: [{ title: 'Replace the seal', assigneeId: operator.id }],
     });
+  });
+
+  it('counts the open actions of earlier pushes when it chooses an assignee', async () => {
+    const groupIds = [await createGroup(admin)];
+    const signer = await inviteAndSignIn(server, admin, 'operator', groupIds);
+    await inviteAndSignIn(server, admin, 'operator', groupIds);
+    const projectId = (await createTeamProject({ groupIds })).id;
+    const assigneeIds = new Set();
+
+    for (const id of [randomUUID(), randomUUID()]) {
+      const inputs = buildSignedFormInputs({ id, projectId, templateId }, { seal: 'no' });
+      assigneeIds.add((await signer.pushChanges(...inputs)).records.actions?.[0]?.assigneeId);
+    }
+
+    expect(assigneeIds.size).toBe(2);
+  });
+
+  it.each([
+    ['2027-01-08T09:00:00Z', '2027-01-08T09:00:00.000Z'],
+    ['2027-01-08T09:00:00.120Z', '2027-01-08T09:00:00.120Z'],
+    ['2027-01-08T09:00:00.123456Z', '2027-01-08T09:00:00.123Z'],
+    ['2027-01-08T10:00:00.005+01:00', '2027-01-08T09:00:00.005Z'],
+  ])('stores the time %s as %s', async (dueAt, expected) => {
+    const form = await createFormKey();
+    await lead.pushChanges(buildCreateInput(form, { dueAt }));
+
+    const { records } = await lead.pullPage();
+
+    expect(records.submissions?.find(({ id }) => id === form.id)?.dueAt).toBe(expected);
   });
 
   it('applies a change sent ten times in parallel once', async () => {

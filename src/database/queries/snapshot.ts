@@ -1,6 +1,7 @@
 import {
   isProjectMember,
   loadSnapshot,
+  needsOpenActionCounts,
   type ProjectChange,
   type ProjectSnapshot,
   type SnapshotReader,
@@ -56,6 +57,9 @@ export async function readSnapshot(
     return null;
   }
   const members = (await listRecords(db, 'users')).filter(user => isProjectMember(user, project));
-  const openActionCounts = await countOpenActions(db, project.id);
-  return loadSnapshot(createSnapshotReader(db), { project, members, openActionCounts }, changes);
+  const context = { project, members, openActionCounts: new Map<string, number>() };
+  const snapshot = await loadSnapshot(createSnapshotReader(db), context, changes);
+  return needsOpenActionCounts(changes, snapshot.submissions)
+    ? { ...snapshot, openActionCounts: await countOpenActions(db, projectId) }
+    : snapshot;
 }

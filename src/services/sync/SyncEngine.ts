@@ -21,6 +21,8 @@ import type { StoragePruner } from './StoragePruner';
 /** `has_requeued_changes`: the pull brought a record that a rejected change was missing. */
 type PullResult = 'complete' | 'has_requeued_changes' | 'requires_full_sync';
 
+type FetchedPage = SyncPage & { clockOffsetMs: number };
+
 function listOwnerIds({ submissions = [], actions = [] }: RecordSet): string[] {
   return [...submissions.map(form => form.rootSubmissionId), ...actions.map(action => action.id)];
 }
@@ -94,15 +96,27 @@ export class SyncEngine {
     }
   }
 
+  private async fetchPage(since: string | undefined): Promise<FetchedPage> {
+    const { data } = await pullRecords({ client: this.context.client, query: { since } });
+    return { ...data, clockOffsetMs: this.context.clock.measureOffset(data.serverTime) };
+  }
+
+  /** Downloads each page while it saves the one before. */
   private async pullPages(): Promise<PullResult> {
-    const { client, syncStatus } = this.context;
+    const { syncStatus } = this.context;
     let result: PullResult = 'complete';
     let pulledCount = 0;
-    let page: SyncPage;
+    let nextPage = this.fetchPage(await this.readCursor());
+    let page: FetchedPage;
     do {
-      page = (await pullRecords({ client, query: { since: await this.readCursor() } })).data;
+      page = await nextPage;
       if (page.cursor === null) {
         return 'requires_full_sync';
+      }
+      if (page.hasMore) {
+        nextPage = this.fetchPage(page.cursor);
+        // The next iteration throws a failure. Until then it must not count as unhandled.
+        nextPage.catch(() => undefined);
       }
       const { hasRequeuedChanges } = await this.savePage(page, page.cursor);
       result = hasRequeuedChanges ? 'has_requeued_changes' : result;
@@ -114,9 +128,12 @@ export class SyncEngine {
     return result;
   }
 
-  private async savePage(page: SyncPage, cursor: string): Promise<{ hasRequeuedChanges: boolean }> {
-    const { adapters, database, clock, syncStatus, user } = this.context;
-    const clockOffsetMs = clock.measureOffset(page.serverTime);
+  private async savePage(
+    page: FetchedPage,
+    cursor: string,
+  ): Promise<{ hasRequeuedChanges: boolean }> {
+    const { adapters, database, syncStatus, user } = this.context;
+    const { clockOffsetMs } = page;
     const { hasRequeuedChanges, newNotifications } = await database.runWrite(async db => {
       await updateSyncMetadata(db, { clockOffsetMs });
       return {

@@ -41,6 +41,9 @@ export const actions = pgTable(
     index('actions_open_due_at_index')
       .on(table.dueAt)
       .where(sql`${table.doneAt} is null`),
+    index('actions_verified_at_index')
+      .on(table.orgId, table.verifiedAt)
+      .where(sql`${table.verifiedAt} is not null`),
     check(
       'actions_done_at_check',
       sql`(${table.status} in ('done', 'verified')) = (${table.doneAt} is not null)`,

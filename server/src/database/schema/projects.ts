@@ -6,6 +6,7 @@ import {
   date,
   index,
   integer,
+  jsonb,
   pgTable,
   primaryKey,
   text,
@@ -30,6 +31,8 @@ export const projects = pgTable(
     formProgressSum: bigint({ mode: 'number' }).notNull().default(0),
     actionCount: integer().notNull().default(0),
     completedActionCount: integer().notNull().default(0),
+    /** Keyed by assignee id. Stored so that assigning an action does not count the open ones. */
+    openActionCounts: jsonb().$type<Record<string, number>>().notNull().default({}),
     createdAt: instant().notNull().default(NOW),
   },
   table => [
@@ -40,9 +43,12 @@ export const projects = pgTable(
 
 export const referenceProject = () => uuid().references(() => projects.id);
 
-/** The tenant and project columns of a row that belongs to one project. */
+/**
+ * The tenant and project columns of a row that belongs to one project. A foreign key on `orgId`
+ * would make every concurrent write lock the organisation's row.
+ */
 export const buildProjectColumns = () => ({
-  orgId: referenceOrganisation(),
+  orgId: uuid().notNull(),
   projectId: referenceProject().notNull(),
 });
 

@@ -20,7 +20,6 @@ import {
 } from 'drizzle-orm/pg-core';
 import { instant, NOW } from '../columns.js';
 import { referenceOrganisation, referenceUser } from './organisations.js';
-import { referenceProject } from './projects.js';
 
 export const collectionEnum = pgEnum('collection', COLLECTIONS);
 export const auditEntityTypeEnum = pgEnum('audit_entity_type', AUDIT_ENTITY_TYPES);
@@ -75,7 +74,8 @@ export const auditEvents = pgTable(
     ...buildStreamColumns(),
     /** Consecutive within a stream, from 1. */
     sequence: bigint({ mode: 'number' }).notNull(),
-    projectId: referenceProject(),
+    /** Equals `streamId`, or is null on an organisation's stream. */
+    projectId: uuid(),
     entityType: auditEntityTypeEnum().notNull(),
     entityId: uuid().notNull(),
     /** Administrative events: the entity's name at the time. */
@@ -127,6 +127,8 @@ export const syncCursors = pgTable(
     orgId: referenceOrganisation(),
     userId: referenceUser().notNull(),
     authSessionId: uuid().notNull(),
+    /** The cursor of the pull that returned this one. */
+    previousId: uuid(),
     positions: jsonb().$type<StreamPositions>().notNull(),
     createdAt: instant().notNull().default(NOW),
   },

@@ -78,9 +78,11 @@ export const submissions = pgTable(
     index('submissions_signed_at_index')
       .on(table.orgId, table.signedAt)
       .where(sql`${table.signedAt} is not null`),
-    index('submissions_submitted_index')
-      .on(table.orgId)
-      .where(sql`${table.status} = 'submitted'`),
+    index('submissions_status_index').on(table.orgId, table.status, table.parentSubmissionId),
+    // The few forms whose nested forms the dashboard and the lists leave out.
+    index('submissions_uncounted_index')
+      .on(table.id)
+      .where(sql`${table.status} in ('draft', 'archived') or ${table.supersededById} is not null`),
     index('submissions_equipment_index')
       .on(table.equipmentId)
       .where(sql`${table.equipmentId} is not null`),
