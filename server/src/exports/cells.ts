@@ -4,13 +4,14 @@ import {
   type Field,
   formatAnswer,
   type Instant,
-  isCalendarDate,
   type Locale,
   MINUTE_MS,
 } from '@rondel/domain';
 import { LRUCache } from 'lru-cache';
 import { IANAZone } from 'luxon';
 import type { Cell } from './formats/sheet.js';
+
+const DATE_PATTERN = /^\d{4}-\d\d-\d\d$/;
 
 /** Keyed by time zone and UTC day. Looking an offset up costs more than the rest of a row. */
 const dayOffsetCache = new LRUCache<string, number>({ max: 4096 });
@@ -31,16 +32,16 @@ function getOffsetMinutes(timestamp: number, timeZone: string): number {
   return startOffset;
 }
 
-/** Returns `instant` as a local time in `timeZone`, in whole seconds. */
+/** Returns `instant` as a local time in `timeZone`. */
 export function buildInstantCell(instant: Instant | null, timeZone: string): Cell {
   if (instant === null) {
     return null;
   }
-  const timestamp = Math.floor(Date.parse(instant) / 1000) * 1000;
-  return {
-    timestamp: timestamp + getOffsetMinutes(timestamp, timeZone) * MINUTE_MS,
-    hasTime: true,
-  };
+  const timestamp = Date.parse(instant);
+  const localTime = new Date(
+    timestamp + getOffsetMinutes(timestamp, timeZone) * MINUTE_MS,
+  ).toISOString();
+  return { date: localTime.slice(0, 10), time: localTime.slice(11, 19) };
 }
 
 /** A photo field yields its number of photos, and a signature field the signer's name. */
@@ -55,8 +56,8 @@ export function buildAnswerCell(
   if (typeof value !== 'string') {
     return Array.isArray(value) ? value.length : value.name;
   }
-  if (field.type === 'date' && isCalendarDate(value)) {
-    return { timestamp: Date.parse(value), hasTime: false };
+  if (field.type === 'date' && DATE_PATTERN.test(value)) {
+    return { date: value, time: null };
   }
   return field.type === 'ternary' ? formatAnswer(field, value, locale) : value;
 }

@@ -1,7 +1,9 @@
 import type { Instant, Submission, TemplateVersion } from '@rondel/domain';
 import { and, count, eq, inArray, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
+import { isFormTemplate } from '../database/conditions.js';
 import type { Executor } from '../database/database.js';
+import { inheritedStateColumns, roots } from '../database/root-forms.js';
 import { equipment } from '../database/schema/equipment.js';
 import { users } from '../database/schema/organisations.js';
 import { projects } from '../database/schema/projects.js';
@@ -19,8 +21,7 @@ const formSelection = {
   templateId: submissions.templateId,
   templateVersion: submissions.templateVersion,
   parentSubmissionId: submissions.parentSubmissionId,
-  status: submissions.status,
-  supersededById: submissions.supersededById,
+  ...inheritedStateColumns,
   answers: submissions.answers,
   progress: submissions.progress,
   checkCount: submissions.checkCount,
@@ -41,6 +42,7 @@ const parentFieldLabel = sql<
   where parent.id = ${submissions.parentSubmissionId}) end`;
 
 export interface FormRow extends ContextRow, Pick<Submission, keyof typeof formSelection> {
+  name: string;
   parentFieldLabel: string | null;
   signerName: string | null;
   countersignerName: string | null;
@@ -110,6 +112,7 @@ export function readFormRows(db: Executor, condition: SQL | undefined): Promise<
     .select({
       ...formSelection,
       ...contextSelection,
+      name: templateVersions.name,
       parentFieldLabel,
       externalId: selectExternalId(submissions, 'submissions'),
       signerName: signatures.userName,
@@ -117,6 +120,8 @@ export function readFormRows(db: Executor, condition: SQL | undefined): Promise<
       countersignedAt: countersignatures.signedAt,
     })
     .from(submissions)
+    .innerJoin(roots, eq(roots.id, submissions.rootSubmissionId))
+    .innerJoin(templateVersions, isFormTemplate)
     .innerJoin(projects, eq(projects.id, submissions.projectId))
     .leftJoin(users, eq(users.id, submissions.assigneeId))
     .leftJoin(equipment, eq(equipment.id, submissions.equipmentId))

@@ -2,7 +2,7 @@ import {
   calculateComplianceScore,
   formatReference,
   getFormState,
-  getTemplateVersionId,
+  getFormVersionId,
   type Locale,
   pickVisibleAnswers,
 } from '@rondel/domain';
@@ -30,7 +30,7 @@ export interface FormExport {
   locale: Locale;
 }
 
-const FIXED_COLUMNS: FixedColumn<FormRow & { name: string }>[] = [
+const FIXED_COLUMNS: FixedColumn<FormRow>[] = [
   ['reference', row => formatReference(row.id)],
   ['form', row => row.name],
   ['version', row => row.templateVersion],
@@ -53,19 +53,18 @@ function buildCells(
   { headers, layoutsByVersionId }: FieldColumns,
   locale: Locale,
 ): Cell[] | null {
-  const layout = layoutsByVersionId.get(getTemplateVersionId(row.templateId, row.templateVersion));
+  const layout = layoutsByVersionId.get(getFormVersionId(row));
   if (!layout) {
     return null;
   }
   const { template, fields } = layout;
-  const namedRow = { ...row, name: template.name };
   // Signing drops the answers of hidden fields. A draft still holds them.
   const answers = row.signedAt ? row.answers : pickVisibleAnswers(template, row.answers);
   const answerCells = headers.map((_header, index) => {
     const field = fields[index];
     return field ? buildAnswerCell(field, answers[field.id], locale) : null;
   });
-  return FIXED_COLUMNS.map(([, getCell]) => getCell(namedRow, locale)).concat(answerCells);
+  return FIXED_COLUMNS.map(([, getCell]) => getCell(row, locale)).concat(answerCells);
 }
 
 async function createSheet(

@@ -1,5 +1,7 @@
 import type { Instant, Locale } from '@rondel/domain';
 import { type Column, type SQL, sql } from 'drizzle-orm';
+import { Readable } from 'node:stream';
+import { setImmediate } from 'node:timers/promises';
 import type { Cell } from './formats/sheet.js';
 import type { ExportLabel } from './strings.js';
 
@@ -8,21 +10,38 @@ export const BATCH_SIZE = 500;
 /** A column that every sheet of its kind has. */
 export type FixedColumn<Row> = [label: ExportLabel, getCell: (row: Row, locale: Locale) => Cell];
 
-/**
- * Reads `table` in creation order. `readBatch` must sort by `createdAt` and `id`, and return at most
- * `BATCH_SIZE` rows. Each batch is its own query, so a slow download holds no connection.
- */
-export async function* readRowBatches<Row extends { id: string; createdAt: Instant }>(
-  table: { id: Column; createdAt: Column },
-  readBatch: (isUnread: SQL | undefined) => Promise<Row[]>,
-  buildCells: (row: Row) => Cell[] | null,
-): AsyncGenerator<Cell[][]> {
+type OrderedTable = { id: Column; createdAt: Column };
+type OrderedRow = { id: string; createdAt: Instant };
+
+/** Must sort by `createdAt` and `id`, and return at most `BATCH_SIZE` rows. */
+type BatchReader<Row> = (isUnread: SQL | undefined) => Promise<Row[]>;
+
+async function* queryBatches<Row extends OrderedRow>(
+  table: OrderedTable,
+  readBatch: BatchReader<Row>,
+): AsyncGenerator<Row[]> {
   let lastRow: Row | undefined;
   do {
     const rows = await readBatch(
       lastRow && sql`(${table.createdAt}, ${table.id}) > (${lastRow.createdAt}, ${lastRow.id})`,
     );
-    yield rows.map(buildCells).filter(cells => cells !== null);
+    yield rows;
     lastRow = rows[BATCH_SIZE - 1];
   } while (lastRow);
+}
+
+/** Reads `table` in creation order. Each batch is its own query, so a slow download holds no connection. */
+export async function* readRowBatches<Row extends OrderedRow>(
+  table: OrderedTable,
+  readBatch: BatchReader<Row>,
+  buildCells: (row: Row) => Cell[] | null,
+): AsyncGenerator<Cell[][]> {
+  const batches: AsyncIterable<Row[]> = Readable.from(queryBatches(table, readBatch), {
+    highWaterMark: 1,
+  });
+  for await (const rows of batches) {
+    // Lets the stream send the next query, which PostgreSQL then runs while these rows are formatted.
+    await setImmediate();
+    yield rows.map(buildCells).filter(cells => cells !== null);
+  }
 }

@@ -50,6 +50,14 @@ function describeWebhook(eventType: string, summary: string): OpenAPIObject['pat
   };
 }
 
+/** Swagger UI builds its examples from `pattern`, which yields nonsense for ids and times. */
+function removeFormatPatterns(document: OpenAPIObject): OpenAPIObject {
+  const json = JSON.stringify(document, (_name, value: unknown) =>
+    value instanceof Object && 'format' in value ? { ...value, pattern: undefined } : value,
+  );
+  return JSON.parse(json);
+}
+
 export function createIntegrationDocument(app: INestApplication): OpenAPIObject {
   const description = new DocumentBuilder()
     .setOpenAPIVersion('3.1.0')
@@ -65,7 +73,7 @@ export function createIntegrationDocument(app: INestApplication): OpenAPIObject 
   const webhooks = Object.entries(EVENT_SUMMARIES).map(
     ([type, summary]) => [type, describeWebhook(type, summary)] as const,
   );
-  return { ...document, webhooks: Object.fromEntries(webhooks) };
+  return { ...removeFormatPatterns(document), webhooks: Object.fromEntries(webhooks) };
 }
 
 /** Serves `/v1/docs` and `/v1/openapi.json`. The document is built at the first request. */

@@ -11,6 +11,8 @@ const DIALECTS = {
   fr: { delimiter: ';', decimalSeparator: ',' },
 };
 
+/** Most cells match this, and skip the three patterns below. */
+const PLAIN_TEXT_PATTERN = /^[A-Za-z][\w /]*$/;
 const FORMULA_PATTERN = /^\s*[=+\-@]/;
 /** Text such as `007`, `1/2` or `1E5`, which a spreadsheet would convert to a number or a date. */
 const NUMERIC_TEXT_PATTERN = /^\d[\d .,:/%-]*(e[+-]?\d+)?$/i;
@@ -18,6 +20,9 @@ const NEEDS_QUOTES_PATTERN = /[",;\t\r\n]/;
 
 /** CSV has no cell types. A leading tab marks text and, unlike an apostrophe, is not displayed. */
 function formatText(text: string): string {
+  if (PLAIN_TEXT_PATTERN.test(text)) {
+    return text;
+  }
   const markedText =
     FORMULA_PATTERN.test(text) || NUMERIC_TEXT_PATTERN.test(text) ? `\t${text}` : text;
   return NEEDS_QUOTES_PATTERN.test(markedText)
@@ -25,9 +30,8 @@ function formatText(text: string): string {
     : markedText;
 }
 
-function formatDate({ timestamp, hasTime }: DateCell): string {
-  const text = new Date(timestamp).toISOString();
-  return hasTime ? `${text.slice(0, 10)} ${text.slice(11, 19)}` : text.slice(0, 10);
+function formatDate({ date, time }: DateCell): string {
+  return time ? `${date} ${time}` : date;
 }
 
 function formatCell(cell: Cell, decimalSeparator: string): string {

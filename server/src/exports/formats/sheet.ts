@@ -1,7 +1,9 @@
-/** A spreadsheet has no time zones, so `timestamp` is the local time expressed as if it were UTC. */
+/** A local date and time, because a spreadsheet has no time zones. */
 export interface DateCell {
-  timestamp: number;
-  hasTime: boolean;
+  /** `YYYY-MM-DD`. */
+  date: string;
+  /** `HH:MM:SS`. */
+  time: string | null;
 }
 
 export type Cell = string | number | DateCell | null;

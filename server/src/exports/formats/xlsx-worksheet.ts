@@ -1,11 +1,13 @@
-import { DAY_MS } from '@rondel/domain';
-import type { Cell, Sheet } from './sheet.js';
+import { DAY_MS, isCalendarDate } from '@rondel/domain';
+import type { Cell, DateCell, Sheet } from './sheet.js';
 
 export const XML_DECLARATION = '<?xml version="1.0" encoding="UTF-8" standalone="yes"?>\n';
 export const SPREADSHEET_NAMESPACE = 'http://schemas.openxmlformats.org/spreadsheetml/2006/main';
 
 /** The serial number of 1970-01-01 in Excel's 1900 date system. */
 const UNIX_EPOCH_SERIAL = 25_569;
+/** Excel counts a 29 February 1900, so it has no correct serial number before this date. */
+const MIN_DATE = '1900-03-01';
 const SERIAL_PRECISION = 1e10;
 const MIN_COLUMN_WIDTH = 18;
 const MAX_COLUMN_WIDTH = 40;
@@ -55,6 +57,14 @@ function formatTextCell(address: string, text: string, styleIndex: number): stri
   return `<c r="${address}" s="${styleIndex}" t="inlineStr"><is><t xml:space="preserve">${escapeXml(text)}</t></is></c>`;
 }
 
+function formatDateCell(address: string, { date, time }: DateCell): string {
+  if (date < MIN_DATE || !isCalendarDate(date)) {
+    return formatTextCell(address, date, STYLE_INDEXES.text);
+  }
+  const serial = getDateSerial(Date.parse(time ? `${date}T${time}Z` : date));
+  return `<c r="${address}" s="${time ? STYLE_INDEXES.dateTime : STYLE_INDEXES.date}"><v>${serial}</v></c>`;
+}
+
 function formatCell(address: string, cell: Cell): string {
   if (cell === null) {
     return '';
@@ -70,8 +80,7 @@ function formatCell(address: string, cell: Cell): string {
   if (typeof cell === 'number') {
     return `<c r="${address}"><v>${cell}</v></c>`;
   }
-  const styleIndex = cell.hasTime ? STYLE_INDEXES.dateTime : STYLE_INDEXES.date;
-  return `<c r="${address}" s="${styleIndex}"><v>${getDateSerial(cell.timestamp)}</v></c>`;
+  return formatDateCell(address, cell);
 }
 
 function formatColumn(header: string, index: number): string {

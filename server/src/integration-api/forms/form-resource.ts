@@ -3,7 +3,8 @@ import {
   formatReference,
   type FormContent,
   getCheckResult,
-  getTemplateVersionId,
+  getFormVersionId,
+  inheritRootState,
   listFieldItems,
   listVisibleItems,
   listVisibleSections,
@@ -41,10 +42,6 @@ function groupRows<Row, Key>(rows: Row[], getKey: (row: Row) => Key): Map<Key, R
   return groups;
 }
 
-function getVersionId(form: Submission): string {
-  return getTemplateVersionId(form.templateId, form.templateVersion);
-}
-
 async function readFormTrees(db: Executor, ids: string[]): Promise<FormTrees> {
   const rootIds = db
     .select({ id: submissions.rootSubmissionId })
@@ -70,15 +67,15 @@ async function readFormTrees(db: Executor, ids: string[]): Promise<FormTrees> {
     childrenByParentId: groupRows(forms, form => form.parentSubmissionId),
     signaturesByFormId: groupRows(signatureRows, signature => signature.submissionId),
     templatesById: indexById(
-      await readRecords(db, 'templates', [...new Set(forms.map(getVersionId))]),
+      await readRecords(db, 'templates', [...new Set(forms.map(getFormVersionId))]),
     ),
   };
 }
 
 function getFormContent(trees: FormTrees, form: FormRow): FormContent {
-  const template = trees.templatesById.get(getVersionId(form));
+  const template = trees.templatesById.get(getFormVersionId(form));
   if (!template) {
-    throw new Error(`Template version not found: id=${getVersionId(form)}`);
+    throw new Error(`Template version not found: id=${getFormVersionId(form)}`);
   }
   return { template, answers: form.answers, children: trees.childrenByParentId.get(form.id) ?? [] };
 }
@@ -102,6 +99,7 @@ function buildFormEntry(trees: FormTrees, form: FormRow): FormEntry {
   const content = getFormContent(trees, form);
   return {
     ...form,
+    ...inheritRootState(form, [trees.formsById.get(form.rootSubmissionId) ?? form]),
     reference: formatReference(form.id),
     name: content.template.name,
     parentFormId: form.parentSubmissionId,

@@ -1,6 +1,6 @@
 import {
   areAnswersEqual,
-  getTemplateVersionId,
+  getFormVersionId,
   indexFields,
   isBlank,
   type ProjectChangeInput,
@@ -24,8 +24,7 @@ async function assertValidAnswers(
   form: Submission,
   answers: PrefilledAnswers,
 ): Promise<void> {
-  const versionId = getTemplateVersionId(form.templateId, form.templateVersion);
-  const fields = indexFields(await readRecord(db, 'templates', versionId));
+  const fields = indexFields(await readRecord(db, 'templates', getFormVersionId(form)));
   const errors = Object.entries(answers).flatMap(([fieldId, value]): FieldError[] => {
     const path = `answers.${fieldId}`;
     const field = fields.get(fieldId);

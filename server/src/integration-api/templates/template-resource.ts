@@ -1,6 +1,7 @@
 import type { TemplateVersion } from '@rondel/domain';
-import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
+import { inArray, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
+import { isLatestVersion } from '../../database/conditions.js';
 import type { Executor } from '../../database/database.js';
 import { templates, templateVersions } from '../../database/schema/templates.js';
 import { idSchema, versionSchema } from '../../http/primitives.js';
@@ -46,8 +47,8 @@ async function readTemplates(db: Executor, ids: string[]): Promise<TemplateResou
   const versions = await db
     .select(recordColumns.templates)
     .from(templateVersions)
-    .innerJoin(templates, eq(templates.id, templateVersions.templateId))
-    .where(and(inArray(templates.id, ids), eq(templateVersions.version, templates.latestVersion)));
+    .innerJoin(templates, isLatestVersion)
+    .where(inArray(templates.id, ids));
   return versions.map(buildTemplateResource);
 }
 
