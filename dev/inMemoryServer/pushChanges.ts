@@ -62,7 +62,7 @@ function applyChangeOnce(store: ServerStore, user: User, change: Change): Change
   const { clientId, projectId } = change;
   const access = projectId === null ? 'member' : store.getProjectAccess(user, projectId);
   if (access === 'denied' || access === 'not_found') {
-    const code = access === 'denied' ? 'forbidden' : 'record_not_found';
+    const code = access === 'denied' ? 'no_access' : 'record_not_found';
     return [{ clientId, status: 'rejected', code }];
   }
   const storedOutcome = store.tables.outcomes.get(clientId);

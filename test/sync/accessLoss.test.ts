@@ -36,6 +36,27 @@ describe('a removed user', () => {
     expect(cancelAllAlerts).toHaveBeenCalled();
   });
 
+  it('is wiped when the server has refused their last change by its rules', async () => {
+    const { team, phone, form } = await openDraft();
+    await phone.syncNow();
+    const colleaguePhone = await team.openPhone(team.colleague);
+    await colleaguePhone.saveAnswers(form, { seal: 'no' });
+    await colleaguePhone.syncNow();
+    await phone.session.changes.submitChanges([
+      {
+        type: 'submission.archive',
+        projectId: form.projectId,
+        entityId: form.id,
+        payload: { reason: null },
+      },
+    ]);
+    team.server.setUserRemoved(team.operator.id, true);
+
+    await phone.syncNow();
+
+    expect(phone.sqlite.databases.size).toBe(0);
+  });
+
   it('is not wiped while an upload fails, even after a restart', async () => {
     const { phone } = await removeUserWithUnsentWork();
     phone.network.interceptRequests('POST /media', dropRequest, dropRequest);

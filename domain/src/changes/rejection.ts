@@ -1,6 +1,7 @@
 export const REJECTION_CODES = [
   'invalid_change',
   'record_not_found',
+  'no_access',
   'forbidden',
   'submission_locked',
   'submission_incomplete',
@@ -17,6 +18,7 @@ export type RejectionCode = (typeof REJECTION_CODES)[number];
 /** The HTTP status of a push in which no change applied, by its first rejection. */
 const REJECTION_HTTP_STATUSES: Record<RejectionCode, number> = {
   invalid_change: 400,
+  no_access: 403,
   forbidden: 403,
   record_not_found: 404,
   submission_locked: 409,

@@ -108,7 +108,7 @@ export class PushService {
   ): Promise<PartialResult> {
     const access = await getProjectAccess(this.database.db, caller, projectId);
     if (access === 'denied' || access === 'not_found') {
-      const code = access === 'denied' ? 'forbidden' : 'record_not_found';
+      const code = access === 'denied' ? 'no_access' : 'record_not_found';
       return {
         ...NO_RECORDS,
         outcomes: changes.map(change => buildOutcome(change.clientId, code)),

@@ -48,9 +48,6 @@ export function ChangeIssueDetails({ issue }: { issue: ChangeIssue }): ReactNode
   const content = describeChange(change, useCurrentUser().displayName);
 
   function getExplanation(): string {
-    if (code === 'forbidden' && issue.canRetry) {
-      return t('syncIssues.noAccess');
-    }
     const isWorkUpdate =
       change.type === 'action.transition' &&
       ['in_progress', 'done'].includes(change.payload.status);
@@ -88,7 +85,7 @@ export function UploadIssueDetails({ issue }: { issue: UploadIssue }): ReactNode
   const { mediaId, contentType, rejectionCode, updatedAt } = issue.upload;
   const isSignature = contentType === 'image/png';
   const isMissing = rejectionCode === 'file_missing';
-  const refusal = t(issue.canRetry ? 'syncIssues.noAccess' : 'syncIssues.fileRefused');
+  const refusal = t(issue.canRetry ? 'common.rejections.no_access' : 'syncIssues.fileRefused');
   // The upload queue has no photo dimensions, and the viewer fits any photo inside a square.
   const photo = { mediaId, width: MAX_PHOTO_EDGE_PX, height: MAX_PHOTO_EDGE_PX };
   return (

@@ -9,7 +9,7 @@ export const PENDING_STATES: OutboxState[] = ['unsent', 'sent'];
 
 /** True for a rejection that can leave the change's content out of the server's History. */
 const IS_UNDELIVERED = sql`(${outbox.state} = 'rejected'
-  and ${inArray(outbox.rejectionCode, ['record_not_found', 'forbidden', 'invalid_change'])})`;
+  and ${inArray(outbox.rejectionCode, ['record_not_found', 'no_access', 'invalid_change'])})`;
 
 /** Returns the changes in `states`, oldest first. */
 export async function listChanges(

@@ -5,16 +5,8 @@ import { outbox, type OutboxRow, type UploadRow, uploads } from '../syncTables';
 import { findRecord, findSubmissionTemplate } from './records';
 import { updateUpload } from './uploads';
 
-/** Any member may make these changes, so `forbidden` means that the user had no access to the project. */
-const MEMBER_CHANGE_TYPES: Change['type'][] = [
-  'submission.create',
-  'submission.create_nested',
-  'submission.answer',
-  'submission.set_equipment',
-  'submission.sign',
-  'action.create',
-  'message.create',
-];
+/** The server stores every other outcome, and would answer a retry with it again. */
+const RETRYABLE_CHANGE_CODES: RejectionCode[] = ['record_not_found', 'no_access'];
 const RETRYABLE_UPLOAD_CODES = ['forbidden', 'not_found'];
 
 type IssueTarget = Pick<NotificationTarget, 'targetType' | 'targetId' | 'title'>;
@@ -42,13 +34,6 @@ export interface UploadIssue extends IssueBase {
 
 export type SyncIssue = ChangeIssue | UploadIssue;
 
-/** The server stores every other outcome, and would answer a retry with it again. */
-function canRetryChange({ type }: Change, code: RejectionCode): boolean {
-  return (
-    code === 'record_not_found' || (code === 'forbidden' && MEMBER_CHANGE_TYPES.includes(type))
-  );
-}
-
 async function findIssueTarget(db: Executor, targetId: string | null): Promise<IssueTarget | null> {
   if (targetId === null) {
     return null;
@@ -71,7 +56,7 @@ async function readChangeIssue(db: Executor, row: OutboxRow): Promise<ChangeIssu
     id: row.clientId,
     target: await findIssueTarget(db, row.ownerId),
     subjectName: row.actionTitle ?? template?.name ?? null,
-    canRetry: canRetryChange(change, code),
+    canRetry: RETRYABLE_CHANGE_CODES.includes(code),
     change,
     code,
     template,

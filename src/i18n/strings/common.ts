@@ -40,6 +40,7 @@ export const en = {
   rejections: {
     invalid_change: 'This change could not be accepted.',
     record_not_found: 'This item no longer exists.',
+    no_access: 'You do not have access to this project. Ask your administrator, then try again.',
     forbidden: 'You are not allowed to do this. Ask a team lead.',
     submission_locked: 'This form has already been signed or archived.',
     submission_incomplete: 'This form is not complete. Check it and sign again.',
@@ -95,6 +96,8 @@ export const fr: typeof en = {
   rejections: {
     invalid_change: 'Cette modification n’a pas pu être acceptée.',
     record_not_found: 'Cet élément n’existe plus.',
+    no_access:
+      'Vous n’avez pas accès à ce projet. Demandez à votre administrateur, puis réessayez.',
     forbidden: 'Vous n’y êtes pas autorisé. Demandez à un chef d’équipe.',
     submission_locked: 'Ce formulaire a déjà été signé ou archivé.',
     submission_incomplete: 'Ce formulaire est incomplet. Vérifiez-le et signez de nouveau.',

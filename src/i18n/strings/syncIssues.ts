@@ -27,7 +27,6 @@ export const en = {
   signatureUpload: 'Signature image not uploaded',
   answersInHistory:
     'Answers that differ are kept in its History. Open the form to start a correction.',
-  noAccess: 'You do not have access to this project. Ask your administrator, then try again.',
   fileMissing: 'The file is no longer on this phone. Open the item and add it again.',
   fileRefused: 'The server could not accept this file. Open the item and add it again.',
   actionReassigned:
@@ -74,7 +73,6 @@ export const fr: typeof en = {
   signatureUpload: 'Image de signature non envoyée',
   answersInHistory:
     'Les réponses qui diffèrent sont conservées dans son historique. Ouvrez le formulaire pour le corriger.',
-  noAccess: 'Vous n’avez pas accès à ce projet. Demandez à votre administrateur, puis réessayez.',
   fileMissing: 'Le fichier n’est plus sur ce téléphone. Ouvrez l’élément et ajoutez-le de nouveau.',
   fileRefused:
     'Le serveur n’a pas pu accepter ce fichier. Ouvrez l’élément et ajoutez-le de nouveau.',

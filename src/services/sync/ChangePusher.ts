@@ -22,7 +22,7 @@ function getRejectedOutcomes(error: unknown): ChangeOutcome[] | undefined {
 function getRefusalCode(error: unknown): RejectionCode | null {
   const problemCode = getProblem(error)?.code;
   if (problemCode === 'forbidden') {
-    return 'forbidden';
+    return 'no_access';
   }
   return problemCode === 'payload_too_large' || isPermanentRefusal(error) ? 'invalid_change' : null;
 }
