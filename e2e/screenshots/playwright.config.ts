@@ -7,5 +7,6 @@ export default defineConfig({
   testMatch: '**/*.screenshots.ts',
   globalSetup: './globalSetup.ts',
   outputDir: '../../test-results',
-  timeout: 300_000,
+  timeout: 600_000,
+  expect: { timeout: 45_000 },
 });
