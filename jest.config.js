@@ -47,6 +47,10 @@ module.exports = {
         '@shopify/flash-list/jestSetup',
         './test/support/nativeModuleMocks.js',
       ],
+      setupFilesAfterEnv: [
+        ...sharedOptions.setupFilesAfterEnv,
+        './test/support/configureScreenTests.ts',
+      ],
     },
   ],
 };

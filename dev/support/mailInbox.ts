@@ -18,7 +18,7 @@ export async function listMails(inboxUrl: string): Promise<InboxMail[]> {
 }
 
 /** Waits for a mail to `email` whose subject matches, and deletes it from the inbox. */
-export async function takeMail(
+async function takeMail(
   inboxUrl: string,
   email: string,
   subjectPattern: RegExp,

@@ -1,7 +1,11 @@
 import { type Answers, isSignatureAnswer, listValueMediaIds } from '@rondel/domain';
 import { useQueries, useQuery, type UseQueryOptions } from '@tanstack/react-query';
 import type { MediaLibrary } from '@/services/media/MediaLibrary';
-import { PHOTO_CONTENT_TYPE, SIGNATURE_CONTENT_TYPE } from '@/services/media/mediaPaths';
+import {
+  LOGO_CONTENT_TYPE,
+  PHOTO_CONTENT_TYPE,
+  SIGNATURE_CONTENT_TYPE,
+} from '@/services/media/mediaPaths';
 import { useSession } from './useSession';
 import { useSyncStatus } from './useSync';
 
@@ -11,7 +15,7 @@ const MAX_POLL_INTERVAL_MS = 30_000;
 const CONTENT_TYPES = {
   photo: PHOTO_CONTENT_TYPE,
   signature: SIGNATURE_CONTENT_TYPE,
-  logo: 'image/png',
+  logo: LOGO_CONTENT_TYPE,
 };
 
 type MediaKind = keyof typeof CONTENT_TYPES;

@@ -1,18 +1,14 @@
 import { NavigationContainer } from '@react-navigation/native';
 import type { Field, TemplateContent } from '@rondel/domain';
 import { buildTemplateContent } from '@rondel/domain/testing';
-import { act, configure, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { AdaptersContext } from '@/hooks/useAdapters';
 import { type FormParamList, formRoutes } from '@/navigation/routes/formRoutes';
 import { SessionProvider } from '@/navigation/SessionProvider';
 import { Stack } from '@/navigation/Stack';
 import { createTeam } from './createTeam';
-// Configures the query cache's timers and notifications for Jest.
-import './renderApp';
 import type { TestPhone } from './TestPhone';
-
-configure({ asyncUtilTimeout: 15_000 });
 
 export async function pressText(text: string | RegExp) {
   const element = await screen.findByText(text);

@@ -1,9 +1,9 @@
 import {
   getStepFinishTime,
   getStepState,
+  STEP_STATE_TONES,
   type Instant,
   type StepState,
-  type Tone,
 } from '@rondel/domain';
 import type { LucideIcon } from 'lucide-react-native';
 import Calendar from 'lucide-react-native/icons/calendar';
@@ -28,11 +28,11 @@ import { ProgressBar } from '../common/ProgressBar';
 import { Row } from '../common/Row';
 import { Tag } from '../common/Tag';
 
-const APPEARANCES: Record<StepState, { tone: Tone; icon: LucideIcon }> = {
-  planned: { tone: 'neutral', icon: Calendar },
-  running: { tone: 'info', icon: Play },
-  finished: { tone: 'success', icon: Check },
-  late: { tone: 'danger', icon: TriangleAlert },
+const STATE_ICONS: Record<StepState, LucideIcon> = {
+  planned: Calendar,
+  running: Play,
+  finished: Check,
+  late: TriangleAlert,
 };
 
 /** Returns `Planned 08:00`, followed by when the step finished or started, or by how late it is. */
@@ -71,7 +71,7 @@ export function ExecutionStepRow({ entry }: { entry: TimelineEntry }): ReactNode
   const { step, linkedForm } = entry;
   const state = getStepState(step, linkedForm, now);
   const timingLabel = useTimingLabel(entry, state, now);
-  const { tone, icon } = APPEARANCES[state];
+  const tone = STEP_STATE_TONES[state];
 
   return (
     <View testID="execution-step" style={styles.row}>
@@ -100,7 +100,7 @@ export function ExecutionStepRow({ entry }: { entry: TimelineEntry }): ReactNode
           <AppText weight="semibold" style={styles.title}>
             {step.title}
           </AppText>
-          <Tag label={t(`projects.steps.states.${state}`)} tone={tone} icon={icon} />
+          <Tag label={t(`projects.steps.states.${state}`)} tone={tone} icon={STATE_ICONS[state]} />
         </Row>
         <AppText variant="detail" color="mutedText">
           {timingLabel}

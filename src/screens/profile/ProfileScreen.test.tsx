@@ -1,12 +1,10 @@
 import { DAY_MS, HOUR_MS } from '@rondel/domain';
-import { configure, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { createTeam } from '../../../test/support/createTeam';
 import { renderApp } from '../../../test/support/renderApp';
 import type { TestPhone } from '../../../test/support/TestPhone';
 
 const LONG_FAILURE_WARNING = 'Sync has been failing for over 24 hours';
-
-configure({ asyncUtilTimeout: 15_000 });
 
 async function openProfile(phone: TestPhone) {
   await renderApp(phone);

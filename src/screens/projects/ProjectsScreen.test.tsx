@@ -2,11 +2,8 @@ import { buildField, buildTemplateContent } from '@rondel/domain/testing';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { InMemoryServer } from '../../../dev/inMemoryServer/InMemoryServer';
 import { createTeam } from '../../../test/support/createTeam';
+import { pressText } from '../../../test/support/formScreen';
 import { renderApp } from '../../../test/support/renderApp';
-
-async function pressText(text: string | RegExp) {
-  fireEvent.press(await screen.findByText(text));
-}
 
 describe('Projects tab', () => {
   it('tells a user without a project whom to ask', async () => {

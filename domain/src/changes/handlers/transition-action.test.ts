@@ -51,21 +51,35 @@ describe('action.transition', () => {
     expect(project.applyChanges(TEAMMATE, buildTransition('in_progress'))).toBe('applied');
   });
 
-  it('asks the leads to verify a done action, and counts it as completed', () => {
+  it('asks the leads to verify a done action', () => {
     const project = createProject({ status: 'in_progress' });
 
     project.applyChanges(OPERATOR, buildTransition('done'));
 
     expect(project.listRecipientIds('verification_requested')).toEqual(['lead']);
+  });
+
+  it('counts a done action as completed', () => {
+    const project = createProject({ status: 'in_progress' });
+
+    project.applyChanges(OPERATOR, buildTransition('done'));
+
     expect(project.listRecords('projects')).toMatchObject([{ completedActionCount: 1 }]);
   });
 
-  it('records why an action was reopened, and notifies its assignee', () => {
+  it('records why an action was reopened', () => {
     const project = createProject({ status: 'done' });
 
     project.applyChanges(LEAD, buildTransition('reopened', { comment: 'Still leaking' }));
 
     expect(project.listEvents('status_changed')).toMatchObject([{ note: 'Still leaking' }]);
+  });
+
+  it('notifies the assignee of a reopened action', () => {
+    const project = createProject({ status: 'done' });
+
+    project.applyChanges(LEAD, buildTransition('reopened', { comment: 'Still leaking' }));
+
     expect(project.listRecipientIds('action_reopened')).toEqual(['operator']);
   });
 
