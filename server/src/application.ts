@@ -9,6 +9,7 @@ import { Logger } from 'nestjs-pino';
 import { AppModule } from './app.module.js';
 import { loadServerConfig, type ServerConfig } from './config/server-config.js';
 import { migrateDatabase } from './database/migrate.js';
+import { bodyLimitsPipe } from './http/body-limits.pipe.js';
 import { ProblemFilter } from './http/problem.filter.js';
 import { validationPipe } from './http/validation.pipe.js';
 import { serveApiReference } from './integration-api/api-reference.js';
@@ -16,6 +17,8 @@ import { JobQueue } from './jobs/job-queue.js';
 import { StreamNotifier } from './streams/stream-notifier.js';
 
 const MAX_JSON_BODY_BYTES = 8 * 1024 * 1024;
+/** For receiving a whole request. Long enough for a photo on a poor link; Fastify's default is none. */
+const REQUEST_TIMEOUT_MS = 600_000;
 
 async function registerPlugins(app: NestFastifyApplication, config: ServerConfig): Promise<void> {
   await app.register(helmet, {
@@ -44,20 +47,28 @@ export async function startApplication(): Promise<NestFastifyApplication> {
 
   const adapter = new FastifyAdapter({
     bodyLimit: MAX_JSON_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: config.TRUSTED_PROXIES ?? false,
   });
   const app = await NestFactory.create<NestFastifyApplication>(AppModule, adapter, {
     bufferLogs: true,
   });
   app.useLogger(app.get(Logger));
-  app.useGlobalPipes(validationPipe);
+  app.useGlobalPipes(bodyLimitsPipe, validationPipe);
   app.useGlobalFilters(new ProblemFilter());
   app.useGlobalInterceptors(new StandardSchemaSerializerInterceptor(app.get(Reflector)));
   await registerPlugins(app, config);
   serveApiReference(app);
 
+  const notifier = app.get(StreamNotifier);
+  // New requests are already refused at `preClose`, so a woken phone cannot start another long poll.
+  app
+    .getHttpAdapter()
+    .getInstance()
+    .addHook('preClose', () => notifier.stopListening());
+
   await app.init();
-  app.get(StreamNotifier).startListening();
+  notifier.startListening();
   await app.get(JobQueue).startWorker();
   await app.listen(config.PORT, config.HOST);
   return app;

@@ -15,7 +15,8 @@ export function correctClockSkew<Input extends Change>(
       return instant;
     }
     const ageMs = Math.max(0, Date.parse(sentAt) - Date.parse(instant));
-    return addMilliseconds(receivedAt, -ageMs);
+    // A clock that jumped by centuries must not yield an instant before the epoch.
+    return addMilliseconds(receivedAt, -Math.min(ageMs, Date.parse(receivedAt)));
   }
 
   const updatedAt = correctInstant(change.updatedAt);

@@ -2,7 +2,8 @@ import { MAX_NAME_LENGTH } from '@rondel/domain';
 import { z } from 'zod';
 
 const MAX_POSTGRES_INTEGER = 2 ** 31 - 1;
-const YEAR_PATTERN = /^[1-8]/;
+const INSTANT_YEAR_PATTERN = /^[1-8]/;
+const DATE_YEAR_PATTERN = /^(19|2)/;
 /** Matches a time that is already an `Instant`, as each answer's is. Converting it would be slow. */
 const INSTANT_END_PATTERN = /\.\d{3}Z$/;
 
@@ -22,12 +23,13 @@ export const versionSchema = z.int().min(1).max(MAX_POSTGRES_INTEGER);
 /** Accepts any UTC offset and yields the domain's `Instant` format. */
 export const instantSchema = z.iso
   .datetime({ offset: true, abort: true })
-  .refine(text => YEAR_PATTERN.test(text), 'Expected a year from 1000 to 8999')
-  .overwrite(text => (INSTANT_END_PATTERN.test(text) ? text : new Date(text).toISOString()));
+  .overwrite(text => (INSTANT_END_PATTERN.test(text) ? text : new Date(text).toISOString()))
+  .refine(text => INSTANT_YEAR_PATTERN.test(text), 'Expected a year from 1000 to 8999');
 
+/** A narrower range than `instantSchema`'s, so that an instant derived from a date is valid. */
 export const calendarDateSchema = z.iso
   .date()
-  .refine(text => YEAR_PATTERN.test(text), 'Expected a year from 1000 to 8999');
+  .refine(text => DATE_YEAR_PATTERN.test(text), 'Expected a year from 1900 to 2999');
 
 export const emailSchema = z.string().trim().toLowerCase().max(254).check(z.email());
 

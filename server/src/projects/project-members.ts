@@ -1,5 +1,5 @@
 import { OFFLINE_GRACE_DAYS } from '@rondel/domain';
-import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import type { Caller } from '../auth/access.js';
 import { NOW } from '../database/columns.js';
 import type { Executor } from '../database/database.js';
@@ -63,16 +63,9 @@ export async function refreshProjectMembers({ db, orgId }: Stream): Promise<void
       set: { accessLostAt: null },
       setWhere: isNotNull(projectMembers.accessLostAt),
     });
-  await db
-    .update(projectMembers)
-    .set({ accessLostAt: NOW })
-    .where(
-      and(
-        eq(projectMembers.orgId, orgId),
-        isNull(projectMembers.accessLostAt),
-        sql`not exists (
-          select from (${currentMembers}) as member
-          where member.project_id = ${projectMembers.projectId} and member.user_id = ${projectMembers.userId})`,
-      ),
-    );
+  // `not exists` would take quadratic time in an organisation that has no statistics yet.
+  await db.update(projectMembers).set({ accessLostAt: NOW }).where(sql`(project_id, user_id) in (
+    select project_id, user_id from ${projectMembers} where org_id = ${orgId} and access_lost_at is null
+    except
+    select project_id, user_id from (${currentMembers}) as member)`);
 }

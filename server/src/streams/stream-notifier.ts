@@ -1,4 +1,4 @@
-import { Injectable, Logger, type OnModuleDestroy } from '@nestjs/common';
+import { Injectable, Logger } from '@nestjs/common';
 import { EventEmitter, once } from 'node:events';
 import { setTimeout as delay } from 'node:timers/promises';
 import { Database } from '../database/database.js';
@@ -11,7 +11,7 @@ const RECONNECT_DELAY_MS = 1000;
 
 /** Wakes waiting requests on every instance, through LISTEN/NOTIFY. A signal carries no data. */
 @Injectable()
-export class StreamNotifier implements OnModuleDestroy {
+export class StreamNotifier {
   private readonly logger = new Logger(StreamNotifier.name);
   private readonly emitter = new EventEmitter().setMaxListeners(0);
   private readonly unsentStreamIds = new Set<string>();
@@ -30,16 +30,23 @@ export class StreamNotifier implements OnModuleDestroy {
       setTimeout(() => this.sendNotifications(), BATCH_DELAY_MS).unref();
     }
     streamIds.forEach(streamId => this.unsentStreamIds.add(streamId));
+    if (this.shutdown.signal.aborted) {
+      this.sendNotifications();
+    }
   }
 
   /** Returns a function that unsubscribes. `listener` also runs whenever a signal may have been lost. */
   subscribeToStreams(streamIds: string[], listener: () => void): () => void {
+    if (this.shutdown.signal.aborted) {
+      listener();
+    }
     const eventNames = [...streamIds, ALL_STREAMS];
     eventNames.forEach(eventName => this.emitter.on(eventName, listener));
     return () => eventNames.forEach(eventName => this.emitter.off(eventName, listener));
   }
 
-  async onModuleDestroy(): Promise<void> {
+  /** Wakes every current and later subscriber, so that no long poll delays a shutdown. */
+  async stopListening(): Promise<void> {
     this.sendNotifications();
     this.shutdown.abort();
     this.emitter.emit(ALL_STREAMS);
