@@ -53,7 +53,9 @@ function describeWebhook(eventType: string, summary: string): OpenAPIObject['pat
 /** Swagger UI builds its examples from `pattern`, which yields nonsense for ids and times. */
 function removeFormatPatterns(document: OpenAPIObject): OpenAPIObject {
   const json = JSON.stringify(document, (_name, value: unknown) =>
-    value instanceof Object && 'format' in value ? { ...value, pattern: undefined } : value,
+    typeof value === 'object' && value !== null && 'format' in value
+      ? { ...value, pattern: undefined }
+      : value,
   );
   return JSON.parse(json);
 }
