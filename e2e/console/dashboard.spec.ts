@@ -35,3 +35,14 @@ test('exports the figures as a PDF', async ({ organisation, consolePage }) => {
 
   expect(await downloadReportText(consolePage)).toContain('Compliance 50%');
 });
+
+test('reaches the first set-up step by keyboard, past the menu', async ({ consolePage }) => {
+  await consolePage.reload();
+  await consolePage.getByText('Set up Rondel').waitFor();
+
+  for (const key of ['Tab', 'Enter', 'Tab']) {
+    await consolePage.keyboard.press(key);
+  }
+
+  await expect(consolePage.getByRole('link', { name: 'Invite people' })).toBeFocused();
+});

@@ -108,6 +108,7 @@ test('console sign-in', async ({ page }) => {
 
 test('console empty states', async ({ consolePage, organisation }) => {
   const capture = new ConsoleCapture(consolePage, 'empty');
+  await consolePage.getByText('Set up Rondel').waitFor();
   await capture.capturePath('unknown-page');
   for (const path of LIST_PAGES) {
     await capture.capturePath(path);
@@ -122,7 +123,9 @@ test('console empty states', async ({ consolePage, organisation }) => {
 
 test('console error states', async ({ consolePage, organisation }) => {
   const capture = new ConsoleCapture(consolePage, 'errors');
-  await capture.capturePath(`forms/${randomUUID()}`, 'unknown-form');
+  await capture.openPath(`forms/${randomUUID()}`);
+  await consolePage.getByText('Not found').waitFor();
+  await capture.capturePage('unknown-form');
 
   await capture.openPath('users');
   const dialog = await openDialog(consolePage, 'Invite a person');

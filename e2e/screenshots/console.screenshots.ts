@@ -46,6 +46,7 @@ async function listPageCaptures(locale: 'en' | 'fr'): Promise<PageCapture[]> {
   const projects = strings.projects[locale];
   const templates = strings.templates[locale];
   const equipment = strings.equipment[locale];
+  const integrations = strings.integrations[locale];
   const users = strings.users[locale];
   return [
     { name: 'projects', path: 'projects', dialogs: { new: projects.newProject } },
@@ -100,6 +101,12 @@ async function listPageCaptures(locale: 'en' | 'fr'): Promise<PageCapture[]> {
       dialogs: { invite: users.invitePerson, list: users.inviteList },
     },
     { name: 'groups', path: 'users/groups', dialogs: { new: users.newGroup } },
+    { name: 'api-keys', path: 'integrations', dialogs: { new: integrations.keys.create } },
+    {
+      name: 'webhooks',
+      path: 'integrations/webhooks',
+      dialogs: { new: integrations.webhooks.create },
+    },
     { name: 'audit', path: 'audit' },
     { name: 'import', path: 'templates/import' },
   ];

@@ -12,6 +12,9 @@ export const LIST_PAGES = [
   'plans',
   'users',
   'users/groups',
+  'integrations',
+  'integrations/webhooks',
+  'integrations/deliveries',
   'audit',
 ];
 export const PROJECT_TABS = [

@@ -1,4 +1,4 @@
-import { Table, UnstyledButton, VisuallyHidden } from '@mantine/core';
+import { type MantineBreakpoint, Table, UnstyledButton, VisuallyHidden } from '@mantine/core';
 import { ArrowDown, ArrowUp } from 'lucide-react';
 import type { ReactNode } from 'react';
 import type { TableState } from '@console/hooks/useTableState';
@@ -10,6 +10,8 @@ export interface Column<Row, Sort extends string = never> {
   isHeaderHidden?: boolean;
   /** For dates and other short values that must not wrap. */
   isSingleLine?: boolean;
+  /** Leaves a secondary column out of a narrower window. */
+  visibleFrom?: MantineBreakpoint;
   sort?: Sort;
   width?: number | string;
   renderCell: (row: Row) => ReactNode;
@@ -29,10 +31,10 @@ function HeaderCell<Row, Sort extends string>({
   column: Column<Row, Sort>;
   state?: TableState<Sort>;
 }): ReactNode {
-  const { header, isHeaderHidden, sort, width } = column;
+  const { header, isHeaderHidden, sort, visibleFrom, width } = column;
   if (!sort || !state) {
     return (
-      <Table.Th w={width}>
+      <Table.Th w={width} visibleFrom={visibleFrom}>
         {isHeaderHidden ? <VisuallyHidden>{header}</VisuallyHidden> : header}
       </Table.Th>
     );
@@ -41,7 +43,7 @@ function HeaderCell<Row, Sort extends string>({
   const direction = state.query.order === 'asc' ? 'ascending' : 'descending';
   const Arrow = direction === 'ascending' ? ArrowUp : ArrowDown;
   return (
-    <Table.Th w={width} aria-sort={isSorted ? direction : undefined}>
+    <Table.Th w={width} visibleFrom={visibleFrom} aria-sort={isSorted ? direction : undefined}>
       <UnstyledButton className={classes.sortButton} onClick={() => state.toggleSort(sort)}>
         {header}
         {isSorted && <Arrow size={13} />}
@@ -70,7 +72,11 @@ export function DataTable<Row extends { id: string }, Sort extends string = neve
           {rows.map(row => (
             <Table.Tr key={row.id}>
               {columns.map(column => (
-                <Table.Td key={column.header} data-single-line={column.isSingleLine}>
+                <Table.Td
+                  key={column.header}
+                  visibleFrom={column.visibleFrom}
+                  data-single-line={column.isSingleLine}
+                >
                   {column.renderCell(row)}
                 </Table.Td>
               ))}

@@ -21,7 +21,7 @@ export function SearchFilter({ state, label }: { state: FilterState; label: stri
       placeholder={label}
       leftSection={<Search size={16} />}
       maxLength={MAX_NAME_LENGTH}
-      w={280}
+      w={264}
       value={typedText ?? state.getFilter('search') ?? ''}
       onChange={({ target }) => {
         setTypedText(target.value);
@@ -53,7 +53,7 @@ export function SelectFilter({ state, name, label, options }: SelectFilterProps)
       onChange={value => state.setFilters({ [name]: value })}
       clearable
       searchable={options.length > 8}
-      w={190}
+      w={176}
     />
   );
 }

@@ -24,6 +24,9 @@ h1 {
 .mantine-Progress-section {
   border-radius: inherit;
 }
+.mantine-Skeleton-root::after {
+  background: var(--rondel-strong-border);
+}
 input.mantine-Input-input {
   text-overflow: ellipsis;
 }

@@ -10,14 +10,16 @@ export interface FieldPosition {
   index: number;
 }
 
+/** Reuses each section whose fields are all unchanged, so that the builder does not redraw it. */
 export function mapFields(
   template: TemplateContent,
   transformField: (field: Field) => Field,
 ): TemplateContent {
-  const sections = template.sections.map(section => ({
-    ...section,
-    fields: section.fields.map(transformField),
-  }));
+  const sections = template.sections.map(section => {
+    const fields = section.fields.map(transformField);
+    const isUnchanged = fields.every((field, index) => field === section.fields[index]);
+    return isUnchanged ? section : { ...section, fields };
+  });
   return { ...template, sections };
 }
 

@@ -82,7 +82,7 @@ export function AuditTable({
     },
     {
       header: t('audit.actor'),
-      width: '14%',
+      width: '16%',
       renderCell: ({ userId, apiKeyId, actorName, isAfterAccessLoss }) => (
         <>
           <Text size="sm">{userId || apiKeyId ? actorName : t('common.automation')}</Text>

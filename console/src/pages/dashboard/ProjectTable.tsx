@@ -61,7 +61,7 @@ export function ProjectTable({ projects }: { projects: ProjectFigures[] }): Reac
       header: t('records.project'),
       renderCell: ({ id, name }) => <RowLink to={`/projects/${id}`}>{name}</RowLink>,
     },
-    { header: t('dashboard.site'), renderCell: project => project.site },
+    { header: t('dashboard.site'), width: '17%', renderCell: project => project.site },
     {
       header: t('common.navigation.forms'),
       width: '18%',
@@ -91,7 +91,7 @@ export function ProjectTable({ projects }: { projects: ProjectFigures[] }): Reac
     },
     {
       header: t('common.status'),
-      width: '28%',
+      width: '25%',
       renderCell: project => <ProjectStatus project={project} />,
     },
   ];

@@ -91,7 +91,7 @@ export function ImportReview({
           {({ tables, warnings }) => (
             <Grid>
               <Grid.Col
-                span={{ base: 12, md: 8 }}
+                span={{ base: 12, md: 7, xl: 8 }}
                 inert={query.isFetching}
                 opacity={query.isFetching ? 0.5 : 1}
               >
@@ -101,7 +101,7 @@ export function ImportReview({
                   onChange={setTemplates}
                 />
               </Grid.Col>
-              <Grid.Col span={{ base: 12, md: 4 }}>
+              <Grid.Col span={{ base: 12, md: 5, xl: 4 }}>
                 <Stack>
                   <WarningList
                     warnings={warnings}

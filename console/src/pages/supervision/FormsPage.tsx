@@ -84,7 +84,12 @@ function buildColumns(t: TFunction): Column<FormRow, (typeof SORTS)[number]>[] {
       sort: 'status',
       renderCell: form => <FormStatusTag status={getFormState(form)} />,
     },
-    { header: t('records.result'), sort: 'score', renderCell: form => <ResultCell form={form} /> },
+    {
+      header: t('records.result'),
+      sort: 'score',
+      isSingleLine: true,
+      renderCell: form => <ResultCell form={form} />,
+    },
     {
       header: t('records.due'),
       sort: 'dueAt',
@@ -100,6 +105,7 @@ function buildColumns(t: TFunction): Column<FormRow, (typeof SORTS)[number]>[] {
     {
       header: t('records.updated'),
       sort: 'updatedAt',
+      visibleFrom: 'xl',
       renderCell: form => <DateCell instant={form.updatedAt} timeZone={form.timeZone} />,
     },
   ];

@@ -1,5 +1,5 @@
 import { Box, Grid, Group, Stack, Text } from '@mantine/core';
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import classes from './Records.module.css';
 
 /** Joins the parts of a caption, leaving out empty ones. */
@@ -50,10 +50,10 @@ export function PropertyList({
       {properties
         .filter(([, value]) => value)
         .map(([label, value]) => (
-          <Fragment key={label}>
+          <div key={label}>
             <dt>{label}</dt>
             <dd>{value}</dd>
-          </Fragment>
+          </div>
         ))}
     </dl>
   );

@@ -16,16 +16,22 @@ td > .caption {
 }
 .properties {
   display: grid;
-  grid-template-columns: auto minmax(0, 1fr);
-  gap: 8px 16px;
+  gap: 8px;
   margin: 0;
+}
+/* A value that does not fit beside its label moves below it. */
+.properties > div {
+  display: flex;
+  flex-wrap: wrap;
+  justify-content: space-between;
+  gap: 0 16px;
 }
 .properties dt {
   color: var(--mantine-color-dimmed);
 }
 .properties dd {
   margin: 0;
-  text-align: right;
+  overflow-wrap: anywhere;
 }
 .multiline {
   overflow-wrap: anywhere;
@@ -44,11 +50,11 @@ td > .caption {
   gap: 8px;
 }
 .filters > * {
-  flex: 1 1 128px;
+  flex: 1 1 124px;
   max-width: 220px;
 }
 .filters > :first-child {
-  flex-basis: 220px;
+  flex-basis: 208px;
   max-width: 320px;
 }
 .chips:empty {
