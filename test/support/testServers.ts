@@ -11,7 +11,7 @@ import { buildProject, buildTemplate } from '@rondel/domain/testing';
 import axios from 'axios';
 import { randomUUID } from 'node:crypto';
 import { InMemoryServer } from '../../dev/inMemoryServer/InMemoryServer';
-import { ApiUser } from '../../dev/support/ApiUser';
+import type { ApiUser } from '../../dev/support/ApiUser';
 import { createOrganisation } from '../../dev/support/createOrganisation';
 import { takeSignInCode } from '../../dev/support/mailInbox';
 import { startTemporaryServer, type TemporaryServer } from '../../dev/support/temporaryServer';

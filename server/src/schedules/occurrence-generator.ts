@@ -11,7 +11,6 @@ import { buildSystemActor } from '../auth/access.js';
 import { ChangeService } from '../changes/change.service.js';
 import { Database } from '../database/database.js';
 import { defineBulkInsert } from '../database/queries.js';
-import { projects } from '../database/schema/projects.js';
 import { scheduleOccurrences, schedules } from '../database/schema/schedules.js';
 import { formatErrorForLog } from '../http/error-logging.js';
 import { JobQueue } from '../jobs/job-queue.js';
