@@ -13,10 +13,11 @@ export function SignatureScreen({ route: { params } }: ScreenProps<'Signature'>)
   const query = useSigningSubject(params);
   const [isSigned, setIsSigned] = useState(false);
   const subject = query.data;
+  const equipmentTag = params.mode === 'sign_items' ? null : subject?.forms[0]?.equipmentTag;
   const header = (
     <ScreenHeader
       title={t(params.mode === 'countersign' ? 'signing.countersign' : 'signing.sign')}
-      subtitle={subject?.template.name}
+      subtitle={[equipmentTag, subject?.template.name].filter(Boolean).join(' · ') || undefined}
     />
   );
 

@@ -1,3 +1,4 @@
+import type { ShownContent } from '@rondel/domain';
 import { buildRule, buildTemplateContent, TEST_SIGNATURE_MEDIA_ID } from '@rondel/domain/testing';
 import { randomUUID } from 'node:crypto';
 import { createTeam } from '../../../test/support/createTeam';
@@ -13,8 +14,12 @@ async function createAnsweredDraft(seal: string) {
   return { team, phone, form };
 }
 
-async function readSubject({ session }: TestPhone, submissionId: string) {
-  const request = { mode: 'sign' as const, submissionIds: [submissionId] };
+async function readSubject(
+  { session }: TestPhone,
+  submissionId: string,
+  shownContent?: ShownContent,
+) {
+  const request = { mode: 'sign' as const, submissionIds: [submissionId], shownContent };
   return (await session.database.runRead(db => readSigningSubject(db, session, request)))!;
 }
 
@@ -52,6 +57,19 @@ describe('a signing subject', () => {
     });
 
     expect((await readSubject(phone, entityId)).plannedActions).toEqual([]);
+  });
+
+  it('takes the stored equipment when the form’s screen was behind', async () => {
+    const { phone, form } = await createAnsweredDraft('yes');
+    const shownContent = {
+      answers: { seal: 'yes' },
+      nestedSignatureIds: [],
+      equipmentId: randomUUID(),
+    };
+
+    const { forms } = await readSubject(phone, form.id, shownContent);
+
+    expect(forms).toMatchObject([{ content: { equipmentId: null } }]);
   });
 
   it('detects an answer that arrived after it was read', async () => {

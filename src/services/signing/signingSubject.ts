@@ -128,7 +128,9 @@ export async function readSigningSubject(
   const { rootSubmissionId } = firstForm;
   const forms = (await readForms(db, { rootSubmissionId, template }, submissionIds)).map(form => ({
     ...form,
-    content: shownContent ?? form.content,
+    // The form's screen shows new equipment only once it is stored, which can be after Submit.
+    // The signing screen names the stored equipment instead.
+    content: { ...(shownContent ?? form.content), equipmentId: form.content.equipmentId },
   }));
   const plannedActions = mode === 'countersign' ? [] : await listPlannedActions(db, context, forms);
   return { mode, rootSubmissionId, template, forms, plannedActions };
