@@ -5,6 +5,9 @@ import { SerialQueue } from '@/utils/SerialQueue';
 import { migrateDatabase } from './migrate';
 import migrations from './migrations/statements.json';
 
+/** Holds the forms and indexes of a busy site. With the default 2 MB, each list reads the file again. */
+const PAGE_CACHE_KIBIBYTES = 24 * 1024;
+
 /** Valid only inside the `runRead` or `runWrite` callback that received it. */
 export type Executor = SqliteRemoteDatabase;
 
@@ -30,6 +33,9 @@ export class LocalDatabase {
       await connection.executeQuery('pragma journal_mode = wal', []);
       // A committed answer must survive a battery that dies.
       await connection.executeQuery('pragma synchronous = full', []);
+      // Keeps the undo log of a multi-row statement out of a temporary file.
+      await connection.executeQuery('pragma temp_store = memory', []);
+      await connection.executeQuery(`pragma cache_size = -${PAGE_CACHE_KIBIBYTES}`, []);
       await migrateDatabase(connection, migrations);
     } catch (error) {
       await connection.closeDatabase();

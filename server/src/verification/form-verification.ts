@@ -5,7 +5,7 @@ import {
   type Signature,
   type Submission,
 } from '@rondel/domain';
-import { and, eq, gt, inArray, type SQL } from 'drizzle-orm';
+import { and, eq, gt, inArray, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { hash } from 'node:crypto';
 import { isFormTemplate } from '../database/conditions.js';
@@ -13,6 +13,7 @@ import { media } from '../database/schema/media.js';
 import { auditEvents } from '../database/schema/streams.js';
 import { signatures, submissions } from '../database/schema/submissions.js';
 import { templateVersions } from '../database/schema/templates.js';
+import type { MediaRow } from '../media/media.service.js';
 import { hashSignature, hashSignedContent } from '../records/hashes.js';
 import { recordColumns } from '../records/record-columns.js';
 import type { VerificationContext } from './verification-context.js';
@@ -111,18 +112,32 @@ function verifySignatures(form: StoredForm): Reason | null {
   return areChained && hasExpectedStatus ? null : 'signature_altered';
 }
 
-async function verifyMedia(
-  { db, head, counts, readFile }: VerificationContext,
-  form: StoredForm,
-): Promise<Reason | null> {
-  const mediaIds = new Set([
+function listMediaIds(form: StoredForm): string[] {
+  return [
     ...listAnswerMediaIds(form.submission.answers),
     ...form.signatures.map(signature => signature.mediaId),
-  ]);
+  ];
+}
+
+async function readMediaRows(
+  { db, head }: VerificationContext,
+  forms: StoredForm[],
+): Promise<Map<string, MediaRow>> {
+  const mediaIds = sql.param(forms.flatMap(listMediaIds));
   const rows = await db
     .select()
     .from(media)
-    .where(and(eq(media.orgId, head.orgId), inArray(media.id, [...mediaIds])));
+    .where(and(eq(media.orgId, head.orgId), sql`${media.id} = any(${mediaIds})`));
+  return new Map(rows.map(row => [row.id, row]));
+}
+
+async function verifyMedia(
+  { counts, readFile }: VerificationContext,
+  form: StoredForm,
+  mediaRows: Map<string, MediaRow>,
+): Promise<Reason | null> {
+  const mediaIds = new Set(listMediaIds(form));
+  const rows = [...mediaIds].flatMap(mediaId => mediaRows.get(mediaId) ?? []);
   for (const row of rows) {
     const content = await readFile(row);
     if (!content) {
@@ -146,9 +161,12 @@ export async function verifyForms(
   do {
     const lastForm = forms.at(-1)?.submission;
     forms = await readForms(context, and(condition, lastForm && gt(submissions.id, lastForm.id)));
+    const mediaRows = await readMediaRows(context, forms);
     for (const form of forms.filter(hasSignatureTrace)) {
       const reason =
-        verifyContent(form) ?? verifySignatures(form) ?? (await verifyMedia(context, form));
+        verifyContent(form) ??
+        verifySignatures(form) ??
+        (await verifyMedia(context, form, mediaRows));
       if (reason) {
         return { reason, submissionId: form.submission.id, sequence: null };
       }

@@ -7,10 +7,12 @@ import { serverCopies } from '../syncTables';
 
 /** Returns, for each collection that has records, a query that yields their `id` and `data`. */
 function listRecordSources(records: RecordSet): [Collection, SQL][] {
-  return COLLECTIONS.filter(collection => records[collection]?.length).map(collection => [
-    collection,
-    sql`select value ->> 'id' as id, value as data from json_each(${JSON.stringify(records[collection])})`,
-  ]);
+  return COLLECTIONS.filter(collection => records[collection]?.length).map(collection => {
+    // With the ids as keys, SQLite does not parse each record again to find its id.
+    const entries = (records[collection] ?? []).map(record => [record.id, record]);
+    const json = JSON.stringify(Object.fromEntries(entries));
+    return [collection, sql`select key as id, value as data from json_each(${json})`];
+  });
 }
 
 function selectChangedIds(collection: Collection): SQL {

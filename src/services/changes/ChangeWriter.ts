@@ -15,8 +15,8 @@ import {
 } from '@rondel/domain';
 import { v4 as generateId } from 'uuid';
 import type { Executor } from '@/database/LocalDatabase';
-import { findRecord } from '@/database/queries/records';
 import { saveLocalRecords } from '@/database/queries/recordWrites';
+import { findStoredAnswer, type StoredAnswer } from '@/database/queries/storedAnswer';
 import { attachUploads } from '@/database/queries/uploads';
 import { outbox } from '@/database/syncTables';
 import { Emitter } from '@/utils/Emitter';
@@ -81,15 +81,15 @@ export class ChangeWriter {
     localEdit: LocalEdit = { isTyping: false },
   ): Promise<void> {
     const rejectionCode = await this.context.database.runWrite(async db => {
-      const submission = await findRecord(db, 'submissions', submissionId);
-      if (!submission) {
+      const stored = await findStoredAnswer(db, submissionId, fieldId);
+      if (!stored) {
         throw new ChangeRejection('record_not_found');
       }
-      const storedValue = submission.answers[fieldId] ?? null;
-      const value = typeof update === 'function' ? update(storedValue) : update;
-      return areAnswersEqual(storedValue, value)
+      const value = typeof update === 'function' ? update(stored.value) : update;
+      const submission = { id: submissionId, projectId: stored.projectId };
+      return areAnswersEqual(stored.value, value)
         ? null
-        : this.saveEdit(db, submission, this.buildEdit(submission, fieldId, value));
+        : this.saveEdit(db, submission, this.buildEdit(stored, fieldId, value));
     });
     this.localEdits.emit(localEdit);
     if (rejectionCode) {
@@ -97,25 +97,21 @@ export class ChangeWriter {
     }
   }
 
-  private buildEdit(
-    { answers, editStamps }: Submission,
-    fieldId: string,
-    value: AnswerValue | null,
-  ): FieldEdit {
-    const hasPhotos = Array.isArray(value) || Array.isArray(answers[fieldId]);
+  private buildEdit(stored: StoredAnswer, fieldId: string, value: AnswerValue | null): FieldEdit {
+    const hasPhotos = Array.isArray(value) || Array.isArray(stored.value);
     return {
       fieldId,
       value,
       editId: generateId(),
       editedAt: this.context.clock.createStamp(),
-      baseEditId: editStamps[fieldId]?.editId ?? null,
-      ...(hasPhotos && { basePhotos: getPhotos(answers[fieldId]) }),
+      baseEditId: stored.editId,
+      ...(hasPhotos && { basePhotos: getPhotos(stored.value) }),
     };
   }
 
   private async saveEdit(
     db: Executor,
-    submission: Submission,
+    submission: Pick<Submission, 'id' | 'projectId'>,
     edit: FieldEdit,
   ): Promise<RejectionCode | null> {
     const joinableChange = await findJoinableChange(db, submission.id, edit);
