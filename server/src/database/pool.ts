@@ -14,6 +14,8 @@ export function createPool(databaseUrl: string, size: number): pg.Pool {
     max: size,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    // Other zones give an old instant an offset with seconds, which `Date` cannot parse.
+    options: '-c TimeZone=UTC',
   });
 
   // Without both listeners, a connection that PostgreSQL closes ends the process.

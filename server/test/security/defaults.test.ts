@@ -8,6 +8,7 @@ import { afterEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { AppModule } from '../../src/app.module.js';
 import { startApplication } from '../../src/application.js';
 import { loadServerConfig } from '../../src/config/server-config.js';
+import { createPool } from '../../src/database/pool.js';
 import { rateLimits } from '../../src/database/schema/auth.js';
 import { organisations } from '../../src/database/schema/organisations.js';
 import { ProblemFilter } from '../../src/http/problem.filter.js';
@@ -116,6 +117,20 @@ describe('configuration', () => {
       HOST: '127.0.0.1',
       WEBHOOK_ALLOW_PRIVATE_ADDRESSES: false,
     });
+  });
+});
+
+describe('a database connection', () => {
+  it("reads instants in UTC, whatever the database's time zone", async () => {
+    const databaseUrl = loadServerConfig().DATABASE_URL;
+    const databaseName = new URL(databaseUrl).pathname.slice(1);
+    await server.db.execute(`alter database ${databaseName} set timezone = 'Europe/Paris'`);
+    const pool = createPool(databaseUrl, 1);
+    onTestFinished(() => pool.end());
+
+    const { rows } = await pool.query("select '1900-01-01Z'::timestamptz::text as instant");
+
+    expect(rows).toEqual([{ instant: '1900-01-01 00:00:00+00' }]);
   });
 });
 
