@@ -11,6 +11,8 @@ import type { ServiceUrls } from './ApiUser';
 import { createDatabase, dropDatabase, getDatabaseUrl } from './postgres';
 
 const HOST = '127.0.0.1';
+/** As in the server's `start` script. */
+const SERVER_ARGUMENTS = ['--heap-growing-percent=30', 'server/dist/main.js'];
 const START_TIMEOUT_MS = 90_000;
 
 export interface TemporaryServer extends ServiceUrls {
@@ -88,7 +90,7 @@ export async function startTemporaryServer(logPath?: string): Promise<TemporaryS
     buildInboxArguments(smtpPort, inboxPort, join(dataDirectory, 'mail')),
   );
   const stdout = logPath ? openSync(logPath, 'w') : 'inherit';
-  const serverProcess = spawnNode(['server/dist/main.js'], serverEnvironment, stdout);
+  const serverProcess = spawnNode(SERVER_ARGUMENTS, serverEnvironment, stdout);
   await waitOn({
     resources: [`tcp:${HOST}:${apiPort}`, `tcp:${HOST}:${inboxPort}`],
     interval: 100,

@@ -6,6 +6,7 @@ import { StandardSchemaSerializerInterceptor } from '@nestjs/common';
 import { NestFactory, Reflector } from '@nestjs/core';
 import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
 import { Logger } from 'nestjs-pino';
+import { constants as zlibConstants } from 'node:zlib';
 import { AppModule } from './app.module.js';
 import { loadServerConfig, type ServerConfig } from './config/server-config.js';
 import { migrateDatabase } from './database/migrate.js';
@@ -17,6 +18,8 @@ import { JobQueue } from './jobs/job-queue.js';
 import { StreamNotifier } from './streams/stream-notifier.js';
 
 const MAX_JSON_BODY_BYTES = 8 * 1024 * 1024;
+/** A smaller response fits in three packets, so compressing it costs more time than it saves. */
+const MIN_COMPRESSED_BYTES = 4096;
 /** For receiving a whole request. Long enough for a photo on a poor link; Fastify's default is none. */
 const REQUEST_TIMEOUT_MS = 600_000;
 
@@ -32,7 +35,11 @@ async function registerPlugins(app: NestFastifyApplication, config: ServerConfig
     },
   });
   await app.register(compress, {
-    encodings: ['gzip'],
+    encodings: ['br', 'gzip'],
+    threshold: MIN_COMPRESSED_BYTES,
+    brotliOptions: {
+      params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 2, [zlibConstants.BROTLI_PARAM_LGWIN]: 20 },
+    },
     zlibOptions: { level: 3 },
     globalDecompression: false,
   });

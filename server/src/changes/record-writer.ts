@@ -124,7 +124,7 @@ export async function saveBatchResult(
   });
   const hasNewTotals = records.projects.length > 0 || records.actions.length > 0;
 
-  await executeWrites(db, [
+  const pendingWrites = executeWrites(db, [
     buildSubmissionsUpsert(submissionRows),
     buildSignaturesInsert(addOrgId(stream, records.signatures)),
     buildActionsUpsert(addOrgId(stream, records.actions)),
@@ -134,6 +134,8 @@ export async function saveBatchResult(
     buildReadReceiptsUpsert(addOrgId(stream, records.readReceipts)),
     ...(hasNewTotals ? [totalsUpdate] : []),
   ]);
+  // PostgreSQL runs the statement while the audit events are hashed.
   publishRecords(stream, records);
   appendAuditEvents(stream, records, new Map(submissionRows.map(row => [row.id, row.contentHash])));
+  await pendingWrites;
 }

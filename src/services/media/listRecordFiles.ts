@@ -26,7 +26,11 @@ export function listRecordFiles({
       mediaId ? [{ mediaId, contentType: LOGO_CONTENT_TYPE }] : [],
     ),
     ...signatures.map(({ mediaId }) => ({ mediaId, contentType: SIGNATURE_CONTENT_TYPE })),
-    ...submissions.flatMap(({ answers }) => Object.values(answers).flatMap(listAnswerFiles)),
+    ...submissions.flatMap(({ answers }) =>
+      Object.values(answers)
+        .filter(value => typeof value === 'object')
+        .flatMap(listAnswerFiles),
+    ),
     ...actions.flatMap(({ sourceAnswer }) => listAnswerFiles(sourceAnswer?.value)),
     ...messages.flatMap(({ photo }) => listAnswerFiles(photo && [photo])),
     ...documents,

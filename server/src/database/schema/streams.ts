@@ -9,6 +9,7 @@ import { sql } from 'drizzle-orm';
 import {
   bigint,
   boolean,
+  foreignKey,
   index,
   jsonb,
   pgEnum,
@@ -39,13 +40,8 @@ export const streams = pgTable(
   table => [index().on(table.orgId)],
 );
 
-/** The foreign key on `streamId` already ties these rows to their organisation. */
-const buildStreamColumns = () => ({
-  orgId: uuid().notNull(),
-  streamId: uuid()
-    .notNull()
-    .references(() => streams.id),
-});
+/** Both ids come from the locked `streams` row, so only the audit trail pays for a foreign key. */
+const buildStreamColumns = () => ({ orgId: uuid().notNull(), streamId: uuid().notNull() });
 
 /** The latest version of each record. An entry whose record no longer exists is a tombstone. */
 export const syncEntries = pgTable(
@@ -96,6 +92,7 @@ export const auditEvents = pgTable(
     hash: text().notNull(),
   },
   table => [
+    foreignKey({ columns: [table.streamId], foreignColumns: [streams.id] }),
     uniqueIndex().on(table.streamId, table.sequence),
     index().on(table.entityId),
     index().on(table.orgId, table.receivedAt),
