@@ -87,20 +87,23 @@ async function readByIds<Row>(
   return uniqueIds.length === 0 ? [] : query(uniqueIds);
 }
 
-/** Loads the trees that `changes` touch, and the originals of those that are corrections. */
+/** Loads the trees that `changes` touch, and those that they correct or are superseded by. */
 async function loadSubmissions(
   reader: SnapshotReader,
   changes: ProjectChange[],
 ): Promise<Submission[]> {
-  const submissions = await readByIds(
-    reader.listSubmissionTrees,
-    changes.flatMap(listSubmissionIds),
-  );
-  const loadedIds = new Set<OptionalId>(submissions.map(submission => submission.id));
-  const originalIds = submissions
-    .map(submission => submission.correctsSubmissionId)
-    .filter(id => !loadedIds.has(id));
-  return [...submissions, ...(await readByIds(reader.listSubmissionTrees, originalIds))];
+  const submissions: Submission[] = [];
+  const seenIds = new Set<OptionalId>([null]);
+  let ids = changes.flatMap(listSubmissionIds);
+  while (ids.length > 0) {
+    const trees = await readByIds(reader.listSubmissionTrees, ids);
+    submissions.push(...trees);
+    [...ids, ...trees.map(({ id }) => id)].forEach(id => seenIds.add(id));
+    ids = trees
+      .flatMap(({ correctsSubmissionId, supersededById }) => [correctsSubmissionId, supersededById])
+      .filter(id => !seenIds.has(id));
+  }
+  return submissions;
 }
 
 /** False for answers to drafts, which raise no action and so never read `openActionCounts`. */

@@ -9,7 +9,7 @@ import { and, eq, isNull, type SQL } from 'drizzle-orm';
 import { v7 as generateOrderedId } from 'uuid';
 import { requireRow } from '../database/queries.js';
 import { executionSteps } from '../database/schema/execution-steps.js';
-import { submissions } from '../database/schema/submissions.js';
+import { signatures, submissions } from '../database/schema/submissions.js';
 import { buildFieldError } from '../http/api-error.js';
 import type { Stream } from '../streams/stream.js';
 import type { ExecutionStepInput } from './execution-steps.schemas.js';
@@ -57,6 +57,24 @@ async function assertValidStep(
   await assertLinkableForm(stream, 'linkedSubmissionId', linkedSubmissionId);
 }
 
+/** Sends the form again, because phones delete an old closed form while no step links it. */
+async function publishLinkedForm(stream: Stream, formId: string | null): Promise<void> {
+  if (formId === null) {
+    return;
+  }
+  const rows = await stream.db
+    .select({ id: submissions.id, signatureId: signatures.id })
+    .from(submissions)
+    .leftJoin(signatures, eq(signatures.submissionId, submissions.id))
+    .where(eq(submissions.rootSubmissionId, formId));
+  for (const { id, signatureId } of rows) {
+    stream.publishRecord('submissions', { id, ownerId: id });
+    if (signatureId) {
+      stream.publishRecord('signatures', { id: signatureId, ownerId: id });
+    }
+  }
+}
+
 function publishStep(
   stream: Stream,
   actor: Actor,
@@ -83,6 +101,7 @@ export async function insertExecutionStep(
   const step = { ...input, id: generateOrderedId(), projectId: stream.id };
   await assertValidStep(stream, input);
   await stream.db.insert(executionSteps).values({ ...step, orgId: stream.orgId });
+  await publishLinkedForm(stream, step.linkedSubmissionId);
   publishStep(stream, actor, step, 'created');
   return step;
 }
@@ -107,6 +126,7 @@ export async function updateExecutionStep(
   if (changes.length > 0) {
     await assertValidStep(stream, input);
     await stream.db.update(executionSteps).set(input).where(isStep(stream, stepId));
+    await publishLinkedForm(stream, step.linkedSubmissionId);
     publishStep(stream, actor, step, 'updated', changes);
   }
   return step;

@@ -115,6 +115,21 @@ describe('GET /sync', () => {
     expect((await colleague.pullPage()).records.favourites).toBeUndefined();
   });
 
+  it('sends a form again when a step links it', async () => {
+    const { member, form } = await createProjectMember();
+    await member.pushChanges(...buildSignedFormInputs(form, { seal: 'yes' }));
+    const { cursor } = await member.pullPage();
+
+    await admin.http
+      .post(`/admin/projects/${form.projectId}/steps`)
+      .send({ title: 'Drain', plannedAt: '2027-01-08T08:00:00Z', linkedSubmissionId: form.id });
+
+    expect((await member.pullPage(cursor)).records).toMatchObject({
+      submissions: [{ id: form.id }],
+      signatures: [{ submissionId: form.id }],
+    });
+  });
+
   it('reports a deleted record', async () => {
     const { member, form } = await createProjectMember();
     const stepsPath = `/admin/projects/${form.projectId}/steps`;

@@ -89,6 +89,16 @@ describe('signing a correction', () => {
     });
   });
 
+  it('supersedes an earlier correction of the same form', () => {
+    const project = correctSignedForm('no');
+    project.applyChanges(LEAD, { ...buildCorrection(), entityId: 'second' });
+    project.signForm(OPERATOR, { seal: 'yes' }, 'correction');
+
+    project.signForm(LEAD, { seal: 'na' }, 'second');
+
+    expect(project.getForm('correction').supersededById).toBe('second');
+  });
+
   it('does not raise the action of an unchanged answer again', () => {
     const project = correctSignedForm('no');
 

@@ -115,13 +115,24 @@ function findRejectionCode(
   return listIncompleteFields(form).length > 0 ? 'submission_incomplete' : null;
 }
 
+/** Returns the form with `submissionId`, or the latest correction that supersedes it. */
+function findCurrentForm(
+  context: HandlerContext,
+  submissionId: string | null,
+): Submission | undefined {
+  const submission = submissionId ? context.records.findSubmission(submissionId) : undefined;
+  return submission?.supersededById
+    ? findCurrentForm(context, submission.supersededById)
+    : submission;
+}
+
+/** Of two corrections of one form, the second to be signed supersedes the first. */
 function supersedeOriginal(context: HandlerContext, correction: Submission): void {
-  const isTopLevelCorrection = correction.parentSubmissionId === null;
-  const original =
-    isTopLevelCorrection && correction.correctsSubmissionId
-      ? context.records.findSubmission(correction.correctsSubmissionId)
-      : undefined;
-  if (original && original.supersededById === null) {
+  const canSupersede = correction.parentSubmissionId === null && correction.supersededById === null;
+  const original = canSupersede
+    ? findCurrentForm(context, correction.correctsSubmissionId)
+    : undefined;
+  if (original) {
     saveSubmission(context, { ...original, supersededById: correction.id });
     addSubmissionEvent(context, original, 'superseded', {
       changes: [{ field: 'correctionId', oldValue: null, newValue: correction.id }],
