@@ -101,6 +101,13 @@ describe('content outside the rows', () => {
     ]);
   });
 
+  it('does not report a footer that holds only the page number', async () => {
+    const parts = unzipSync(buildWordDocument(buildParagraph('Hook is sound', LIST_STYLE)));
+    parts['word/footer1.xml'] = strToU8(buildParagraph('Page 1 of 2'));
+
+    expect((await importContent('hoist.docx', zipSync(parts))).warnings).toEqual([]);
+  });
+
   it('reports a footnote instead of making it a question', async () => {
     const reference = '<w:r><w:footnoteReference w:id="1"/></w:r></w:p>';
     const parts = unzipSync(

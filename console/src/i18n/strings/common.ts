@@ -1,5 +1,4 @@
 export const en = {
-  add: 'Add',
   cancel: 'Cancel',
   close: 'Close',
   delete: 'Delete',
@@ -101,7 +100,6 @@ export const en = {
 };
 
 export const fr: typeof en = {
-  add: 'Ajouter',
   cancel: 'Annuler',
   close: 'Fermer',
   delete: 'Supprimer',

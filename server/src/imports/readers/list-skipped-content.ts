@@ -8,6 +8,8 @@ import { type SkippedContent, collapseWhitespace } from './source-sheet.js';
 const DRAWING_PATH_PATTERN = /^xl\/drawings\/drawing\d*\.xml$/;
 /** The position, font, colour and field codes of a worksheet's page header, such as `&C` and `&P`. */
 const HEADER_CODE_PATTERN = /&(?:"[^"]*"|K[\dA-F+-]{6}|\d+|[A-Z])/g;
+/** Matches `Page 1 of 2` and a blank text. LibreOffice adds a page number to every sheet that it saves. */
+const PAGE_NUMBER_PATTERN = /^(?:page|of|sur|[\d /-])*$/i;
 
 /** `localName` is the element that holds one paragraph or comment. */
 const TEXT_PARTS = [
@@ -18,8 +20,11 @@ const TEXT_PARTS = [
 ] as const;
 
 function buildItems(code: SkippedContent['code'], texts: string[]): SkippedContent[] {
-  const distinctTexts = new Set(texts.map(text => collapseWhitespace(text).trim()).filter(Boolean));
-  return [...distinctTexts].map(text => ({ code, text }));
+  return texts
+    .map(text => ({ code, text: toSingleLine(text).trim() }))
+    .filter(({ text }) =>
+      code === 'page_text_skipped' ? !PAGE_NUMBER_PATTERN.test(text) : text !== '',
+    );
 }
 
 function joinTextRuns(element: HTMLElement): string {
@@ -45,16 +50,17 @@ function listWorksheetContent(xml: string): SkippedContent[] {
   ];
 }
 
-/** Returns what a workbook or a Word document holds outside its cells and paragraphs. */
+/** Returns what a workbook or a Word document holds outside its cells and paragraphs, without repeats. */
 export function listSkippedContent(parts: Unzipped): SkippedContent[] {
   const pictureNames = listPartElements(parts, DRAWING_PATH_PATTERN, 'pic')
     .flatMap(picture => listElements(picture, 'cNvPr'))
     .map(({ attributes }) => attributes.descr || attributes.name || `#${attributes.id}`);
-  return [
+  const items = [
     ...TEXT_PARTS.flatMap(({ code, pathPattern, localName }) =>
       buildItems(code, listPartElements(parts, pathPattern, localName).map(joinTextRuns)),
     ),
     ...readPartTexts(parts, WORKSHEET_PATH_PATTERN).flatMap(listWorksheetContent),
     ...buildItems('image_skipped', pictureNames),
   ];
+  return [...new Map(items.map(item => [`${item.code}:${item.text}`, item])).values()];
 }
