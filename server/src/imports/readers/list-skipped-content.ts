@@ -21,7 +21,7 @@ const TEXT_PARTS = [
 
 function buildItems(code: SkippedContent['code'], texts: string[]): SkippedContent[] {
   return texts
-    .map(text => ({ code, text: toSingleLine(text).trim() }))
+    .map(text => ({ code, text: collapseWhitespace(text).trim() }))
     .filter(({ text }) =>
       code === 'page_text_skipped' ? !PAGE_NUMBER_PATTERN.test(text) : text !== '',
     );
