@@ -76,6 +76,9 @@ export const submissions = sqliteTable(
   table => [
     index('submissions_root_index').on(table.rootSubmissionId),
     index('submissions_status_index').on(table.status, table.projectId, table.updatedAt),
+    index('submissions_due_index')
+      .on(table.dueAt)
+      .where(sql`due_at is not null`),
     index('submissions_equipment_index')
       .on(table.equipmentId)
       .where(sql`equipment_id is not null`),
@@ -108,6 +111,10 @@ export const actions = sqliteTable(
   table => [
     index('actions_status_index').on(table.status, table.projectId, table.assigneeId, table.dueAt),
     index('actions_source_index').on(table.sourceSubmissionId),
+    index('actions_due_index').on(table.dueAt),
+    index('actions_equipment_index')
+      .on(table.equipmentId, table.status)
+      .where(sql`equipment_id is not null`),
   ],
 );
 

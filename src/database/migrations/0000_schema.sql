@@ -30,6 +30,8 @@ CREATE TABLE `actions` (
 --> statement-breakpoint
 CREATE INDEX `actions_status_index` ON `actions` (`status`,`project_id`,`assignee_id`,`due_at`);--> statement-breakpoint
 CREATE INDEX `actions_source_index` ON `actions` (`source_submission_id`);--> statement-breakpoint
+CREATE INDEX `actions_due_index` ON `actions` (`due_at`);--> statement-breakpoint
+CREATE INDEX `actions_equipment_index` ON `actions` (`equipment_id`,`status`) WHERE equipment_id is not null;--> statement-breakpoint
 CREATE TABLE `audit_events` (
 	`entity_id` text GENERATED ALWAYS AS (json_extract(data, '$.entityId')) STORED NOT NULL,
 	`kind` text GENERATED ALWAYS AS (json_extract(data, '$.kind')) STORED NOT NULL,
@@ -150,6 +152,7 @@ CREATE TABLE `submissions` (
 --> statement-breakpoint
 CREATE INDEX `submissions_root_index` ON `submissions` (`root_submission_id`);--> statement-breakpoint
 CREATE INDEX `submissions_status_index` ON `submissions` (`status`,`project_id`,`updated_at`);--> statement-breakpoint
+CREATE INDEX `submissions_due_index` ON `submissions` (`due_at`) WHERE due_at is not null;--> statement-breakpoint
 CREATE INDEX `submissions_equipment_index` ON `submissions` (`equipment_id`) WHERE equipment_id is not null;--> statement-breakpoint
 CREATE INDEX `submissions_corrections_index` ON `submissions` (`corrects_submission_id`) WHERE corrects_submission_id is not null;--> statement-breakpoint
 CREATE TABLE `templates` (
