@@ -87,7 +87,7 @@ test('a document opens offline once cached, and each revision is new until opene
   await expect(card).toContainText(/Rev\. 2.*New/);
 });
 
-test('a form started from an equipment page adds a reading to its chart', async ({
+test('a form started from an equipment page adds to its readings', async ({
   organisation,
   openPhone,
 }) => {
@@ -109,8 +109,6 @@ test('a form started from an equipment page adds a reading to its chart', async 
   await phone.getButton('Done').click();
   await phone.openTab('Readings');
 
-  await expect(
-    phone.screen.getByRole('img', { name: '1 reading of Bearing temperature' }),
-  ).toBeVisible();
+  await expect(phone.getText('Bearing temperature')).toBeVisible();
   await expect(phone.getText('68.5 °C')).toBeVisible();
 });

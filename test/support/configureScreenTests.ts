@@ -1,4 +1,4 @@
-import { defaultScheduler, notifyManager, timeoutManager } from '@tanstack/react-query';
+import { timeoutManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
 
 configure({ asyncUtilTimeout: 15_000 });
@@ -10,5 +10,10 @@ timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
   clearTimeout: timer => clearTimeout(timer),
   clearInterval: timer => clearInterval(timer),
 });
-// Queries update whenever a sync commits, which no test step wraps in `act`.
-notifyManager.setScheduler(notify => defaultScheduler(() => act(notify)));
+
+// Queries, lists and navigators update from their own timers, which no test step wraps in `act`.
+const setNodeTimeout = setTimeout;
+Object.assign(globalThis, {
+  setTimeout: (callback: (...args: unknown[]) => void, delayMs?: number, ...args: unknown[]) =>
+    setNodeTimeout(() => act(() => void callback(...args)), delayMs),
+});

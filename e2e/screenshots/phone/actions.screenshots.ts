@@ -34,7 +34,7 @@ test('an action in each status', async ({ organisation, openPhone }) => {
   await capturePhone(leadPhone, 'action-reopen-sheet', 'This is required.');
   await leadPhone.getInput('Why is it being reopened?').fill('It drips again at full load.');
   await leadPhone.getButton('Reopen action').click();
-  await capturePhone(phone, 'action-reopened', 'Reopened');
+  await capturePhone(phone, 'action-reopened', 'Reopened by Shift Lead');
 
   await markActionDone(phone, 'Gland tightened.');
   await leadPhone.getButton('Verify and close').click();

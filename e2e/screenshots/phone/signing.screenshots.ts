@@ -12,6 +12,12 @@ import { takePhoto } from '../../support/photoScreens';
 import { openForm, openProject, startForm } from '../../support/projectScreens';
 import { capturePhone } from './capturePhone';
 
+const UPLOAD_REFUSAL = {
+  type: 'urn:rondel:problem:unsupported_media_type',
+  status: 415,
+  code: 'unsupported_media_type',
+};
+
 test('signing, countersigning, correcting and archiving', async ({ organisation, openPhone }) => {
   const { operator, lead } = await organisation.createTeam(
     buildTemplateContent({
@@ -88,7 +94,7 @@ test('a form shared by two phones', async ({ organisation, openPhone }) => {
     await typeAnswer(editingPhone, 'Pressure', text);
   }
   await leadPhone.page.route(/\/api\/media\?/, route =>
-    route.fulfill({ status: 415, json: { status: 415, code: 'unsupported_media' } }),
+    route.fulfill({ status: 415, json: UPLOAD_REFUSAL }),
   );
   await takePhoto(leadPhone);
   await leadPhone.setSwitch('Offline', false);
@@ -96,7 +102,7 @@ test('a form shared by two phones', async ({ organisation, openPhone }) => {
   await expect(phone.getText('Still uploading')).toBeVisible();
   await capturePhone(phone, 'form-conflict', 'Conflict resolved');
   await phone.getButton(/^Conflict resolved/).click();
-  await capturePhone(phone, 'form-conflict-answers', 'Not kept');
+  await capturePhone(phone, 'form-conflict-answers', /^Not kept/);
   await phone.getButton('Done').click();
 
   await phone.setSwitch('Offline', true);

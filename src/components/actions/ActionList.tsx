@@ -18,6 +18,8 @@ interface ActionListProps {
   list: ActionListState;
   /** The project that the list never leaves, or null when the project is a filter. */
   fixedProjectId: string | null;
+  /** Scrolls with the actions. */
+  header?: ReactNode;
 }
 
 function EmptyActionList({
@@ -57,7 +59,7 @@ function EmptyActionList({
 }
 
 /** Actions grouped by status. */
-export function ActionList({ list, fixedProjectId }: ActionListProps): ReactNode {
+export function ActionList({ list, fixedProjectId, header }: ActionListProps): ReactNode {
   const { t } = useTranslation();
   const caption = list.filters.projectId === null ? 'project' : 'assignee';
   return (
@@ -77,7 +79,10 @@ export function ActionList({ list, fixedProjectId }: ActionListProps): ReactNode
             )
           }
           ListHeaderComponent={
-            groups.length > 0 ? <AlertPermissionBanner hidesDenial style={styles.banner} /> : null
+            <>
+              {header}
+              {groups.length > 0 && <AlertPermissionBanner hidesDenial style={styles.banner} />}
+            </>
           }
           onEndReached={list.loadNextPage}
           ListEmptyComponent={<EmptyActionList list={list} fixedProjectId={fixedProjectId} />}

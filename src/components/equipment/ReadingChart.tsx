@@ -52,7 +52,7 @@ export function ReadingChart({ series }: { series: ReadingSeries }): ReactNode {
     <View
       accessible
       role="img"
-      aria-label={t('equipment.chartLabel', { count: readings.length, label: field.label })}
+      aria-label={t('equipment.chartLabel', { readingCount: readings.length, label: field.label })}
       onLayout={event => setWidth(event.nativeEvent.layout.width)}
     >
       <Svg width={width} height={HEIGHT}>

@@ -47,13 +47,13 @@ function ReadingCard({ series }: { series: ReadingSeries }): ReactNode {
           <Tag tone="danger" icon={TriangleAlert} label={t('equipment.failingReading')} />
         </Row>
       )}
-      <ReadingChart series={series} />
       {readings.length === 1 ? (
-        <AppText variant="detail" color="mutedText" align="center">
+        <AppText variant="detail" color="mutedText">
           {formatDate(newest.takenAt)}
         </AppText>
       ) : (
         <>
+          <ReadingChart series={series} />
           <Row isSpread canWrap>
             <AppText variant="detail" color="mutedText">
               {formatDate(oldest.takenAt)}

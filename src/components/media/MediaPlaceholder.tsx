@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { Spacing } from '@/constants/layout';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import type { MissingMediaStatus } from '@/hooks/useMedia';
 import { createStyles } from '@/theme/createStyles';
 import { useTheme } from '@/theme/ThemeProvider';
@@ -16,6 +17,7 @@ export function MediaPlaceholder({ status }: { status: MissingMediaStatus }): Re
   const styles = useStyles();
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isCompact = useIsCompactLayout();
   if (status === 'loading') {
     return (
       <View style={styles.placeholder}>
@@ -26,7 +28,7 @@ export function MediaPlaceholder({ status }: { status: MissingMediaStatus }): Re
   const Icon = ICONS[status];
   return (
     <View style={styles.placeholder}>
-      <Icon size={20} color={colors.secondaryText} />
+      {!isCompact && <Icon size={20} color={colors.secondaryText} />}
       <AppText
         variant="tag"
         weight="medium"

@@ -4,7 +4,7 @@ export const en = {
   description: 'Forms, open actions and readings by item',
   choose: 'Choose equipment',
   none: 'No equipment',
-  search: 'Search by tag, name or location',
+  search: 'Tag, name or location',
   retired: 'Retired',
   emptyTitle: 'No equipment yet',
   emptyMessage: 'Ask your administrator to add this project’s equipment.',
@@ -16,8 +16,7 @@ export const en = {
   failingReading: 'Out of tolerance',
   openLatestForm: 'Open the latest form',
   limit: 'Limit {{value}}',
-  chartLabel_one: '{{count}} reading of {{label}}',
-  chartLabel_other: '{{count}} readings of {{label}}',
+  chartLabel: '{{readingCount}} readings of {{label}}',
   noHistoryTitle: 'Nothing recorded yet',
   noHistoryMessage: 'Choose this equipment on a form to see its readings and actions here.',
 };
@@ -40,8 +39,7 @@ export const fr: typeof en = {
   failingReading: 'Hors tolérance',
   openLatestForm: 'Ouvrir le dernier formulaire',
   limit: 'Limite {{value}}',
-  chartLabel_one: '{{count}} relevé\u00A0: {{label}}',
-  chartLabel_other: '{{count}} relevés\u00A0: {{label}}',
+  chartLabel: '{{readingCount}} relevés\u00A0: {{label}}',
   noHistoryTitle: 'Aucun enregistrement',
   noHistoryMessage:
     'Choisissez cet équipement dans un formulaire pour voir ici ses relevés et ses actions.',

@@ -72,11 +72,13 @@ export function ProjectScreen({ route, navigation }: ScreenProps<'Project'>): Re
   ) : (
     <ScreenHeader title={t('projects.project')} />
   );
-  const footer = overview && tab === 'forms' && (
+  const footer = overview && tab !== 'execution' && (
     <Button
-      label={t('projects.newForm')}
+      label={t(tab === 'forms' ? 'projects.newForm' : 'actions.newAction')}
       icon={Plus}
-      onPress={() => navigation.navigate('TemplateChooser', { projectId })}
+      onPress={() =>
+        navigation.navigate(tab === 'forms' ? 'TemplateChooser' : 'NewAction', { projectId })
+      }
     />
   );
 

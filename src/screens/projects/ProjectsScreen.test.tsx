@@ -1,5 +1,5 @@
 import { buildField, buildTemplateContent } from '@rondel/domain/testing';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { InMemoryServer } from '../../../dev/inMemoryServer/InMemoryServer';
 import { createTeam } from '../../../test/support/createTeam';
 import { pressText } from '../../../test/support/formScreen';
@@ -88,7 +88,8 @@ describe('Template chooser', () => {
     const phone = await team.openPhone(team.operator);
     await renderApp(phone);
 
-    fireEvent.press(await findTemplateCard());
+    const card = await findTemplateCard();
+    await act(async () => void fireEvent.press(card));
     await screen.findByText('Submit');
 
     expect(await phone.listRecords('submissions')).toMatchObject([
@@ -102,8 +103,10 @@ describe('Template chooser', () => {
     await renderApp(phone);
     const card = await findTemplateCard();
 
-    fireEvent.press(card);
-    fireEvent.press(card);
+    await act(async () => {
+      fireEvent.press(card);
+      fireEvent.press(card);
+    });
     await screen.findByText('Submit');
 
     expect(await phone.listRecords('submissions')).toHaveLength(1);

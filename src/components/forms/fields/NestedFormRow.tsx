@@ -79,13 +79,13 @@ const useStyles = createStyles(({ colors }) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: Spacing.xs,
+    gap: Spacing.sm,
     padding: Spacing.md,
     paddingRight: Spacing.sm,
     borderWidth: 1,
     borderColor: colors.strongBorder,
     borderRadius: Radius.input,
   },
-  content: { flex: 1, marginLeft: Spacing.sm },
+  content: { flex: 1 },
   text: { flexShrink: 1 },
 }));
