@@ -35,6 +35,13 @@ function selectRecord<Row>(rows: Row[], recordIndex: number) {
   return row;
 }
 
+/** An answer to a locked form is rejected on the phone, but is still queued for History. */
+function ignoreLockedForm(error: unknown) {
+  if (!(error instanceof ChangeRejection && error.code === 'submission_locked')) {
+    throw error;
+  }
+}
+
 const compareCreationTimes = (first: { createdAt: string }, second: { createdAt: string }) =>
   first.createdAt.localeCompare(second.createdAt);
 
@@ -59,7 +66,7 @@ export class SimulatedUser {
     const { fieldId } = step;
     const form = await this.selectDraft(step.recordIndex);
     const value = step.variant === 'cleared' ? null : this.generateValue(fieldId, step.variant);
-    await this.phone.saveAnswers(form, { [fieldId]: value });
+    await this.phone.saveAnswers(form, { [fieldId]: value }).catch(ignoreLockedForm);
     const key = `${this.user.id}:${form.id}:${fieldId}`;
     if (value === null) {
       this.model.values.delete(key);
