@@ -108,6 +108,6 @@ test.describe('an uploaded document', () => {
     await selectRowAction(consolePage, 'Lockout procedure', 'Delete');
     await submitDialog(consolePage.getByRole('dialog'), 'Delete');
 
-    await expect(consolePage.getByText('No document yet')).toBeVisible();
+    await expect(consolePage.getByText('No documents yet')).toBeVisible();
   });
 });
