@@ -3,6 +3,7 @@ import {
   canCountersign,
   ChangeRejection,
   getPhotos,
+  isEditable,
   listAvailableStatuses,
   type Submission,
   type User,
@@ -35,13 +36,6 @@ function selectRecord<Row>(rows: Row[], recordIndex: number) {
   return row;
 }
 
-/** An answer to a locked form is rejected on the phone, but is still queued for History. */
-function ignoreLockedForm(error: unknown) {
-  if (!(error instanceof ChangeRejection && error.code === 'submission_locked')) {
-    throw error;
-  }
-}
-
 const compareCreationTimes = (first: { createdAt: string }, second: { createdAt: string }) =>
   first.createdAt.localeCompare(second.createdAt);
 
@@ -66,7 +60,7 @@ export class SimulatedUser {
     const { fieldId } = step;
     const form = await this.selectDraft(step.recordIndex);
     const value = step.variant === 'cleared' ? null : this.generateValue(fieldId, step.variant);
-    await this.phone.saveAnswers(form, { [fieldId]: value }).catch(ignoreLockedForm);
+    await this.phone.saveAnswers(form, { [fieldId]: value });
     const key = `${this.user.id}:${form.id}:${fieldId}`;
     if (value === null) {
       this.model.values.delete(key);
@@ -150,8 +144,11 @@ export class SimulatedUser {
     }
   }
 
-  private selectDraft(recordIndex: number) {
-    return this.selectForm(recordIndex, form => form.status === 'draft');
+  /** Like the form screen, this offers no draft whose parent is locked. */
+  private async selectDraft(recordIndex: number) {
+    const forms = await this.phone.listRecords('submissions');
+    const formsById = new Map(forms.map(form => [form.id, form]));
+    return this.selectForm(recordIndex, form => isEditable(form, formsById));
   }
 
   private async selectForm(recordIndex: number, isCandidate: (form: Submission) => boolean) {
