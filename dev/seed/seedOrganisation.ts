@@ -1,4 +1,4 @@
-import { createGroup, createProject, inviteUser } from '@rondel/api-client';
+import { createGroup, createProject, inviteUser, issueApiKey } from '@rondel/api-client';
 import { addDays, type TemplateContent } from '@rondel/domain';
 import { ApiUser, type ServiceUrls } from '../support/ApiUser';
 import { createOrganisation } from '../support/createOrganisation';
@@ -116,5 +116,9 @@ export async function seedOrganisation(
   await Promise.all(
     Object.values(users).map(user => markNotificationsRead(user, addDays(context.now, -2))),
   );
+  await issueApiKey({
+    client,
+    body: { name: 'Maintenance system', permission: 'read', projectIds: null },
+  });
   return { ...context, projects };
 }
