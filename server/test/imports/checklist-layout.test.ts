@@ -179,6 +179,11 @@ describe('warnings', () => {
       { code: 'row_skipped', row: 2, value: 'Serial: | Date:' },
     ],
     [
+      'a header with no row under it',
+      '- Hook is sound\nYes;No;Chain is oiled?',
+      { code: 'row_skipped', row: 2, value: 'Yes | No | Chain is oiled?' },
+    ],
+    [
       'a row without a label',
       'Item,Type\nHook is sound,Yes/No\n\n,Photo',
       { code: 'row_skipped', row: 4 },

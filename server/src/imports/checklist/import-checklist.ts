@@ -50,6 +50,18 @@ function reportUnusedCells(context: ImportContext, lines: ClassifiedLine[]): voi
   }
 }
 
+/** Reports a header with no row under it, whose text would otherwise appear nowhere in the result. */
+function reportTrailingHeaders(
+  context: ImportContext,
+  rows: SourceRow[],
+  lines: ClassifiedLine[],
+): void {
+  const lastRowNumber = lines.at(-1)?.row.rowNumber ?? Infinity;
+  for (const row of rows.filter(({ rowNumber }) => rowNumber > lastRowNumber)) {
+    context.addWarning('row_skipped', row, joinCells(row));
+  }
+}
+
 function addLines(
   context: ImportContext,
   assembler: TemplateAssembler,
@@ -108,6 +120,7 @@ export function importChecklist(
     lines.filter(line => line !== titleLine),
   );
   reportUnusedCells(context, lines);
+  reportTrailingHeaders(context, rows, lines);
   if (!assembler.templateId) {
     context.reportNoQuestions(rows, defaultName);
   }
