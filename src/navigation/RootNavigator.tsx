@@ -20,12 +20,15 @@ import type { StackParamList } from './types';
 export function RootNavigator(): ReactNode {
   const { isDark, colors } = useTheme();
   const { device, notifier } = useAdapters();
-  const linking = useMemo(() => buildLinkingOptions(device), [device]);
   const { mutate: markRead } = useMarkRead();
   const navigationRef = useNavigationContainerRef<StackParamList>();
   const [isReady, setIsReady] = useState(false);
 
-  // Subscribing reports the press that launched the app, so it waits until the navigator can open it.
+  // Subscribing reports the link or press that launched the app, so both wait until the navigator can open it.
+  const linking = useMemo(
+    () => buildLinkingOptions(isReady ? device.subscribeToLinks : undefined),
+    [isReady, device],
+  );
   useEffect(() => {
     if (!isReady) {
       return undefined;

@@ -4,15 +4,16 @@ import type { StackParamList } from './types';
 
 const ID_PATTERN = '([0-9a-f-]{36})';
 
-export function buildLinkingOptions({
-  linkPrefix,
-}: Pick<Device, 'linkPrefix'>): LinkingOptions<StackParamList> {
+/** Linking is disabled without `subscribe`, which also reports the link that launched the app. */
+export function buildLinkingOptions(
+  subscribe: Device['subscribeToLinks'],
+): LinkingOptions<StackParamList> {
   return {
-    enabled: linkPrefix !== undefined,
-    prefixes: linkPrefix ? [linkPrefix] : [],
+    enabled: subscribe !== undefined,
+    prefixes: ['rondel://'],
+    getInitialURL: () => null,
+    subscribe,
     config: {
-      // A linked screen opens above the tabs, so that its back button has a destination.
-      initialRouteName: 'Tabs',
       screens: {
         Project: `projects/:projectId${ID_PATTERN}`,
         Form: `forms/:submissionId${ID_PATTERN}`,

@@ -1,8 +1,11 @@
 export interface Device {
   /** Shown to administrators in the user's list of devices. */
   name: string;
-  /** The prefix of the links that the system opens in the app, where it has registered one. */
-  linkPrefix?: string;
+  /**
+   * Absent where the system opens no `rondel://` links. It also reports the link that launched the
+   * app or arrived without a subscriber. Returns a function that unsubscribes.
+   */
+  subscribeToLinks?: (listener: (url: string) => void) => () => void;
   /** The device's own clock in milliseconds, which may be wrong. */
   getTime: () => number;
   openSettings: () => Promise<void>;

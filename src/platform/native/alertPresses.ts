@@ -1,32 +1,21 @@
 import notifee, { type Event, EventType, type Notification } from '@notifee/react-native';
 import { logError } from '@/utils/logError';
 import type { AlertLink, Notifier } from '../notifier';
-
-type SubscribeToPresses = Notifier['subscribeToPresses'];
+import { BufferedEmitter } from './BufferedEmitter';
 
 /**
  * Starts listening for presses on alerts, and returns a function that subscribes to them. A press
  * that arrives before any subscriber, such as the one that launched the app, goes to the first one.
  */
-export function trackAlertPresses(): SubscribeToPresses {
-  const listeners = new Set<Parameters<SubscribeToPresses>[0]>();
-  let pendingPress: { link: AlertLink; alertId: string } | null = null;
+export function trackAlertPresses(): Notifier['subscribeToPresses'] {
+  const presses = new BufferedEmitter<{ link: AlertLink; alertId: string }>();
   // A launching press is reported both as an event and as the initial notification.
   let lastAlertId: string | null = null;
-
-  function deliverPendingPress(): void {
-    if (pendingPress && listeners.size > 0) {
-      const { link, alertId } = pendingPress;
-      pendingPress = null;
-      listeners.forEach(listener => listener(link, alertId));
-    }
-  }
 
   function recordPress({ id, data }: Notification = {}): void {
     if (id && id !== lastAlertId && typeof data?.link === 'string') {
       lastAlertId = id;
-      pendingPress = { link: JSON.parse(data.link), alertId: id };
-      deliverPendingPress();
+      presses.emit({ link: JSON.parse(data.link), alertId: id });
     }
   }
 
@@ -40,14 +29,10 @@ export function trackAlertPresses(): SubscribeToPresses {
   notifee.onBackgroundEvent(async event => handleEvent(event));
 
   return listener => {
-    listeners.add(listener);
-    deliverPendingPress();
     notifee
       .getInitialNotification()
       .then(initial => recordPress(initial?.notification))
       .catch(logError);
-    return () => {
-      listeners.delete(listener);
-    };
+    return presses.subscribe(({ link, alertId }) => listener(link, alertId));
   };
 }

@@ -1,11 +1,11 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-import axios from 'axios';
 import type { Adapters } from '../adapters';
 import { getApiUrl } from './apiUrl';
 import { nativeCamera } from './nativeCamera';
 import { getNativeDateTimePicker } from './nativeDateTimePicker';
-import { nativeDevice } from './nativeDevice';
+import { createNativeDevice } from './nativeDevice';
 import { nativeFileStore } from './nativeFileStore';
+import { nativeHttpAdapter } from './nativeHttpAdapter';
 import { createNativeNetworkMonitor } from './nativeNetworkMonitor';
 import { createNativeNotifier } from './nativeNotifier';
 import { nativeSecureStore } from './nativeSecureStore';
@@ -19,8 +19,7 @@ export function createNativeAdapters(): Adapters {
   const notifier = createNativeNotifier(keyValueStore);
   return {
     apiUrl: getApiUrl(),
-    // React Native's fetch reports no upload progress.
-    httpAdapter: axios.getAdapter('xhr'),
+    httpAdapter: nativeHttpAdapter,
     sqlite: createNativeSqlite(nativeSecureStore),
     keyValueStore,
     secureStore: nativeSecureStore,
@@ -29,7 +28,7 @@ export function createNativeAdapters(): Adapters {
     camera: nativeCamera,
     dateTimePicker: getNativeDateTimePicker(),
     notifier,
-    device: nativeDevice,
+    device: createNativeDevice(),
     createPushGateway: source => createSyncPushGateway(notifier, keyValueStore, source),
     createEntitlementService: createPlanEntitlementService,
   };
