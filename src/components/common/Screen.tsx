@@ -8,16 +8,24 @@ import { createStyles } from '@/theme/createStyles';
 interface ScreenProps {
   /** A `ScreenHeader`, which also pads the status bar. */
   header: ReactNode;
-  /** The main actions, kept above the home bar and the keyboard. */
+  /** The main actions, kept above the home bar. */
   footer?: ReactNode;
+  /** Shrinks the screen to the space above the keyboard. False for a body that insets itself. */
+  avoidsKeyboard?: boolean;
   children: ReactNode;
 }
 
-export function Screen({ header, footer, children }: ScreenProps): ReactNode {
+export function Screen({
+  header,
+  footer,
+  avoidsKeyboard = true,
+  children,
+}: ScreenProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView
+      enabled={avoidsKeyboard}
       behavior="padding"
       keyboardVerticalOffset={footer ? -insets.bottom : 0}
       style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}

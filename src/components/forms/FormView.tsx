@@ -23,11 +23,18 @@ import { SectionPills } from './SectionPills';
 import { useFormScroll } from './useFormScroll';
 import { useSubmitForm } from './useSubmitForm';
 
-/** Clears the footer, which rides on the keyboard, and a line of error text under the input. */
-const KEYBOARD_CLEARANCE = 150;
+/** From the caret to the keyboard: the rest of the input, and two lines of error text. */
+const KEYBOARD_CLEARANCE = 72;
 
 function FormScrollView(props: ScrollViewProps): ReactNode {
-  return <KeyboardAwareScrollView bottomOffset={KEYBOARD_CLEARANCE} {...props} />;
+  // A jump to a field dismisses the keyboard, and scrolling back as it hides would undo the jump.
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={KEYBOARD_CLEARANCE}
+      disableScrollOnKeyboardHide
+      {...props}
+    />
+  );
 }
 
 interface FormViewProps {
@@ -85,6 +92,7 @@ export function FormView({ details, edits, requestedFieldId }: FormViewProps): R
 
   return (
     <Screen
+      avoidsKeyboard={false}
       header={
         <FormHeader details={details} edits={edits}>
           {isDraft && (
