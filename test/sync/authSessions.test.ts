@@ -186,4 +186,17 @@ describe('a background sync', () => {
 
     expect(getServerForm().status).toBe('signed');
   });
+
+  it('resumes later when the keychain throws as the database key is read', async () => {
+    const { phone, getServerForm } = await stopAppWithUnsentWork();
+    jest
+      .spyOn(phone.adapters.sqlite, 'openDatabase')
+      .mockRejectedValueOnce(new Error('Simulated failure: the keychain is locked'));
+    await runBackgroundSync(phone.adapters);
+    expect(getServerForm().status).toBe('draft');
+
+    await runBackgroundSync(phone.adapters);
+
+    expect(getServerForm().status).toBe('signed');
+  });
 });

@@ -23,6 +23,12 @@ function buildImage(width: number, height: number) {
   return sharp({ create: { width, height, channels: 3, background: 'black' } });
 }
 
+/** Only the top left quarter is white. */
+function buildMarkedImage(width: number, height: number) {
+  const quarter = '<rect width="50%" height="50%" fill="white"/>';
+  return sharp(Buffer.from(`<svg width="${width}" height="${height}">${quarter}</svg>`));
+}
+
 async function saveJpeg(image: Sharp, directory = CachesDirectoryPath) {
   await image.jpeg({ quality: 95 }).toFile(`${directory}/source.jpg`);
   return `file://${directory}/source.jpg`;
@@ -42,10 +48,14 @@ async function findWhiteCorner(uri: string) {
 describe.each(['android', 'ios'] as const)('on %s', platform => {
   beforeEach(() => jest.replaceProperty(Platform, 'OS', platform));
 
-  it('turns a 4000x3000 JPEG with EXIF orientation 6 into 1200x1600', async () => {
-    const uri = await saveJpeg(buildImage(4000, 3000).withMetadata({ orientation: 6 }));
+  it('stores a 4000x3000 JPEG with EXIF orientation 6 upright, as 1200x1600 and at most 1 MB', async () => {
+    const uri = await saveJpeg(buildMarkedImage(4000, 3000).withMetadata({ orientation: 6 }));
 
-    expect(await preparePhoto(uri)).toMatchObject({ width: 1200, height: 1600 });
+    const photo = await preparePhoto(uri);
+
+    expect(photo).toMatchObject({ width: 1200, height: 1600 });
+    expect(await findWhiteCorner(photo.uri)).toBe('top right');
+    expect(statSync(fileURLToPath(photo.uri)).size).toBeLessThanOrEqual(1_000_000);
   });
 
   it.each([
@@ -58,8 +68,7 @@ describe.each(['android', 'ios'] as const)('on %s', platform => {
     [7, 'bottom right'],
     [8, 'bottom left'],
   ])('moves the first pixel of EXIF orientation %i to the %s', async (orientation, corner) => {
-    const svg = '<svg width="64" height="32"><rect width="32" height="16" fill="white"/></svg>';
-    const uri = await saveJpeg(sharp(Buffer.from(svg)).withMetadata({ orientation }));
+    const uri = await saveJpeg(buildMarkedImage(64, 32).withMetadata({ orientation }));
 
     expect(await findWhiteCorner((await preparePhoto(uri)).uri)).toBe(corner);
   });
