@@ -38,7 +38,7 @@ async function registerPlugins(app: NestFastifyApplication, config: ServerConfig
     encodings: ['br', 'gzip'],
     threshold: MIN_COMPRESSED_BYTES,
     brotliOptions: {
-      params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 2, [zlibConstants.BROTLI_PARAM_LGWIN]: 20 },
+      params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 5, [zlibConstants.BROTLI_PARAM_LGWIN]: 20 },
     },
     zlibOptions: { level: 3 },
     globalDecompression: false,

@@ -7,6 +7,8 @@ import migrations from './migrations/statements.json';
 
 /** Holds the forms and indexes of a busy site. With the default 2 MB, each list reads the file again. */
 const PAGE_CACHE_KIBIBYTES = 24 * 1024;
+/** 16 MB. With the default 4 MB, a first sync copies the same index pages after every commit. */
+const CHECKPOINT_PAGE_COUNT = 4096;
 
 /** Valid only inside the `runRead` or `runWrite` callback that received it. */
 export type Executor = SqliteRemoteDatabase;
@@ -36,6 +38,7 @@ export class LocalDatabase {
       // Keeps the undo log of a multi-row statement out of a temporary file.
       await connection.executeQuery('pragma temp_store = memory', []);
       await connection.executeQuery(`pragma cache_size = -${PAGE_CACHE_KIBIBYTES}`, []);
+      await connection.executeQuery(`pragma wal_autocheckpoint = ${CHECKPOINT_PAGE_COUNT}`, []);
       await migrateDatabase(connection, migrations);
     } catch (error) {
       await connection.closeDatabase();

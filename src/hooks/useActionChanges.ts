@@ -5,7 +5,7 @@ import {
   isValidTransition,
 } from '@rondel/domain';
 import type { UseMutationResult } from '@tanstack/react-query';
-import { v4 as generateId } from 'uuid';
+import { generateId } from '@/utils/generateId';
 import { useLocalMutation } from './useLocalMutation';
 import { useSession } from './useSession';
 

@@ -7,8 +7,8 @@ import {
   type Submission,
   type ValueChange,
 } from '@rondel/domain';
-import { v4 as generateId } from 'uuid';
 import { deriveId } from '@/utils/deriveId';
+import { generateId } from '@/utils/generateId';
 import { useSession } from './useSession';
 
 interface CorrectionRequest {

@@ -1,11 +1,11 @@
 import { type ChangeInput, ChangeRejection, freezeNestedVersions } from '@rondel/domain';
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
-import { v4 as generateId } from 'uuid';
 import {
   listTemplateOptions,
   readLatestTemplateTree,
   type TemplateOption,
 } from '@/database/queries/publications';
+import { generateId } from '@/utils/generateId';
 import { useLocalMutation } from './useLocalMutation';
 import { useLocalQuery } from './useLocalQuery';
 import { useSession } from './useSession';

@@ -61,9 +61,11 @@ async function addCollection<Name extends Collection>(
   ids: string[],
 ): Promise<void> {
   const records = await readRecords(db, collection, ids);
-  const foundIds = new Set(records.map(record => record.id));
-  Object.assign<RecordSet, RecordSet>(page.records, { [collection]: records });
-  page.deletions.push(...ids.filter(id => !foundIds.has(id)).map(id => ({ collection, id })));
+  const recordsById = new Map(records.map(record => [record.id, record]));
+  // In the feed's order, neighbouring records share more bytes and the page compresses better.
+  const orderedRecords = ids.flatMap(id => recordsById.get(id) ?? []);
+  Object.assign<RecordSet, RecordSet>(page.records, { [collection]: orderedRecords });
+  page.deletions.push(...ids.filter(id => !recordsById.has(id)).map(id => ({ collection, id })));
 }
 
 /** Reads records first, and fills the rest of the page with audit events. */

@@ -1,8 +1,8 @@
 import type { Photo } from '@rondel/domain';
 import { AxiosError } from 'axios';
-import { v4 as generateId } from 'uuid';
 import { uploads } from '@/database/syncTables';
 import type { CapturedPhoto } from '@/platform/camera';
+import { generateId } from '@/utils/generateId';
 import type { SessionContext } from '../SessionContext';
 import {
   getMediaDirectory,
