@@ -91,12 +91,17 @@ export async function startTemporaryServer(logPath?: string): Promise<TemporaryS
   );
   const stdout = logPath ? openSync(logPath, 'w') : 'inherit';
   const serverProcess = spawnNode(SERVER_ARGUMENTS, serverEnvironment, stdout);
-  await waitOn({
+  const listening = waitOn({
     resources: [`tcp:${HOST}:${apiPort}`, `tcp:${HOST}:${inboxPort}`],
     interval: 100,
     window: 0,
     timeout: START_TIMEOUT_MS,
   });
+  await Promise.race([listening, once(serverProcess, 'exit')]);
+  if (serverProcess.exitCode !== null) {
+    await stop();
+    throw new Error(`The server exited during start-up: exitCode=${serverProcess.exitCode}`);
+  }
 
   async function stop(): Promise<void> {
     await Promise.all([stopProcess(serverProcess), stopProcess(inboxProcess)]);
