@@ -13,13 +13,13 @@ import {
   type RejectionCode,
   type Submission,
 } from '@rondel/domain';
-import { v4 as generateId } from 'uuid';
 import type { Executor } from '@/database/LocalDatabase';
 import { saveLocalRecords } from '@/database/queries/recordWrites';
 import { findStoredAnswer, type StoredAnswer } from '@/database/queries/storedAnswer';
 import { attachUploads } from '@/database/queries/uploads';
 import { outbox } from '@/database/syncTables';
 import { Emitter } from '@/utils/Emitter';
+import { generateId } from '@/utils/generateId';
 import type { SessionContext } from '../SessionContext';
 import { evaluateChanges, groupChangesByProject, type LocalResult } from './evaluateChanges';
 import { findJoinableChange, joinAuditEvent } from './joinEdits';
@@ -86,10 +86,12 @@ export class ChangeWriter {
         throw new ChangeRejection('record_not_found');
       }
       const value = typeof update === 'function' ? update(stored.value) : update;
+      if (areAnswersEqual(stored.value, value)) {
+        return null;
+      }
       const submission = { id: submissionId, projectId: stored.projectId };
-      return areAnswersEqual(stored.value, value)
-        ? null
-        : this.saveEdit(db, submission, this.buildEdit(stored, fieldId, value));
+      const edit = this.buildEdit(stored, fieldId, value);
+      return this.saveEdit(db, submission, edit, await findJoinableChange(db, submissionId, edit));
     });
     this.localEdits.emit(localEdit);
     if (rejectionCode) {
@@ -113,8 +115,8 @@ export class ChangeWriter {
     db: Executor,
     submission: Pick<Submission, 'id' | 'projectId'>,
     edit: FieldEdit,
+    joinableChange: ChangeOf<'submission.answer'> | null,
   ): Promise<RejectionCode | null> {
-    const joinableChange = await findJoinableChange(db, submission.id, edit);
     const change: ChangeOf<'submission.answer'> = buildChange(
       {
         type: 'submission.answer',
@@ -127,6 +129,10 @@ export class ChangeWriter {
     );
     // The earlier edits of a joined change are already applied, so only the new one is evaluated.
     const result = await evaluateChanges(db, this.context.user, [change]);
+    if (joinableChange && result.rejectionCode) {
+      // On a locked form the earlier value already shows its action, so the server must get it too.
+      return this.saveEdit(db, submission, edit, null);
+    }
     if (joinableChange) {
       change.payload = { edits: appendEdit(joinableChange.payload.edits, edit) };
       result.records.auditEvents = await Promise.all(
