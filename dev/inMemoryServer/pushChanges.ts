@@ -16,11 +16,11 @@ import { deriveId } from '@/utils/deriveId';
 import type { ServerStore } from './ServerStore';
 
 function readSnapshot(store: ServerStore, projectId: string): ProjectSnapshot {
-  const isInProject = (record: { projectId: string | null }): boolean =>
-    record.projectId === projectId;
   const project = store.getRecord('projects', projectId);
   const actions = store.listRecords('actions');
-  const openActions = actions.filter(isInProject).filter(isActionOpen);
+  const openActions = actions.filter(
+    action => action.projectId === projectId && isActionOpen(action),
+  );
   const members = store.listRecords('users').filter(user => isProjectMember(user, project));
   return {
     project,
@@ -31,14 +31,12 @@ function readSnapshot(store: ServerStore, projectId: string): ProjectSnapshot {
     ),
     templates: store.listRecords('templates'),
     submissions: store.listRecords('submissions'),
-    notifications: store.listRecords('notifications').filter(isInProject),
-    equipmentIds: store
-      .listRecords('equipment')
-      .filter(isInProject)
-      .map(({ id }) => id),
-    storedMediaIds: [...store.tables.media]
-      .filter(([, file]) => isInProject(file))
-      .map(([id]) => id),
+    notifications: store.listRecords('notifications'),
+    equipmentKeys: store.listRecords('equipment'),
+    storedMediaKeys: [...store.tables.media].map(([id, file]) => ({
+      id,
+      projectId: file.projectId,
+    })),
   };
 }
 

@@ -19,6 +19,11 @@ import { type ChangeOutcome, ChangeRejection } from './rejection.ts';
 import type { ProjectSnapshot } from './snapshot.ts';
 import { UnitOfWork, type WrittenRecords } from './unit-of-work.ts';
 
+export interface AuthoredChange {
+  actor: Actor;
+  change: ProjectChange;
+}
+
 export interface BatchResult {
   /** One outcome for each change, in order. */
   outcomes: ChangeOutcome[];
@@ -65,15 +70,14 @@ function runHandler(context: HandlerContext, change: ProjectChange): void {
   }
 }
 
-/** Applies one actor's `changes` to one project, in order. A rejection never blocks later changes. */
-export function applyChanges(
+/** Applies `changes` to one project, in order. A rejection never blocks later changes. */
+export function applyAuthoredChanges(
   snapshot: ProjectSnapshot,
-  changes: ProjectChange[],
-  actor: Actor,
+  changes: AuthoredChange[],
   deriveId: DeriveId,
 ): BatchResult {
   const records = new UnitOfWork(snapshot);
-  const outcomes = changes.map((change): ChangeOutcome => {
+  const outcomes = changes.map(({ actor, change }): ChangeOutcome => {
     const { clientId, projectId, updatedAt } = change;
     if (projectId !== snapshot.project.id) {
       throw new Error(
@@ -95,4 +99,15 @@ export function applyChanges(
     records: records.getWrittenRecords(),
     openActionCounts: records.openActionCounts,
   };
+}
+
+/** Like `applyAuthoredChanges`, for the changes of one actor. */
+export function applyChanges(
+  snapshot: ProjectSnapshot,
+  changes: ProjectChange[],
+  actor: Actor,
+  deriveId: DeriveId,
+): BatchResult {
+  const authoredChanges = changes.map(change => ({ actor, change }));
+  return applyAuthoredChanges(snapshot, authoredChanges, deriveId);
 }

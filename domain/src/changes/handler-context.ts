@@ -68,13 +68,13 @@ export function notifyUsers(
 ): void {
   for (const userId of userIds.filter(candidateId => isMember(context, candidateId))) {
     context.records.saveRecord('notifications', {
-      ...target,
       id: context.deriveId(`notification:${context.clientId}:${kind}:${target.targetId}:${userId}`),
       userId,
       kind,
       actorName: context.actor.name,
       read: false,
       createdAt: context.changedAt,
+      ...target,
     });
   }
 }
@@ -123,7 +123,7 @@ export function resolveEquipmentId(
   context: HandlerContext,
   equipmentId: string | null,
 ): string | null {
-  return context.records.snapshot.equipmentIds.find(id => id === equipmentId) ?? null;
+  return equipmentId !== null && context.records.equipmentIds.has(equipmentId) ? equipmentId : null;
 }
 
 export function requireUserId(context: HandlerContext): string {

@@ -17,30 +17,35 @@ export interface ProjectContext {
   openActionCounts: ReadonlyMap<string, number>;
 }
 
-/** The stored records that a batch of changes reads. */
-export interface ProjectSnapshot extends ProjectContext {
+export interface RecordKey {
+  id: string;
+  projectId: string | null;
+}
+
+/** The records that a batch of changes reads. They may belong to several projects. */
+export interface StoredRecords {
   templates: TemplateVersion[];
   submissions: Submission[];
   actions: ActionItem[];
   notifications: Notification[];
-  equipmentIds: string[];
-  storedMediaIds: string[];
+  equipmentKeys: RecordKey[];
+  /** The media whose files have arrived. */
+  storedMediaKeys: RecordKey[];
 }
 
-/** The queries that a store supplies to `loadSnapshot`. None is called with an empty list. */
-export interface SnapshotReader {
-  /** Returns every submission that shares a top form with one of `submissionIds`, in any project. */
+export type ProjectSnapshot = ProjectContext & StoredRecords;
+
+/** The queries that a store supplies to `loadStoredRecords`. None is called with an empty list. */
+export interface RecordReader {
+  /** Returns every submission that shares a top form with one of `submissionIds`. */
   listSubmissionTrees: (submissionIds: string[]) => Promise<Submission[]>;
-  /** Returns the actions whose `id` or `sourceSubmissionId` is in `ids`, in any project. */
+  /** Returns the actions whose `id` or `sourceSubmissionId` is in `ids`. */
   listActions: (ids: string[]) => Promise<ActionItem[]>;
   /** Returns the organisation's template versions among `templateVersionIds`. */
   listTemplates: (templateVersionIds: string[]) => Promise<TemplateVersion[]>;
-  /** Returns the project's notifications among `notificationIds`. */
   listNotifications: (notificationIds: string[]) => Promise<Notification[]>;
-  /** Returns the ids among `equipmentIds` that belong to the project. */
-  filterEquipmentIds: (equipmentIds: string[]) => Promise<string[]>;
-  /** Returns the ids among `mediaIds` whose files have arrived. */
-  filterStoredMediaIds: (mediaIds: string[]) => Promise<string[]>;
+  listEquipment: (equipmentIds: string[]) => Promise<RecordKey[]>;
+  listStoredMedia: (mediaIds: string[]) => Promise<RecordKey[]>;
 }
 
 type OptionalId = string | null;
@@ -89,7 +94,7 @@ async function readByIds<Row>(
 
 /** Loads the trees that `changes` touch, and those that they correct or are superseded by. */
 async function loadSubmissions(
-  reader: SnapshotReader,
+  reader: RecordReader,
   changes: ProjectChange[],
 ): Promise<Submission[]> {
   const submissions: Submission[] = [];
@@ -106,31 +111,36 @@ async function loadSubmissions(
   return submissions;
 }
 
-/** False for answers to drafts, which raise no action and so never read `openActionCounts`. */
-export function needsOpenActionCounts(
-  changes: ProjectChange[],
-  submissions: Submission[],
-): boolean {
+/** Only a countersignature needs media: that of a stored form, or of one signed earlier in the batch. */
+function listRequiredMediaIds(changes: ProjectChange[], submissions: Submission[]): string[] {
+  if (!changes.some(change => change.type === 'submission.countersign')) {
+    return [];
+  }
+  const signings = changes
+    .filter(change => change.type === 'submission.sign')
+    .map(change => change.payload);
+  return [...submissions, ...signings].flatMap(({ answers }) => listAnswerMediaIds(answers));
+}
+
+/** True when every change answers an editable form. Such changes raise no action. */
+export function areAllDraftAnswers(changes: ProjectChange[], submissions: Submission[]): boolean {
   const tree = new Map(submissions.map(submission => [submission.id, submission]));
-  return changes.some(({ type, entityId }) => {
+  return changes.every(({ type, entityId }) => {
     const submission = tree.get(entityId);
-    return type !== 'submission.answer' || !submission || !isEditable(submission, tree);
+    return type === 'submission.answer' && submission !== undefined && isEditable(submission, tree);
   });
 }
 
 /** Reads the records that `applyChanges` needs for `changes`. */
-export async function loadSnapshot(
-  reader: SnapshotReader,
-  context: ProjectContext,
+export async function loadStoredRecords(
+  reader: RecordReader,
   changes: ProjectChange[],
-): Promise<ProjectSnapshot> {
+): Promise<StoredRecords> {
   const submissions = await loadSubmissions(reader, changes);
   const newForms = changes
     .filter(change => change.type === 'submission.create')
     .map(change => change.payload);
-  const hasCountersignature = changes.some(change => change.type === 'submission.countersign');
   return {
-    ...context,
     submissions,
     templates: await readByIds(
       reader.listTemplates,
@@ -146,13 +156,13 @@ export async function loadSnapshot(
         'notificationIds' in payload ? payload.notificationIds : [],
       ),
     ),
-    equipmentIds: await readByIds(
-      reader.filterEquipmentIds,
+    equipmentKeys: await readByIds(
+      reader.listEquipment,
       changes.map(({ payload }) => ('equipmentId' in payload ? payload.equipmentId : null)),
     ),
-    storedMediaIds: await readByIds(
-      reader.filterStoredMediaIds,
-      hasCountersignature ? submissions.flatMap(({ answers }) => listAnswerMediaIds(answers)) : [],
+    storedMediaKeys: await readByIds(
+      reader.listStoredMedia,
+      listRequiredMediaIds(changes, submissions),
     ),
   };
 }

@@ -10,7 +10,7 @@ import type { Project } from '../records/project.ts';
 import type { Submission } from '../records/submission.ts';
 import type { TemplateVersion } from '../records/template.ts';
 import { ChangeRejection } from './rejection.ts';
-import type { ProjectSnapshot } from './snapshot.ts';
+import type { ProjectSnapshot, RecordKey } from './snapshot.ts';
 
 /** The collections whose records affect no index or total. */
 type PlainCollection =
@@ -24,6 +24,10 @@ function indexById<Row extends { id: string }>(rows: Row[]): Map<string, Row> {
   return new Map(rows.map(row => [row.id, row]));
 }
 
+function collectIdsInProject(keys: RecordKey[], project: Project): Set<string> {
+  return new Set(keys.filter(key => key.projectId === project.id).map(key => key.id));
+}
+
 /**
  * Gives each handler of a batch the snapshot plus the writes of the handlers before it, and keeps
  * the project's totals in step. It never modifies the snapshot.
@@ -31,6 +35,8 @@ function indexById<Row extends { id: string }>(rows: Row[]): Map<string, Row> {
 export class UnitOfWork {
   readonly snapshot: ProjectSnapshot;
   readonly openActionCounts: Map<string, number>;
+  readonly equipmentIds: ReadonlySet<string>;
+  readonly storedMediaIds: ReadonlySet<string>;
   private project: Project;
   private readonly templates: Map<string, TemplateVersion>;
   private readonly actions: Map<string, ActionItem>;
@@ -51,6 +57,8 @@ export class UnitOfWork {
     this.snapshot = snapshot;
     this.project = snapshot.project;
     this.openActionCounts = new Map(snapshot.openActionCounts);
+    this.equipmentIds = collectIdsInProject(snapshot.equipmentKeys, snapshot.project);
+    this.storedMediaIds = collectIdsInProject(snapshot.storedMediaKeys, snapshot.project);
     this.templates = indexById(snapshot.templates);
     this.actions = indexById(snapshot.actions);
     snapshot.submissions.forEach(submission => this.indexSubmission(submission));
@@ -77,7 +85,9 @@ export class UnitOfWork {
   }
 
   listNotifications(): Notification[] {
-    return [...this.snapshot.notifications, ...this.written.notifications.values()];
+    return [...this.snapshot.notifications, ...this.written.notifications.values()].filter(
+      notification => notification.projectId === this.project.id,
+    );
   }
 
   listChildren(submissionId: string): Submission[] {

@@ -47,16 +47,30 @@ export function matchesCondition(
     : value === condition.value;
 }
 
+/** Returns the ids of the fields that a visibility condition reads. */
+function collectSourceFieldIds({ sections }: TemplateContent): Set<string> {
+  const fieldIds = new Set<string>();
+  for (const section of sections) {
+    for (const { visibleIf } of [section, ...section.fields]) {
+      if (visibleIf) {
+        fieldIds.add(visibleIf.fieldId);
+      }
+    }
+  }
+  return fieldIds;
+}
+
 /** Returns the sections that have a visible field, each with its visible fields only. */
 export function listVisibleSections(template: TemplateContent, answers: Answers): Section[] {
-  const visibleFields = new Map<string, Field>();
+  const sourceFieldIds = collectSourceFieldIds(template);
+  const visibleSources = new Map<string, Field>();
 
   // A condition on a hidden field never matches, whatever answer that field still holds.
   function isVisible({ visibleIf }: Field | Section): boolean {
     if (!visibleIf) {
       return true;
     }
-    const field = visibleFields.get(visibleIf.fieldId);
+    const field = visibleSources.get(visibleIf.fieldId);
     return field !== undefined && matchesCondition(visibleIf, field, answers[field.id]);
   }
 
@@ -65,8 +79,10 @@ export function listVisibleSections(template: TemplateContent, answers: Answers)
     const fields: Field[] = [];
     for (const field of isVisible(section) ? section.fields : []) {
       if (isVisible(field)) {
-        visibleFields.set(field.id, field);
         fields.push(field);
+        if (sourceFieldIds.has(field.id)) {
+          visibleSources.set(field.id, field);
+        }
       }
     }
     if (fields.length > 0) {

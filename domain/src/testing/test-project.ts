@@ -61,8 +61,8 @@ export class TestProject {
       submissions: [buildSubmission()],
       actions: [],
       notifications: [],
-      equipmentIds: ['pump'],
-      storedMediaIds: [],
+      equipmentKeys: [{ id: 'pump', projectId: 'project' }],
+      storedMediaKeys: [],
       ...overrides,
     };
   }

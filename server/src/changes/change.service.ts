@@ -1,23 +1,29 @@
 import { Injectable } from '@nestjs/common';
 import {
   type Actor,
-  applyChanges,
-  type BatchResult,
+  applyAuthoredChanges,
+  type AuthoredChange,
   buildChange,
-  loadSnapshot,
-  type ProjectChange,
+  loadStoredRecords,
   type ProjectChangeInput,
   type WrittenRecords,
 } from '@rondel/domain';
 import { randomUUID } from 'node:crypto';
+import { requireRow } from '../database/queries.js';
 import { ApiError } from '../http/api-error.js';
 import { deriveId } from '../records/derive-id.js';
-import type { Stream } from '../streams/stream.js';
-import { saveBatchResult } from './record-writer.js';
-import { createSnapshotReader, readProjectContext } from './snapshot-reader.js';
+import type { Stream, TransactionScope } from '../streams/stream.js';
+import { type ProjectBatch, saveBatches } from './record-writer.js';
+import { createRecordReader, readProjectContexts } from './snapshot-reader.js';
 
-/** Runs inside the transaction of each batch, after its records are saved. */
-export type BatchListener = (stream: Stream, records: WrittenRecords) => Promise<void>;
+export interface StreamChanges {
+  /** A locked project. */
+  stream: Stream;
+  changes: AuthoredChange[];
+}
+
+/** Runs inside the transaction of `batches`, after their records are saved. */
+export type BatchListener = (scope: TransactionScope, batches: ProjectBatch[]) => Promise<void>;
 
 /** The one write path for forms, actions and messages, from phones, the console and integrations. */
 @Injectable()
@@ -28,19 +34,28 @@ export class ChangeService {
     this.batchListeners.push(listener);
   }
 
-  /** Loads the records of `changes`, runs their handlers and saves the results on a project's stream. */
-  async applyBatch(stream: Stream, actor: Actor, changes: ProjectChange[]): Promise<BatchResult> {
-    const snapshot = await loadSnapshot(
-      createSnapshotReader(stream),
-      await readProjectContext(stream),
-      changes,
-    );
-    const result = applyChanges(snapshot, changes, actor, deriveId);
-    await saveBatchResult(stream, snapshot.project, result);
+  /**
+   * Loads the records of all `inputs`, runs their handlers and saves the results. The number of
+   * queries does not depend on the number of projects.
+   */
+  async applyBatches(scope: TransactionScope, inputs: StreamChanges[]): Promise<ProjectBatch[]> {
+    const { db, orgId } = scope;
+    const projectIds = inputs.map(({ stream }) => stream.id);
+    const contexts = await readProjectContexts(db, projectIds);
+    const allChanges = inputs.flatMap(({ changes }) => changes).map(({ change }) => change);
+    const storedRecords = await loadStoredRecords(createRecordReader(db, orgId), allChanges);
+
+    const batches = inputs.map(({ stream, changes }) => {
+      const context = requireRow(contexts.filter(({ project }) => project.id === stream.id));
+      const result = applyAuthoredChanges({ ...context, ...storedRecords }, changes, deriveId);
+      return { ...result, stream, project: context.project };
+    });
+
+    await saveBatches(db, batches);
     for (const listener of this.batchListeners) {
-      await listener(stream, result.records);
+      await listener(scope, batches);
     }
-    return result;
+    return batches;
   }
 
   /** Applies changes made on the server. Any rejection throws, which rolls back the transaction. */
@@ -49,8 +64,13 @@ export class ChangeService {
     actor: Actor,
     inputs: ProjectChangeInput[],
   ): Promise<WrittenRecords> {
-    const changes = inputs.map(input => buildChange(input, randomUUID(), stream.receivedAt));
-    const { outcomes, records } = await this.applyBatch(stream, actor, changes);
+    const changes = inputs.map(input => ({
+      actor,
+      change: buildChange(input, randomUUID(), stream.receivedAt),
+    }));
+    const { outcomes, records } = requireRow(
+      await this.applyBatches(stream, [{ stream, changes }]),
+    );
     const code = outcomes.find(outcome => outcome.code)?.code;
     if (code === 'record_not_found') {
       throw new ApiError('not_found');

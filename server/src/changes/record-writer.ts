@@ -5,12 +5,13 @@ import {
   SIGNATURE_EVENT_KINDS,
   type Notification,
   type Project,
-  type WrittenRecords,
 } from '@rondel/domain';
 import { sql } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+import type { Executor } from '../database/database.js';
 import {
   type BuildInsert,
+  type BulkWrite,
   defineInsert,
   defineUpdate,
   executeWrites,
@@ -22,6 +23,16 @@ import { favourites, projects } from '../database/schema/projects.js';
 import { signatures, submissions } from '../database/schema/submissions.js';
 import { hashSignature, hashSignedContent } from '../records/hashes.js';
 import type { Stream } from '../streams/stream.js';
+
+/** What the domain's handlers wrote to one project. */
+export interface ProjectBatch extends BatchResult {
+  stream: Stream;
+  /** The project before the batch. */
+  project: Project;
+}
+
+/** The hash of each signed form, by its id. */
+type ContentHashes = Map<string, string>;
 
 /** Never overwrites a row of another project, whose lock the transaction does not hold. */
 function defineProjectUpsert<Table extends PgTable & { id: PgColumn; projectId: PgColumn }>(
@@ -48,8 +59,9 @@ const buildTotalsUpdate = defineUpdate(projects, [
   'openActionCounts',
 ]);
 
+/** The spread comes last because V8 is many times slower at adding a property after one. */
 function addOrgId<Row>({ orgId }: Stream, rows: Row[]): (Row & { orgId: string })[] {
-  return rows.map(row => ({ ...row, orgId }));
+  return rows.map(row => ({ orgId, ...row }));
 }
 
 function publishNotifications(stream: Stream, rows: Notification[]): void {
@@ -64,7 +76,7 @@ export async function saveNotifications(stream: Stream, rows: Notification[]): P
   publishNotifications(stream, rows);
 }
 
-function publishRecords(stream: Stream, records: WrittenRecords): void {
+function publishRecords({ stream, records }: ProjectBatch): void {
   records.projects.forEach(({ id }) => stream.publishRecord('projects', { id }));
   records.submissions.forEach(({ id }) => stream.publishRecord('submissions', { id, ownerId: id }));
   records.signatures.forEach(({ id, submissionId }) =>
@@ -84,11 +96,7 @@ function publishRecords(stream: Stream, records: WrittenRecords): void {
 }
 
 /** Ties each signed form and each signature into the chain, through the event that records it. */
-function appendAuditEvents(
-  stream: Stream,
-  records: WrittenRecords,
-  contentHashes: Map<string, string | null>,
-): void {
+function appendAuditEvents({ stream, records }: ProjectBatch, contentHashes: ContentHashes): void {
   const signatureHashes = new Map(
     records.signatures.map(signature => [
       `${signature.submissionId}:${SIGNATURE_EVENT_KINDS[signature.role]}`,
@@ -98,33 +106,29 @@ function appendAuditEvents(
   for (const event of records.auditEvents) {
     const contentHash = event.kind === 'signed' ? contentHashes.get(event.entityId) : null;
     stream.appendAuditEvent({
-      ...event,
       contentHash: contentHash ?? null,
       signatureHash: signatureHashes.get(`${event.entityId}:${event.kind}`) ?? null,
+      ...event,
     });
   }
 }
 
-/** Stores what the domain's handlers wrote to `storedProject`, and publishes it on `stream`. */
-export async function saveBatchResult(
-  stream: Stream,
-  storedProject: Project,
-  { records, openActionCounts }: BatchResult,
-): Promise<void> {
-  const { db, orgId } = stream;
+function buildRecordWrites(
+  { stream, project, records, openActionCounts }: ProjectBatch,
+  contentHashes: ContentHashes,
+): BulkWrite[] {
   const submissionRows = records.submissions.map(submission => ({
-    ...submission,
-    orgId,
+    orgId: stream.orgId,
     reference: normalizeReference(formatReference(submission.id)),
-    contentHash: submission.signatureId ? hashSignedContent(submission) : null,
+    contentHash: contentHashes.get(submission.id) ?? null,
+    ...submission,
   }));
   const totalsUpdate = buildTotalsUpdate({
-    ...(records.projects[0] ?? storedProject),
+    ...(records.projects[0] ?? project),
     openActionCounts: Object.fromEntries(openActionCounts),
   });
   const hasNewTotals = records.projects.length > 0 || records.actions.length > 0;
-
-  const pendingWrites = executeWrites(db, [
+  return [
     buildSubmissionsUpsert(submissionRows),
     buildSignaturesInsert(addOrgId(stream, records.signatures)),
     buildActionsUpsert(addOrgId(stream, records.actions)),
@@ -133,9 +137,23 @@ export async function saveBatchResult(
     buildFavouritesUpsert(addOrgId(stream, records.favourites)),
     buildReadReceiptsUpsert(addOrgId(stream, records.readReceipts)),
     ...(hasNewTotals ? [totalsUpdate] : []),
-  ]);
+  ];
+}
+
+/** Stores the records of `batches` in one statement, and publishes them on their streams. */
+export async function saveBatches(db: Executor, batches: ProjectBatch[]): Promise<void> {
+  const contentHashes: ContentHashes = new Map(
+    batches
+      .flatMap(batch => batch.records.submissions)
+      .filter(submission => submission.signatureId !== null)
+      .map(submission => [submission.id, hashSignedContent(submission)]),
+  );
+  const writes = batches.flatMap(batch => buildRecordWrites(batch, contentHashes));
+  const pendingWrites = executeWrites(db, writes);
   // PostgreSQL runs the statement while the audit events are hashed.
-  publishRecords(stream, records);
-  appendAuditEvents(stream, records, new Map(submissionRows.map(row => [row.id, row.contentHash])));
+  for (const batch of batches) {
+    publishRecords(batch);
+    appendAuditEvents(batch, contentHashes);
+  }
   await pendingWrites;
 }

@@ -1,5 +1,6 @@
-import type { Member, ProjectContext, SnapshotReader } from '@rondel/domain';
+import type { Member, ProjectContext, RecordReader } from '@rondel/domain';
 import { and, eq, or, sql } from 'drizzle-orm';
+import type { Executor } from '../database/database.js';
 import { definePreparedQuery, inPlaceholder, requireRow } from '../database/queries.js';
 import { actions } from '../database/schema/actions.js';
 import { media } from '../database/schema/media.js';
@@ -21,8 +22,8 @@ const getContextQuery = definePreparedQuery(db =>
       openActionCounts: projects.openActionCounts,
     })
     .from(projects)
-    .where(eq(projects.id, sql.placeholder('projectId')))
-    .prepare('read_project_context'),
+    .where(inPlaceholder(projects.id, 'ids'))
+    .prepare('read_project_contexts'),
 );
 
 const getTreesQuery = definePreparedQuery(db => {
@@ -58,32 +59,33 @@ const getTemplatesQuery = definePreparedQuery(db =>
     .prepare('read_organisation_templates'),
 );
 
-const getMediaIdsQuery = definePreparedQuery(db =>
+const getMediaQuery = definePreparedQuery(db =>
   db
-    .select({ id: media.id })
+    .select({ id: media.id, projectId: media.projectId })
     .from(media)
-    .where(and(inPlaceholder(media.id, 'ids'), eq(media.projectId, sql.placeholder('projectId'))))
-    .prepare('read_stored_media_ids'),
+    .where(inPlaceholder(media.id, 'ids'))
+    .prepare('read_stored_media'),
 );
 
-export async function readProjectContext({ db, id: projectId }: Stream): Promise<ProjectContext> {
-  const { project, members, openActionCounts } = requireRow(
-    await getContextQuery(db).execute({ projectId }),
-  );
-  return { project, members, openActionCounts: new Map(Object.entries(openActionCounts)) };
+export async function readProjectContexts(db: Executor, ids: string[]): Promise<ProjectContext[]> {
+  const rows = await getContextQuery(db).execute({ ids });
+  return rows.map(row => ({
+    ...row,
+    openActionCounts: new Map(Object.entries(row.openActionCounts)),
+  }));
 }
 
-export function createSnapshotReader({ db, orgId, id: projectId }: Stream): SnapshotReader {
-  const isInProject = (record: { projectId: string }): boolean => record.projectId === projectId;
+export async function readProjectContext({ db, id }: Stream): Promise<ProjectContext> {
+  return requireRow(await readProjectContexts(db, [id]));
+}
+
+export function createRecordReader(db: Executor, orgId: string): RecordReader {
   return {
     listSubmissionTrees: ids => getTreesQuery(db).execute({ ids }),
     listActions: ids => getActionsQuery(db).execute({ ids }),
     listTemplates: ids => getTemplatesQuery(db).execute({ ids, orgId }),
-    listNotifications: async ids =>
-      (await readRecords(db, 'notifications', ids)).filter(isInProject),
-    filterEquipmentIds: async ids =>
-      (await readRecords(db, 'equipment', ids)).filter(isInProject).map(({ id }) => id),
-    filterStoredMediaIds: async ids =>
-      (await getMediaIdsQuery(db).execute({ ids, projectId })).map(({ id }) => id),
+    listNotifications: ids => readRecords(db, 'notifications', ids),
+    listEquipment: ids => readRecords(db, 'equipment', ids),
+    listStoredMedia: ids => getMediaQuery(db).execute({ ids }),
   };
 }

@@ -86,7 +86,7 @@ export function defineUpdate<
     db
       .update<PgTable>(table)
       .set(Object.fromEntries(keys.map(key => [key, sql`source.${sql.identifier(key)}`])))
-      .from(sql`json_to_record(${rows}::json -> 0) as source(${buildColumnDefinitions(columns)})`)
+      .from(sql`json_to_recordset(${rows}) as source(${buildColumnDefinitions(columns)})`)
       .where(sql`${table.id} = source.id`)
       .getSQL(),
   );
@@ -104,12 +104,24 @@ function prepareWrites(db: Executor, name: string, writes: BulkWrite[]): Prepare
     .prepare(name);
 }
 
+/** Returns one write for each statement that has rows, in a fixed order. */
+function mergeWrites(writes: BulkWrite[]): BulkWrite[] {
+  const writesById = new Map<string, BulkWrite>();
+  for (const write of writes.filter(({ rows }) => rows.length > 0)) {
+    const previousRows = writesById.get(write.statementId)?.rows ?? [];
+    writesById.set(write.statementId, { ...write, rows: previousRows.concat(write.rows) });
+  }
+  return [...writesById.values()].sort((first, second) =>
+    first.statementId < second.statementId ? -1 : 1,
+  );
+}
+
 /**
- * Runs `writes` as one prepared statement, which costs one round trip. Each must go to a different
- * table. Foreign keys are checked after all of them, so their order does not matter.
+ * Runs `writes` as one prepared statement, which costs one round trip. No two may affect the same
+ * row. Foreign keys are checked after all of them, so their order does not matter.
  */
 export async function executeWrites(db: Executor, writes: BulkWrite[]): Promise<void> {
-  const effectiveWrites = writes.filter(write => write.rows.length > 0);
+  const effectiveWrites = mergeWrites(writes);
   if (effectiveWrites.length === 0) {
     return;
   }

@@ -44,6 +44,10 @@ export class CorrectionLinker implements OnModuleInit {
   constructor(private readonly changeService: ChangeService) {}
 
   onModuleInit(): void {
-    this.changeService.addBatchListener(linkStepsToCorrections);
+    this.changeService.addBatchListener(async (_scope, batches) => {
+      for (const { stream, records } of batches) {
+        await linkStepsToCorrections(stream, records);
+      }
+    });
   }
 }

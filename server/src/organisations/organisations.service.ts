@@ -7,7 +7,7 @@ import { Database } from '../database/database.js';
 import { organisations } from '../database/schema/organisations.js';
 import { streams } from '../database/schema/streams.js';
 import { readRecord } from '../records/record-reader.js';
-import { Stream } from '../streams/stream.js';
+import { flushStreams, Stream } from '../streams/stream.js';
 import { StreamWriter } from '../streams/stream-writer.js';
 import { insertUser } from '../users/user-writes.js';
 
@@ -48,7 +48,7 @@ export class OrganisationsService {
         locale,
         groupIds: [],
       });
-      await stream.flushWrites();
+      await flushStreams(db, [stream]);
       return id;
     });
   }

@@ -20,5 +20,5 @@ export function hashSignature(signature: Signature): string {
 
 /** `previousHash` is empty for a stream's first event. */
 export function hashAuditRow(row: UnhashedAuditRow, previousHash: string): string {
-  return hashCanonicalJson({ ...row, previousHash });
+  return hashCanonicalJson({ previousHash, ...row });
 }

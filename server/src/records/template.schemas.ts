@@ -27,11 +27,13 @@ import {
 } from '../http/primitives.js';
 import { roleSchema } from './people.schemas.js';
 
+const RESERVED_IDS = [...Object.getOwnPropertyNames(Object.prototype), 'prototype'];
+
 /** The id of a field, section or rule. Field ids are object keys, so `constructor` is refused. */
 export const shortIdSchema = z
   .string()
   .regex(/^[\w-]{1,64}$/)
-  .refine(id => !(id in Object.prototype) && id !== 'prototype', 'The id is reserved');
+  .refine(id => !RESERVED_IDS.includes(id), 'The id is reserved');
 
 const conditionSchema = z
   .object({

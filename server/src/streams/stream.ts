@@ -8,6 +8,7 @@ import {
   definePreparedQuery,
   defineUpdate,
   executeWrites,
+  inPlaceholder,
   requireRow,
 } from '../database/queries.js';
 import { auditEvents, streams, syncEntries } from '../database/schema/streams.js';
@@ -18,6 +19,12 @@ export interface PublishedRecord {
   /** See `syncEntries`. */
   userId?: string;
   ownerId?: string;
+}
+
+/** What the streams of one transaction have in common. */
+export interface TransactionScope {
+  db: Executor;
+  orgId: string;
 }
 
 export type AdministrativeEvent = Pick<AuditEvent, 'entityType' | 'entityId' | 'kind'> &
@@ -32,13 +39,22 @@ const getLockQuery = definePreparedQuery(db =>
     .prepare('lock_stream'),
 );
 
+const getFreeLocksQuery = definePreparedQuery(db =>
+  db
+    .select()
+    .from(streams)
+    .where(and(inPlaceholder(streams.id, 'ids'), eq(streams.orgId, sql.placeholder('orgId'))))
+    .for('no key update', { skipLocked: true })
+    .prepare('lock_free_streams'),
+);
+
 const buildHeadUpdate = defineUpdate(streams, ['version', 'auditSequence', 'auditHash']);
 const buildEntriesUpsert = defineInsert(syncEntries, {
   target: [syncEntries.streamId, syncEntries.collection, syncEntries.recordId],
 });
 const buildAuditEventsInsert = defineInsert(auditEvents);
 
-/** A locked project or organisation. It buffers sync entries and audit events until `flushWrites`. */
+/** A locked project or organisation. It buffers sync entries and audit events until `flushStreams`. */
 export class Stream {
   readonly receivedAt: Instant = new Date().toISOString();
   private readonly entries = new Map<string, typeof syncEntries.$inferSelect>();
@@ -55,6 +71,12 @@ export class Stream {
     return new Stream(db, requireRow(await getLockQuery(db).execute({ id, orgId })));
   }
 
+  /** Locks the streams among `ids` that no other transaction holds, without waiting for the rest. */
+  static async acquireFreeLocks(db: Executor, orgId: string, ids: string[]): Promise<Stream[]> {
+    const heads = await getFreeLocksQuery(db).execute({ ids, orgId });
+    return heads.map(head => new Stream(db, head));
+  }
+
   /** The id of the project, or of the organisation for its own stream. */
   get id(): string {
     return this.head.id;
@@ -62,6 +84,10 @@ export class Stream {
 
   get orgId(): string {
     return this.head.orgId;
+  }
+
+  get hasAdvanced(): boolean {
+    return this.entries.size > 0 || this.auditRows.length > 0;
   }
 
   /** Makes phones pull `record`. Call it for an inserted, updated or deleted record alike. */
@@ -89,14 +115,14 @@ export class Stream {
       entityName: null,
       contentHash: null,
       signatureHash: null,
-      ...event,
       orgId: this.orgId,
       streamId: this.id,
       sequence: this.head.auditSequence,
       receivedAt: this.receivedAt,
+      ...event,
     };
     this.head.auditHash = hashAuditRow(row, this.head.auditHash);
-    this.auditRows.push({ ...row, hash: this.head.auditHash });
+    this.auditRows.push({ hash: this.head.auditHash, ...row });
   }
 
   appendAdministrativeEvent(actor: Actor, event: AdministrativeEvent): void {
@@ -114,20 +140,23 @@ export class Stream {
     });
   }
 
-  /** Runs `write` with `flushWrites`, which saves a round trip. Until then, no query sees its rows. */
+  /** Runs `write` with `flushStreams`, which saves a round trip. Until then, no query sees its rows. */
   deferWrite(write: BulkWrite): void {
     this.deferredWrites.push(write);
   }
 
-  /** Returns whether the stream has advanced. */
-  async flushWrites(): Promise<boolean> {
-    const hasAdvanced = this.entries.size > 0 || this.auditRows.length > 0;
-    await executeWrites(this.db, [
+  listBufferedWrites(): BulkWrite[] {
+    return [
       ...this.deferredWrites,
       buildEntriesUpsert([...this.entries.values()]),
       buildAuditEventsInsert(this.auditRows),
-      ...(hasAdvanced ? [buildHeadUpdate(this.head)] : []),
-    ]);
-    return hasAdvanced;
+      ...(this.hasAdvanced ? [buildHeadUpdate(this.head)] : []),
+    ];
   }
+}
+
+/** Call once, as the last step of the transaction that locked `lockedStreams`. */
+export function flushStreams(db: Executor, lockedStreams: Stream[]): Promise<void> {
+  const writes = lockedStreams.flatMap(stream => stream.listBufferedWrites());
+  return executeWrites(db, writes);
 }

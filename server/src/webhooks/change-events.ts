@@ -6,6 +6,7 @@ import {
   type WrittenRecords,
 } from '@rondel/domain';
 import { and, eq, sql } from 'drizzle-orm';
+import type { ProjectBatch } from '../changes/record-writer.js';
 import type { Executor } from '../database/database.js';
 import { definePreparedQuery } from '../database/queries.js';
 import { webhooks } from '../database/schema/webhooks.js';
@@ -13,7 +14,7 @@ import { ACTIONS } from '../integration-api/actions/action-resource.js';
 import { indexById } from '../integration-api/common/resource-definition.js';
 import { FORMS } from '../integration-api/forms/form-resource.js';
 import type { FormResource } from '../integration-api/forms/form.schemas.js';
-import type { Stream } from '../streams/stream.js';
+import type { TransactionScope } from '../streams/stream.js';
 import { enqueueDeliveries, type WebhookEvent } from './delivery-queue.js';
 import { buildActionEvent, buildFormEvent } from './webhook-events.js';
 
@@ -81,10 +82,10 @@ async function buildEvents(db: Executor, triggers: AuditEvent[]): Promise<Webhoo
 
 /** Costs no query for a batch with no event, and one for an organisation with no webhook. */
 export async function enqueueChangeEvents(
-  { db, orgId }: Stream,
-  records: WrittenRecords,
+  { db, orgId }: TransactionScope,
+  batches: ProjectBatch[],
 ): Promise<void> {
-  const triggers = listTriggers(records);
+  const triggers = batches.flatMap(batch => listTriggers(batch.records));
   if (triggers.length === 0) {
     return;
   }

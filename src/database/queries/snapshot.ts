@@ -1,10 +1,11 @@
 import {
+  areAllDraftAnswers,
   isProjectMember,
-  loadSnapshot,
-  needsOpenActionCounts,
+  loadStoredRecords,
   type ProjectChange,
   type ProjectSnapshot,
-  type SnapshotReader,
+  type RecordReader,
+  type User,
 } from '@rondel/domain';
 import { and, count, eq, or, sql } from 'drizzle-orm';
 import type { Executor } from '../LocalDatabase';
@@ -12,7 +13,7 @@ import { actions, submissions } from '../recordTables';
 import { IS_OPEN_ACTION } from './conditions';
 import { findRecord, inList, listRecords, listRecordsById } from './records';
 
-function createSnapshotReader(db: Executor): SnapshotReader {
+function createRecordReader(db: Executor, projectId: string): RecordReader {
   return {
     listSubmissionTrees: ids =>
       listRecords(
@@ -28,10 +29,9 @@ function createSnapshotReader(db: Executor): SnapshotReader {
       ),
     listTemplates: ids => listRecordsById(db, 'templates', ids),
     listNotifications: ids => listRecordsById(db, 'notifications', ids),
-    filterEquipmentIds: async ids =>
-      (await listRecordsById(db, 'equipment', ids)).map(({ id }) => id),
+    listEquipment: ids => listRecordsById(db, 'equipment', ids),
     // Only the server knows which files have arrived.
-    filterStoredMediaIds: async ids => ids,
+    listStoredMedia: async ids => ids.map(id => ({ id, projectId })),
   };
 }
 
@@ -49,6 +49,7 @@ async function countOpenActions(db: Executor, projectId: string): Promise<Map<st
 /** Returns null when the project is not on this phone. */
 export async function readSnapshot(
   db: Executor,
+  user: User,
   projectId: string,
   changes: ProjectChange[],
 ): Promise<ProjectSnapshot | null> {
@@ -56,10 +57,16 @@ export async function readSnapshot(
   if (!project) {
     return null;
   }
-  const members = (await listRecords(db, 'users')).filter(user => isProjectMember(user, project));
-  const context = { project, members, openActionCounts: new Map<string, number>() };
-  const snapshot = await loadSnapshot(createSnapshotReader(db), context, changes);
-  return needsOpenActionCounts(changes, snapshot.submissions)
-    ? { ...snapshot, openActionCounts: await countOpenActions(db, projectId) }
-    : snapshot;
+  const records = await loadStoredRecords(createRecordReader(db, projectId), changes);
+  if (areAllDraftAnswers(changes, records.submissions)) {
+    // These assign nothing, and the phone keeps only the notifications of its own user.
+    return { project, members: [user], openActionCounts: new Map(), ...records };
+  }
+  const users = await listRecords(db, 'users');
+  return {
+    project,
+    members: users.filter(candidate => isProjectMember(candidate, project)),
+    openActionCounts: await countOpenActions(db, projectId),
+    ...records,
+  };
 }

@@ -59,7 +59,7 @@ export async function evaluateChanges(
     return { records: { users }, rejectionCode: null, subjects: new Map() };
   }
   const changes = batch.filter(change => change.type !== 'user.update');
-  const snapshot = await readSnapshot(db, projectId, changes);
+  const snapshot = await readSnapshot(db, user, projectId, changes);
   if (!snapshot) {
     return { records: {}, rejectionCode: 'record_not_found', subjects: new Map() };
   }

@@ -17,7 +17,6 @@ type ActionInput = Pick<
 
 export function insertAction(context: HandlerContext, input: ActionInput): ActionItem {
   const action: ActionItem = {
-    ...input,
     projectId: context.projectId,
     status: 'open',
     createdBy: context.actor.userId,
@@ -26,6 +25,7 @@ export function insertAction(context: HandlerContext, input: ActionInput): Actio
     doneChangeId: null,
     doneAt: null,
     verifiedAt: null,
+    ...input,
   };
   context.records.saveAction(action);
   addAuditEvent(context, {

@@ -6,7 +6,7 @@ function createProject() {
   const fields = [buildField(), buildField({ id: 'photos', type: 'photo', required: false })];
   return new TestProject({
     templates: [buildTemplate({ fields, rules: [buildRule()], requiresCountersign: true })],
-    storedMediaIds: ['stored'],
+    storedMediaKeys: [{ id: 'stored', projectId: 'project' }],
   });
 }
 

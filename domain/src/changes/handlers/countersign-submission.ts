@@ -25,11 +25,10 @@ export function countersignSubmission(
   if (!canCountersign(submission, context.actor)) {
     throw new ChangeRejection('forbidden');
   }
-  const storedMediaIds = new Set(records.snapshot.storedMediaIds);
   const mediaIds = records
     .listSubtree(submission)
     .flatMap(({ answers }) => listAnswerMediaIds(answers));
-  if (!mediaIds.every(mediaId => storedMediaIds.has(mediaId))) {
+  if (!mediaIds.every(mediaId => records.storedMediaIds.has(mediaId))) {
     rejectSignature(context, submission, 'media_pending');
   }
 
