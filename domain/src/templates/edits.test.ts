@@ -108,6 +108,17 @@ describe('field edits', () => {
 
     expect(retyped.rules).toMatchObject([{ value: 'E' }]);
   });
+
+  it('does not move a rule to another option that is a prefix of the typed text', () => {
+    const template = buildTemplateContent({
+      fields: [buildField({ type: 'choice', options: ['OK', 'O'] })],
+      rules: [buildRule({ value: 'O' })],
+    });
+
+    const retyped = renameOption(renameOption(template, 'seal', 1, 'OK'), 'seal', 1, 'OK but worn');
+
+    expect(retyped.rules).toMatchObject([{ value: 'O' }]);
+  });
 });
 
 describe('rule edits', () => {

@@ -191,17 +191,21 @@ export function removeSection(template: TemplateContent, section: Section): Temp
   );
 }
 
-/** Changes the text of one option, and of the rules and conditions that name it. */
+/**
+ * Changes the text of one option, and of the rules and conditions that name it. They keep their
+ * value when another option has the previous or the new text, so they never move to that option.
+ */
 export function renameOption(
   template: TemplateContent,
   fieldId: string,
   optionIndex: number,
   text: string,
 ): TemplateContent {
-  const options = [...(findField(template, fieldId)?.options ?? [])];
+  const previousOptions = findField(template, fieldId)?.options ?? [];
+  const options = [...previousOptions];
   const [previousText = ''] = options.splice(optionIndex, 1, text);
   const renamed = updateFields(template, [fieldId], { options });
-  if (options.includes(previousText)) {
+  if (options.includes(previousText) || previousOptions.includes(text)) {
     return renamed;
   }
   const renameValue = <Item extends Condition>(item: Item): Item =>
