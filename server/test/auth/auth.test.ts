@@ -88,19 +88,26 @@ describe('POST /auth/start', () => {
 });
 
 describe('POST /auth/verify', () => {
-  it('accepts an address and a code typed with capitals and spaces', async () => {
+  it('returns both tokens and the user', async () => {
     const { email, code } = await inviteAndRequestCode();
 
-    const { body } = await verifyCode(
-      ` ${email.toUpperCase()} `,
-      `${code.slice(0, 3)} ${code.slice(3)}`,
-    );
-
-    expect(body).toMatchObject({
+    expect((await verifyCode(email, code)).body).toMatchObject({
       accessToken: expect.any(String),
       refreshToken: expect.any(String),
       user: { email },
     });
+  });
+
+  it('accepts an address typed with capitals and spaces', async () => {
+    const { email, code } = await inviteAndRequestCode();
+
+    expect((await verifyCode(` ${email.toUpperCase()} `, code)).status).toBe(200);
+  });
+
+  it('accepts a code typed with a space', async () => {
+    const { email, code } = await inviteAndRequestCode();
+
+    expect((await verifyCode(email, `${code.slice(0, 3)} ${code.slice(3)}`)).status).toBe(200);
   });
 
   it('accepts a code once', async () => {

@@ -3,7 +3,7 @@ import { afterEach, describe, expect, it, vi } from 'vitest';
 import { findNextDueTime, listDueTimes } from '../../src/schedules/recurrence.js';
 import type { Recurrence } from '../../src/schedules/schedules.schemas.js';
 
-function buildDaily(times: string[], weekdays = [1, 2, 3, 4, 5, 6, 7]): Recurrence {
+function buildDailyRecurrence(times: string[], weekdays = [1, 2, 3, 4, 5, 6, 7]): Recurrence {
   return { frequency: 'daily', weekdays, times };
 }
 
@@ -29,7 +29,7 @@ describe('listDueTimes', () => {
   it('lists each time on the chosen weekdays only', () => {
     expect(
       listDueTimesBetween(
-        buildDaily(['06:00', '14:00'], [1, 5]),
+        buildDailyRecurrence(['06:00', '14:00'], [1, 5]),
         'UTC',
         '2027-01-08',
         '2027-01-12',
@@ -52,20 +52,30 @@ describe('listDueTimes', () => {
 
   it('keeps the local time across a daylight-saving change', () => {
     expect(
-      listDueTimesBetween(buildDaily(['08:00']), 'Europe/Paris', '2027-03-27', '2027-03-28'),
+      listDueTimesBetween(
+        buildDailyRecurrence(['08:00']),
+        'Europe/Paris',
+        '2027-03-27',
+        '2027-03-28',
+      ),
     ).toEqual(['2027-03-27T07:00:00.000Z', '2027-03-28T06:00:00.000Z']);
   });
 
   it('moves a skipped local time forward by the gap', () => {
     expect(
-      listDueTimesBetween(buildDaily(['02:30']), 'Europe/Paris', '2027-03-28', '2027-03-28'),
+      listDueTimesBetween(
+        buildDailyRecurrence(['02:30']),
+        'Europe/Paris',
+        '2027-03-28',
+        '2027-03-28',
+      ),
     ).toEqual(['2027-03-28T01:30:00.000Z']);
   });
 
   it('lists a skipped time once when it moves onto another due time', () => {
     expect(
       listDueTimesBetween(
-        buildDaily(['02:30', '03:30']),
+        buildDailyRecurrence(['02:30', '03:30']),
         'Europe/Paris',
         '2027-03-28',
         '2027-03-28',
@@ -80,7 +90,12 @@ describe('listDueTimes', () => {
       Settings.resetCaches();
 
       expect(
-        listDueTimesBetween(buildDaily(['02:30']), 'Europe/Paris', '2027-10-31', '2027-10-31'),
+        listDueTimesBetween(
+          buildDailyRecurrence(['02:30']),
+          'Europe/Paris',
+          '2027-10-31',
+          '2027-10-31',
+        ),
       ).toEqual(['2027-10-31T00:30:00.000Z']);
     },
   );
@@ -98,7 +113,7 @@ describe('listDueTimes', () => {
   it('excludes the start of the range and includes its end', () => {
     expect(
       listDueTimes(
-        buildDaily(['08:00']),
+        buildDailyRecurrence(['08:00']),
         'UTC',
         '2027-01-08T08:00:00.000Z',
         '2027-01-09T08:00:00.000Z',

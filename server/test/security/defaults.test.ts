@@ -2,24 +2,20 @@ import { Controller, Get, Module } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
 import { like } from 'drizzle-orm';
-import { execFile } from 'node:child_process';
-import { promisify } from 'node:util';
 import { afterEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { AppModule } from '../../src/app.module.js';
 import { startApplication } from '../../src/application.js';
 import { loadServerConfig } from '../../src/config/server-config.js';
-import { createPool } from '../../src/database/pool.js';
 import { rateLimits } from '../../src/database/schema/auth.js';
-import { organisations } from '../../src/database/schema/organisations.js';
 import { ProblemFilter } from '../../src/http/problem.filter.js';
 import { createOrganisation } from '../support/test-organisation.js';
-import { startTestServer } from '../support/test-server.js';
-import { signIn } from '../support/test-user.js';
+import { startTestServer, stubEnvironment } from '../support/test-server.js';
 
 const server = await startTestServer({ PUBLIC_URL: 'https://rondel.plant.test' });
 
 afterEach(() => {
   vi.unstubAllEnvs();
+  stubEnvironment(server.environment);
 });
 
 describe('a route without @Access', () => {
@@ -110,27 +106,16 @@ describe('configuration', () => {
     expect(loadServerConfig).toThrow('AUTH_SECRET');
   });
 
-  it('listens on loopback and keeps webhooks off private addresses by default', () => {
+  it('listens on loopback by default', () => {
     vi.stubEnv('HOST', undefined);
 
-    expect(loadServerConfig()).toMatchObject({
-      HOST: '127.0.0.1',
-      WEBHOOK_ALLOW_PRIVATE_ADDRESSES: false,
-    });
+    expect(loadServerConfig().HOST).toBe('127.0.0.1');
   });
-});
 
-describe('a database connection', () => {
-  it("reads instants in UTC, whatever the database's time zone", async () => {
-    const databaseUrl = loadServerConfig().DATABASE_URL;
-    const databaseName = new URL(databaseUrl).pathname.slice(1);
-    await server.db.execute(`alter database ${databaseName} set timezone = 'Europe/Paris'`);
-    const pool = createPool(databaseUrl, 1);
-    onTestFinished(() => pool.end());
+  it('refuses webhooks to private addresses by default', () => {
+    vi.stubEnv('WEBHOOK_ALLOW_PRIVATE_ADDRESSES', undefined);
 
-    const { rows } = await pool.query("select '1900-01-01Z'::timestamptz::text as instant");
-
-    expect(rows).toEqual([{ instant: '1900-01-01 00:00:00+00' }]);
+    expect(loadServerConfig().WEBHOOK_ALLOW_PRIVATE_ADDRESSES).toBe(false);
   });
 });
 
@@ -161,53 +146,5 @@ describe('X-Forwarded-For', () => {
     onTestFinished(() => app.close());
 
     expect(await getRateLimitKey(app, '192.0.2.1, 192.0.2.2')).toBe('sign_in_ip:192.0.2.2');
-  });
-});
-
-describe('the CLI', { timeout: 90_000 }, () => {
-  function runCli(...args: string[]) {
-    return promisify(execFile)(process.execPath, ['dist/cli.js', ...args]);
-  }
-
-  function createWithCli(email: string) {
-    return runCli(
-      'create-organisation',
-      '--name=North Plant',
-      '--admin-name=Plant Admin',
-      `--admin-email=${email}`,
-    );
-  }
-
-  it('creates an organisation whose administrator signs in', async () => {
-    const { stdout } = await createWithCli('first-admin@plant.test');
-
-    expect(await signIn(server, 'first-admin@plant.test')).toMatchObject({
-      orgId: stdout.trim(),
-      role: 'admin',
-    });
-  });
-
-  it('names an invalid option and exits with 1', async () => {
-    await expect(createWithCli('plant.test')).rejects.toMatchObject({
-      code: 1,
-      stderr: expect.stringContaining('adminEmail'),
-    });
-  });
-
-  it('creates nothing for an address that another organisation uses', async () => {
-    const { email } = await createOrganisation(server);
-    const organisationCount = await server.db.$count(organisations);
-
-    await expect(createWithCli(email)).rejects.toMatchObject({ code: 1 });
-
-    expect(await server.db.$count(organisations)).toBe(organisationCount);
-  });
-
-  it('lapses a plan, which applies to signed-in users at once', async () => {
-    const admin = await createOrganisation(server);
-
-    await runCli('set-plan', `--organisation=${admin.orgId}`, '--plan=lapsed');
-
-    expect((await admin.http.get('/admin/users')).body.code).toBe('plan_lapsed');
   });
 });

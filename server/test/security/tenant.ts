@@ -1,15 +1,12 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { afterAll, vi } from 'vitest';
+import { afterAll } from 'vitest';
+import { waitForBackgroundWork } from '../support/background-work.js';
 import { issueApiKey } from '../support/test-api-key.js';
 import { createTeam } from '../support/test-organisation.js';
 import { renderImage, TestProject } from '../support/test-project.js';
 import type { TestServer } from '../support/test-server.js';
-
-const BACKGROUND_WORK_QUERY = `
-  select 1 from graphile_worker.jobs where run_at <= now()
-  union all select 1 from webhook_deliveries where status = 'pending'`;
 
 export type Tenant = Awaited<ReturnType<typeof createTenant>>;
 
@@ -57,10 +54,9 @@ export async function createTenant(server: TestServer) {
 }
 
 /** Returns the table, id, project and checksum of every row of the tenant, once background work ends. */
-export async function dumpTenantRows({ server: { db }, admin }: Tenant) {
-  await vi.waitUntil(async () => (await db.execute(BACKGROUND_WORK_QUERY)).rowCount === 0, {
-    timeout: 20_000,
-  });
+export async function dumpTenantRows({ server, admin }: Tenant) {
+  const { db } = server;
+  await waitForBackgroundWork(server);
   const tables = await db.execute<{ name: string; columns: string[] }>(
     `select relname as name, array_agg(attname::text) as columns
      from pg_class join pg_attribute on attrelid = pg_class.oid

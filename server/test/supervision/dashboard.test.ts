@@ -182,7 +182,7 @@ describe('actions', () => {
   });
 });
 
-describe('other figures', () => {
+describe('countersignatures', () => {
   it('counts neither a countersigned nor a superseded form as awaiting countersignature', async () => {
     const project = await TestProject.create(team, {
       template: buildTemplateContent({ requiresCountersign: true }),
@@ -192,7 +192,9 @@ describe('other figures', () => {
 
     expect((await getDashboard(project)).awaitingCountersignatureCount).toBe(1);
   });
+});
 
+describe('execution steps', () => {
   it('counts a step as late only while it is unfinished after its planned time', async () => {
     const project = await TestProject.create(team);
     const plannedAt = getDaysAgo(2);
@@ -203,7 +205,9 @@ describe('other figures', () => {
 
     expect((await getDashboard(project)).projects).toMatchObject([{ lateStepCount: 1 }]);
   });
+});
 
+describe('scheduled forms', () => {
   it('sorts scheduled forms into on time, late and missed', async () => {
     const project = await TestProject.create(team);
     await project.signDraft(await createScheduledDraft(project, getDaysAgo(-1)), { seal: 'yes' });
@@ -273,7 +277,7 @@ describe('archived scheduled forms', () => {
   });
 });
 
-describe('access', () => {
+describe('GET /admin/dashboard', () => {
   it("does not find another organisation's project", async () => {
     const project = await TestProject.create(team);
 

@@ -9,7 +9,7 @@ export function getDatabaseUrl(databaseName: string) {
   return url.href;
 }
 
-async function executeMaintenanceStatement(statement: string) {
+export async function executeMaintenanceStatement(statement: string) {
   const pool = createPool(getDatabaseUrl('postgres'), 1);
   await pool.query(statement).finally(() => pool.end());
 }

@@ -2,7 +2,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import supertest from 'supertest';
-import { afterAll, inject } from 'vitest';
+import { afterAll, inject, vi } from 'vitest';
 import { startApplication } from '../../src/application.js';
 import { Database } from '../../src/database/database.js';
 import { createDatabase, dropDatabase, getDatabaseUrl } from './databases.js';
@@ -10,12 +10,16 @@ import { startMailbox } from './mailbox.js';
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
+export function stubEnvironment(environment: Record<string, string>) {
+  Object.entries(environment).forEach(([name, value]) => vi.stubEnv(name, value));
+}
+
 /** Call once at the top of a test file. The server gets its own database, mailbox and media directory. */
-export async function startTestServer(environment: Record<string, string> = {}) {
+export async function startTestServer(overrides: Record<string, string> = {}) {
   const databaseName = await createDatabase(inject('templateDatabaseName'));
   const mailbox = await startMailbox();
   const mediaDirectory = await mkdtemp(join(tmpdir(), 'rondel-media-'));
-  Object.assign(process.env, {
+  const environment = {
     PORT: '0',
     PUBLIC_URL: 'http://localhost',
     DATABASE_URL: getDatabaseUrl(databaseName),
@@ -25,17 +29,19 @@ export async function startTestServer(environment: Record<string, string> = {}) 
     MAIL_FROM: 'rondel@plant.test',
     MEDIA_DIRECTORY: mediaDirectory,
     LOG_LEVEL: 'error',
-    ...environment,
-  });
+    ...overrides,
+  };
+  stubEnvironment(environment);
   const app = await startApplication();
   const url = await app.getUrl();
 
   afterAll(async () => {
+    vi.unstubAllEnvs();
     await app.close();
     await mailbox.stop();
     await dropDatabase(databaseName);
     await rm(mediaDirectory, { recursive: true });
   });
 
-  return { app, url, mailbox, db: app.get(Database).db, anonymous: supertest(url) };
+  return { app, url, environment, mailbox, db: app.get(Database).db, anonymous: supertest(url) };
 }

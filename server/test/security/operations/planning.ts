@@ -13,7 +13,7 @@ async function addressNewPlan(tenant: Tenant) {
   return { path: { id } };
 }
 
-export function buildStep({ formId }: Tenant) {
+function buildStep({ formId }: Tenant) {
   return { title: 'Isolate the pump', plannedAt: FUTURE_INSTANT, linkedSubmissionId: formId };
 }
 
