@@ -28,6 +28,10 @@ export class InvitationSender implements OnModuleInit {
 
   private async sendInvitation(userId: string): Promise<void> {
     const user = await readRecord(this.database.db, 'users', userId);
+    // After an SMTP outage, the job can run long after the invitation.
+    if (user.removedAt) {
+      return;
+    }
     const organisation = await readRecord(this.database.db, 'organisations', user.orgId);
     const consoleUrl = new URL('/console/', this.config.PUBLIC_URL).href;
     await this.mailer.sendMail(

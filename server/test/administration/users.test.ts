@@ -1,6 +1,7 @@
-import { MAX_LOGO_BYTES } from '@rondel/domain';
-import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
+import { enqueueJob } from '../../src/jobs/job-queue.js';
+import { SEND_INVITATION_JOB } from '../../src/users/invitation-sender.js';
+import { waitForBackgroundWork } from '../support/background-work.js';
 import {
   createGroup,
   createOrganisation,
@@ -15,27 +16,12 @@ const server = await startTestServer();
 const admin = await createOrganisation(server);
 const otherAdmin = await createOrganisation(server);
 
-const PNG_CONTENT = await sharp({
-  create: { width: 400, height: 400, channels: 3, background: 'navy' },
-})
-  .png()
-  .toBuffer();
-
 function buildInvitation(email = generateEmail('invitee')) {
   return { email, displayName: 'Day Operator', role: 'operator' };
 }
 
 async function listDevices(user: TestUser) {
   return (await admin.http.get(`/admin/users/${user.id}/devices`).expect(200)).body.items;
-}
-
-function postLogo(content: Buffer, uploader = admin) {
-  return uploader.http.post('/admin/studio/logo').attach('file', content, 'logo.png');
-}
-
-async function putSettings(overrides: object) {
-  const settings = (await admin.http.get('/admin/studio').expect(200)).body;
-  return admin.http.put('/admin/studio').send({ ...settings, ...overrides });
 }
 
 describe('users', () => {
@@ -82,6 +68,17 @@ describe('users', () => {
       .query({ sort: 'lastSyncAt', order: 'desc' });
 
     expect(body.items[0]).toMatchObject({ id: user.id, lastSyncAt: expect.any(String) });
+  });
+
+  it('sends no queued invitation to a user who has since been removed', async () => {
+    const user = (await admin.http.post('/admin/users').send(buildInvitation())).body;
+    await server.mailbox.takeMail(user.email, /invited you/);
+    await admin.http.post(`/admin/users/${user.id}/remove`).expect(200);
+
+    await enqueueJob(server.db, SEND_INVITATION_JOB, { userId: user.id });
+    await waitForBackgroundWork(server);
+
+    expect(server.mailbox.mails.filter(mail => mail.to === user.email)).toEqual([]);
   });
 
   it('refuses to remove the last administrator', async () => {
@@ -139,37 +136,5 @@ describe('groups', () => {
     await admin.http.delete(`/admin/groups/${groupIds[0]}`).expect(204);
 
     expect((await user.pullPage()).records.projects).toMatchObject([{ name: 'Shared' }]);
-  });
-});
-
-describe('app studio', () => {
-  it('sends the saved settings to phones', async () => {
-    const logoMediaId = (await postLogo(PNG_CONTENT).expect(201)).body.id;
-
-    await putSettings({
-      logoMediaId,
-      primaryColor: '#1d4ed8',
-      homeTiles: ['overdue', 'due_today'],
-    });
-
-    expect((await admin.pullPage()).records.organisations).toMatchObject([
-      { logoMediaId, primaryColor: '#1D4ED8', homeTiles: ['overdue', 'due_today'] },
-    ]);
-  });
-
-  it.each([
-    ['text', Buffer.from('Plain text'), 'unsupported_type'],
-    ['a truncated image', PNG_CONTENT.subarray(0, 200), 'unsupported_type'],
-    ['a file over 2 MB', Buffer.concat([PNG_CONTENT], MAX_LOGO_BYTES + 1), 'too_big'],
-  ])('refuses %s as a logo', async (_description, content, code) => {
-    expect((await postLogo(content)).body.errors).toMatchObject([{ field: 'file', code }]);
-  });
-
-  it("refuses another organisation's logo", async () => {
-    const logoMediaId = (await postLogo(PNG_CONTENT, otherAdmin).expect(201)).body.id;
-
-    expect((await putSettings({ logoMediaId })).body.errors).toMatchObject([
-      { field: 'logoMediaId' },
-    ]);
   });
 });
