@@ -9,6 +9,7 @@ import { templates } from '../database/schema/templates.js';
 import { notifyPublication } from '../documents/publication-notifications.js';
 import { buildFieldError } from '../http/api-error.js';
 import { readRecord } from '../records/record-reader.js';
+import { resetOccurrences } from '../schedules/reset-occurrences.js';
 import { listNameChanges } from '../streams/name-changes.js';
 import type { Stream } from '../streams/stream.js';
 import type { LockProject } from '../streams/stream-writer.js';
@@ -18,13 +19,7 @@ import type { ProjectInput } from './projects.schemas.js';
 
 // Both writes change membership, so they run inside `StreamWriter.writeOrganisation`.
 
-function getValidatedColumns({
-  name,
-  site,
-  startDate,
-  endDate,
-  timeZone,
-}: ProjectInput): Omit<ProjectInput, 'groupIds' | 'templateIds'> {
+function assertValidDates({ startDate, endDate }: ProjectInput): void {
   if (endDate !== null && endDate < startDate) {
     throw buildFieldError(
       'endDate',
@@ -32,6 +27,10 @@ function getValidatedColumns({
       `endDate=${endDate} is before startDate=${startDate}`,
     );
   }
+}
+
+function pickColumns(input: ProjectInput): Omit<ProjectInput, 'groupIds' | 'templateIds'> {
+  const { name, site, startDate, endDate, timeZone } = input;
   return { name, site, startDate, endDate, timeZone };
 }
 
@@ -96,8 +95,9 @@ export async function insertProject(
   actor: Actor,
   input: ProjectInput,
 ): Promise<Project> {
+  assertValidDates(input);
   const id = randomUUID();
-  await db.insert(projects).values({ id, orgId, ...getValidatedColumns(input) });
+  await db.insert(projects).values({ id, orgId, ...pickColumns(input) });
   await db.insert(streams).values({ id, orgId });
   const projectStream = await lockProject(id);
   await replaceGroupsAndTemplates(projectStream, input);
@@ -116,11 +116,15 @@ export async function updateProject(
   actor: Actor,
   input: ProjectInput,
 ): Promise<Project> {
+  assertValidDates(input);
   const { db, id } = projectStream;
   const previous = await readRecord(db, 'projects', id);
-  await db.update(projects).set(getValidatedColumns(input)).where(eq(projects.id, id));
+  await db.update(projects).set(pickColumns(input)).where(eq(projects.id, id));
   await replaceGroupsAndTemplates(projectStream, input);
   await notifyAddedTemplates(projectStream, actor, previous, input);
+  if (input.timeZone !== previous.timeZone) {
+    await resetOccurrences(projectStream);
+  }
   const changes = [
     ...listPropertyChanges(previous, input, ['name', 'site', 'startDate', 'endDate', 'timeZone']),
     ...(await listNameChanges(db, 'groups', groups, previous.groupIds, input.groupIds)),

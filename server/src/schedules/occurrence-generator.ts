@@ -19,7 +19,7 @@ import { deriveId } from '../records/derive-id.js';
 import { readRecord, readRecords } from '../records/record-reader.js';
 import type { Stream } from '../streams/stream.js';
 import { StreamWriter } from '../streams/stream-writer.js';
-import { getLocalDate, listDueTimes } from './recurrence.js';
+import { isWithinProjectDates, listDueTimes } from './recurrence.js';
 import { isProjectSchedule, readSchedules, type ScheduleRow } from './schedule-queries.js';
 
 /** How long before its due time a draft is created, so that phones have it before going offline. */
@@ -29,15 +29,7 @@ const upsertOccurrences = defineBulkInsert(scheduleOccurrences, {
   target: [scheduleOccurrences.scheduleId, scheduleOccurrences.dueAt],
 });
 
-export function isWithinProjectDates(
-  dueAt: Instant,
-  { startDate, endDate, timeZone }: Project,
-): boolean {
-  const date = getLocalDate(dueAt, timeZone);
-  return date >= startDate && (endDate === null || date <= endDate);
-}
-
-function createsDraft(schedule: ScheduleRow, project: Project, dueAt: Instant): boolean {
+function shouldCreateDraft(schedule: ScheduleRow, project: Project, dueAt: Instant): boolean {
   return schedule.state === 'active' && isWithinProjectDates(dueAt, project);
 }
 
@@ -48,7 +40,7 @@ function createsDraft(schedule: ScheduleRow, project: Project, dueAt: Instant): 
 function listPendingDueTimes(schedule: ScheduleRow, project: Project, now: Instant): Instant[] {
   const until = addMilliseconds(now, LEAD_TIME_MS);
   return listDueTimes(schedule.recurrence, project.timeZone, schedule.generatedUntil, until).filter(
-    dueAt => dueAt <= now || createsDraft(schedule, project, dueAt),
+    dueAt => dueAt <= now || shouldCreateDraft(schedule, project, dueAt),
   );
 }
 
@@ -105,7 +97,7 @@ export class OccurrenceGenerator implements OnModuleInit {
     }
     const project = await readRecord(db, 'projects', stream.id);
     const dueTimes = listPendingDueTimes(schedule, project, now);
-    const draftDueTimes = dueTimes.filter(dueAt => createsDraft(schedule, project, dueAt));
+    const draftDueTimes = dueTimes.filter(dueAt => shouldCreateDraft(schedule, project, dueAt));
     if (draftDueTimes.length > 0) {
       await this.createDrafts(stream, schedule, draftDueTimes);
     }

@@ -1,11 +1,19 @@
-import { addDays, type CalendarDate, type Instant } from '@rondel/domain';
+import { addDays, type CalendarDate, type Instant, type Project } from '@rondel/domain';
 import { DateTime } from 'luxon';
 import type { Recurrence } from './schedules.schemas.js';
 
 const DATE_FORMAT = 'yyyy-MM-dd';
 
-export function getLocalDate(instant: Instant, timeZone: string): CalendarDate {
+function getLocalDate(instant: Instant, timeZone: string): CalendarDate {
   return DateTime.fromISO(instant, { zone: timeZone }).toFormat(DATE_FORMAT);
+}
+
+export function isWithinProjectDates(
+  dueAt: Instant,
+  { startDate, endDate, timeZone }: Project,
+): boolean {
+  const date = getLocalDate(dueAt, timeZone);
+  return date >= startDate && (endDate === null || date <= endDate);
 }
 
 export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {

@@ -1,29 +1,26 @@
 import { Injectable } from '@nestjs/common';
-import {
-  addMilliseconds,
-  type AuditKind,
-  getLaterInstant,
-  type Instant,
-  listPropertyChanges,
-  type Project,
-  type ValueChange,
-} from '@rondel/domain';
-import { and, eq, exists, gt, isNull } from 'drizzle-orm';
+import { addMilliseconds, getLaterInstant, type Instant, type Project } from '@rondel/domain';
+import { eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import type { TenantActor } from '../auth/access.js';
 import { Database } from '../database/database.js';
 import { requireRow } from '../database/queries.js';
-import { scheduleOccurrences, schedules } from '../database/schema/schedules.js';
-import { submissions } from '../database/schema/submissions.js';
+import { schedules } from '../database/schema/schedules.js';
 import type { ProjectRecordParams } from '../http/primitives.js';
 import { resolveAssignment } from '../projects/form-assignment.js';
 import { readProject } from '../projects/project-queries.js';
 import type { Stream } from '../streams/stream.js';
 import { StreamWriter } from '../streams/stream-writer.js';
-import { isWithinProjectDates, OccurrenceGenerator } from './occurrence-generator.js';
-import { findNextDueTime, resolveLocalTime } from './recurrence.js';
+import { OccurrenceGenerator } from './occurrence-generator.js';
+import { findNextDueTime, isWithinProjectDates, resolveLocalTime } from './recurrence.js';
+import { resetOccurrences } from './reset-occurrences.js';
+import {
+  appendScheduleEvent,
+  listScheduleChanges,
+  serializeRecurrence,
+} from './schedule-events.js';
 import { isProjectSchedule, readSchedules, type ScheduleRow } from './schedule-queries.js';
-import { recurrenceSchema, type Schedule, type ScheduleInput } from './schedules.schemas.js';
+import type { Schedule, ScheduleInput } from './schedules.schemas.js';
 
 async function readSchedule(stream: Stream, scheduleId: string): Promise<ScheduleRow> {
   return requireRow(await readSchedules(stream.db, isProjectSchedule(stream, scheduleId)));
@@ -45,59 +42,6 @@ function buildSchedule(row: ScheduleRow, project: Project, now: Instant): Schedu
   return isWithinProjectDates(nextDueAt, project)
     ? { ...row, nextDueAt }
     : { ...row, state: 'ended', nextDueAt: null };
-}
-
-/** Parsing restores the schema's key order, which `jsonb` does not keep. */
-function serializeRecurrence({ recurrence }: ScheduleInput): string {
-  return JSON.stringify(recurrenceSchema.parse(recurrence));
-}
-
-function listScheduleChanges(previous: ScheduleInput, next: ScheduleInput): ValueChange[] {
-  const getState = ({ isPaused }: ScheduleInput): string => (isPaused ? 'paused' : 'active');
-  return listPropertyChanges(
-    { ...previous, recurrence: serializeRecurrence(previous), state: getState(previous) },
-    { ...next, recurrence: serializeRecurrence(next), state: getState(next) },
-    ['templateId', 'assigneeId', 'equipmentId', 'recurrence', 'state'],
-  );
-}
-
-function appendScheduleEvent(
-  stream: Stream,
-  actor: TenantActor,
-  { id, templateName }: ScheduleRow,
-  kind: AuditKind,
-  changes: ValueChange[] = [],
-): void {
-  stream.appendAdministrativeEvent(actor, {
-    entityType: 'schedule',
-    entityId: id,
-    entityName: templateName,
-    kind,
-    changes,
-  });
-}
-
-/**
- * Stops counting the unsigned forms that are not due yet, so that a corrected or stopped schedule
- * leaves no missed form. The drafts stay, because an offline phone may hold answers for them.
- */
-async function deleteFutureOccurrences(
-  { db, receivedAt }: Stream,
-  scheduleId: string,
-): Promise<void> {
-  const unsignedForm = db
-    .select({ id: submissions.id })
-    .from(submissions)
-    .where(and(eq(submissions.id, scheduleOccurrences.submissionId), isNull(submissions.signedAt)));
-  await db
-    .delete(scheduleOccurrences)
-    .where(
-      and(
-        eq(scheduleOccurrences.scheduleId, scheduleId),
-        gt(scheduleOccurrences.dueAt, receivedAt),
-        exists(unsignedForm),
-      ),
-    );
 }
 
 @Injectable()
@@ -146,10 +90,7 @@ export class SchedulesService {
       }
       if (changes.length > 0) {
         await this.closeOccurrences(stream, id);
-        await stream.db
-          .update(schedules)
-          .set({ ...input, generatedUntil: stream.receivedAt })
-          .where(eq(schedules.id, id));
+        await stream.db.update(schedules).set(input).where(eq(schedules.id, id));
         appendScheduleEvent(stream, actor, previous, 'updated', changes);
       }
       return this.startSchedule(stream, await readSchedule(stream, id));
@@ -178,9 +119,9 @@ export class SchedulesService {
     );
   }
 
-  /** Ends the current settings: catches up on what the job has not handled, then drops the future. */
+  /** Creates the drafts that are pending under the current settings, then resets the future occurrences. */
   private async closeOccurrences(stream: Stream, scheduleId: string): Promise<void> {
     await this.generator.generateOccurrences(stream, scheduleId, stream.receivedAt);
-    await deleteFutureOccurrences(stream, scheduleId);
+    await resetOccurrences(stream, eq(schedules.id, scheduleId));
   }
 }

@@ -22,7 +22,7 @@ const STARTED_PROJECT = { startDate: '2020-01-01' };
 
 const runJob = (now: string) => server.app.get(OccurrenceGenerator).generateAllOccurrences(now);
 
-function buildDaily(time: string): Recurrence {
+function buildDailyRecurrence(time: string): Recurrence {
   return { frequency: 'daily', weekdays: [1, 2, 3, 4, 5, 6, 7], times: [time] };
 }
 
@@ -35,7 +35,7 @@ async function createSchedule(
     templateId,
     assigneeId: null,
     equipmentId: null,
-    recurrence: buildDaily('08:00'),
+    recurrence: buildDailyRecurrence('08:00'),
     isPaused: false,
     ...overrides,
   };
@@ -71,15 +71,15 @@ async function createSchedule(
         .from(submissions)
         .where(eq(submissions.projectId, project.id))
         .orderBy(submissions.dueAt),
-    countOccurrences: () =>
-      server.db.$count(scheduleOccurrences, eq(scheduleOccurrences.scheduleId, id)),
+    listOccurrences: () =>
+      server.db.select().from(scheduleOccurrences).where(eq(scheduleOccurrences.scheduleId, id)),
   };
 }
 
-function removeEndDate(project: Project) {
+function updateProject(project: Project, update: Partial<ProjectInput>) {
   return admin.http
     .put(`/admin/projects/${project.id}`)
-    .send({ ...project, endDate: null })
+    .send({ ...project, ...update })
     .expect(200);
 }
 
@@ -134,7 +134,7 @@ describe('the occurrence job', () => {
     const { project, listForms } = await createSchedule({}, { endDate: '2099-06-01' });
     await runJob('2099-06-01T12:00:00.000Z');
 
-    await removeEndDate(project);
+    await updateProject(project, { endDate: null });
     await runJob('2099-06-01T12:01:00.000Z');
 
     expect((await listForms()).at(-1)?.dueAt).toBe('2099-06-02T08:00:00.000Z');
@@ -144,7 +144,7 @@ describe('the occurrence job', () => {
     const { project, listForms } = await createSchedule({}, { endDate: '2099-06-01' });
     await runJob('2099-06-04T12:00:00.000Z');
 
-    await removeEndDate(project);
+    await updateProject(project, { endDate: null });
     await runJob('2099-06-04T12:01:00.000Z');
 
     expect((await listForms()).map(form => form.dueAt)).toEqual([
@@ -201,7 +201,7 @@ describe('/admin/projects/:projectId/schedules', () => {
   });
 
   it('counts the same draft again when a schedule is paused and resumed', async () => {
-    const { updateSchedule, listForms, countOccurrences } = await createSchedule(
+    const { updateSchedule, listForms, listOccurrences } = await createSchedule(
       {},
       STARTED_PROJECT,
     );
@@ -210,15 +210,24 @@ describe('/admin/projects/:projectId/schedules', () => {
     await updateSchedule({ isPaused: false });
 
     expect(await listForms()).toHaveLength(1);
-    expect(await countOccurrences()).toBe(1);
+    expect(await listOccurrences()).toHaveLength(1);
   });
 
   it('stops counting the pending draft of a corrected time', async () => {
-    const { updateSchedule, countOccurrences } = await createSchedule({}, STARTED_PROJECT);
+    const { updateSchedule, listOccurrences } = await createSchedule({}, STARTED_PROJECT);
 
-    await updateSchedule({ recurrence: buildDaily('09:00') });
+    await updateSchedule({ recurrence: buildDailyRecurrence('09:00') });
 
-    expect(await countOccurrences()).toBe(1);
+    expect(await listOccurrences()).toHaveLength(1);
+  });
+
+  it("counts only the draft in the project's new time zone", async () => {
+    const { project, listOccurrences } = await createSchedule({}, STARTED_PROJECT);
+
+    await updateProject(project, { timeZone: 'Asia/Tokyo' });
+    await runJob(new Date().toISOString());
+
+    expect(await listOccurrences()).toMatchObject([{ dueAt: expect.stringContaining('T23:00') }]);
   });
 
   it('keeps the pending draft of a deleted schedule', async () => {
