@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { type Actor, type ExecutionStep, selectAssignee } from '@rondel/domain';
-import { and, count, eq, isNull } from 'drizzle-orm';
+import { and, count, eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import type { TenantActor } from '../auth/access.js';
 import { ChangeService } from '../changes/change.service.js';
@@ -8,6 +8,7 @@ import { readProjectContext } from '../changes/snapshot-reader.js';
 import { submissions } from '../database/schema/submissions.js';
 import { insertExecutionStep } from '../execution-steps/execution-step-writes.js';
 import { buildFormCreation } from '../projects/form-assignment.js';
+import { isTopLevelDraft } from '../projects/open-work-queries.js';
 import { updateProject } from '../projects/project-writes.js';
 import { readRecord } from '../records/record-reader.js';
 import { addCalendarDays, resolveLocalTime } from '../schedules/recurrence.js';
@@ -20,13 +21,7 @@ async function countDraftsByAssignee({ db, id: projectId }: Stream): Promise<Map
   const rows = await db
     .select({ assigneeId: submissions.assigneeId, draftCount: count() })
     .from(submissions)
-    .where(
-      and(
-        eq(submissions.projectId, projectId),
-        eq(submissions.status, 'draft'),
-        isNull(submissions.parentSubmissionId),
-      ),
-    )
+    .where(and(eq(submissions.projectId, projectId), isTopLevelDraft))
     .groupBy(submissions.assigneeId);
   return new Map(
     rows.flatMap(({ assigneeId, draftCount }) => (assigneeId ? [[assigneeId, draftCount]] : [])),

@@ -110,11 +110,11 @@ export async function importEquipment(
   rows: EquipmentRow[],
 ): Promise<EquipmentImportResult> {
   assertDistinctTags(rows);
-  const existing = await stream.db
+  const existingItems = await stream.db
     .select(recordColumns.equipment)
     .from(equipment)
     .where(eq(equipment.projectId, stream.id));
-  const existingByTag = new Map(existing.map(item => [item.tag.toLowerCase(), item]));
+  const existingByTag = new Map(existingItems.map(item => [item.tag.toLowerCase(), item]));
   const writes = rows.map(row => {
     const previous = existingByTag.get(row.tag.toLowerCase());
     const next = previous

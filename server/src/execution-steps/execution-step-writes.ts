@@ -16,7 +16,7 @@ import type { ExecutionStepInput } from './execution-steps.schemas.js';
 
 // Every function here takes the project's stream.
 
-function isStep(stream: Stream, stepId: string): SQL | undefined {
+function isProjectStep(stream: Stream, stepId: string): SQL | undefined {
   return and(eq(executionSteps.id, stepId), eq(executionSteps.projectId, stream.id));
 }
 
@@ -114,7 +114,7 @@ export async function updateExecutionStep(
 ): Promise<ExecutionStep> {
   const step = { ...input, id: stepId, projectId: stream.id };
   const previous = requireRow(
-    await stream.db.select().from(executionSteps).where(isStep(stream, stepId)),
+    await stream.db.select().from(executionSteps).where(isProjectStep(stream, stepId)),
   );
   const changes = listPropertyChanges(previous, step, [
     'title',
@@ -125,7 +125,7 @@ export async function updateExecutionStep(
   ]);
   if (changes.length > 0) {
     await assertValidStep(stream, input);
-    await stream.db.update(executionSteps).set(input).where(isStep(stream, stepId));
+    await stream.db.update(executionSteps).set(input).where(isProjectStep(stream, stepId));
     await publishLinkedForm(stream, step.linkedSubmissionId);
     publishStep(stream, actor, step, 'updated', changes);
   }
@@ -138,7 +138,7 @@ export async function deleteExecutionStep(
   stepId: string,
 ): Promise<void> {
   const step = requireRow(
-    await stream.db.delete(executionSteps).where(isStep(stream, stepId)).returning(),
+    await stream.db.delete(executionSteps).where(isProjectStep(stream, stepId)).returning(),
   );
   publishStep(stream, actor, step, 'deleted');
 }

@@ -102,7 +102,7 @@ export class JobQueue implements BeforeApplicationShutdown {
     }
   }
 
-  /** Replaces a stopped worker: one stops itself when it cannot store a job's result. */
+  /** Also replaces a stopped worker, because a worker stops when it cannot store a job's result. */
   private async maintainWorker(): Promise<void> {
     this.worker ??= await this.createWorker();
     await recordHeartbeat(this.database.db, this.worker.id);

@@ -9,6 +9,11 @@ import { templateVersions } from '../database/schema/templates.js';
 import { buildOrder, containsText, getPageOffset, type Page } from '../http/pagination.js';
 import type { OpenWorkItem, OpenWorkQuery } from './open-work.schemas.js';
 
+export const isTopLevelDraft = and(
+  eq(submissions.status, 'draft'),
+  isNull(submissions.parentSubmissionId),
+);
+
 const draftColumns = {
   id: submissions.id,
   type: sql<OpenWorkItem['type']>`'submission'`.as('type'),
@@ -37,14 +42,7 @@ function selectOpenWork(db: Executor, orgId: string, projectId: string): OpenWor
     .select(draftColumns)
     .from(submissions)
     .innerJoin(templateVersions, isFormTemplate)
-    .where(
-      and(
-        eq(submissions.orgId, orgId),
-        eq(submissions.projectId, projectId),
-        eq(submissions.status, 'draft'),
-        isNull(submissions.parentSubmissionId),
-      ),
-    )
+    .where(and(eq(submissions.orgId, orgId), eq(submissions.projectId, projectId), isTopLevelDraft))
     .unionAll(openActions)
     .as('work');
 }

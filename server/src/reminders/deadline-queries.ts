@@ -14,6 +14,7 @@ import { projectMembers } from '../database/schema/projects.js';
 import { sentReminders } from '../database/schema/reminders.js';
 import { submissions } from '../database/schema/submissions.js';
 import { templateVersions } from '../database/schema/templates.js';
+import { isTopLevelDraft } from '../projects/open-work-queries.js';
 
 type WorkTable = typeof actions | typeof submissions;
 
@@ -65,13 +66,7 @@ export async function listUnremindedDeadlines(
     .from(submissions)
     .innerJoin(projectMembers, isAssigneeMembership(submissions))
     .innerJoin(templateVersions, isFormTemplate)
-    .where(
-      and(
-        eq(submissions.status, 'draft'),
-        isNull(submissions.parentSubmissionId),
-        needsReminder(submissions, now, projectId),
-      ),
-    );
+    .where(and(isTopLevelDraft, needsReminder(submissions, now, projectId)));
 
   return [
     ...openActions.map(action => ({ ...action, target: buildActionTarget(action) })),

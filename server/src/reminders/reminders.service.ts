@@ -70,7 +70,7 @@ export class RemindersService implements OnModuleInit {
           sendProjectReminders(stream, now),
         );
       } catch (error) {
-        // One project's failure must not hold back the others. The next run tries it again.
+        // One project's failure must not block the others. The next run retries it.
         this.logger.error(
           `Sending reminders failed: projectId=${projectId}, cause=${formatErrorForLog(error)}`,
         );
