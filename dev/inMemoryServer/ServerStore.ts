@@ -40,7 +40,7 @@ export interface Tables {
   membershipTimes: Map<string, Instant>;
 }
 
-export type ProjectAccess = 'member' | 'upload_only' | 'denied' | 'not_found';
+type ProjectAccess = 'member' | 'upload_only' | 'denied' | 'not_found';
 
 export function copyTables(tables?: Tables): Tables {
   return {

@@ -8,7 +8,7 @@ const ORGANISATION_STREAM = 'organisation';
 /** The last delivered version of each stream. */
 type Positions = Record<string, number>;
 
-function getStream({ collection, record }: FeedEntry): string {
+function getStreamKey({ collection, record }: FeedEntry): string {
   if (collection === 'projects') {
     return record.id;
   }
@@ -17,7 +17,7 @@ function getStream({ collection, record }: FeedEntry): string {
 }
 
 /** Records come first and audit events last. */
-function listStreams(store: ServerStore, user: User): string[] {
+function listStreamKeys(store: ServerStore, user: User): string[] {
   const projectIds = store.listProjectIds(user);
   return [ORGANISATION_STREAM, ...projectIds, ...projectIds.map(id => `audit:${id}`)];
 }
@@ -29,10 +29,10 @@ function isVisible({ collection, record }: FeedEntry, user: User): boolean {
 
 function listUndeliveredEntries(store: ServerStore, user: User, positions: Positions): FeedEntry[] {
   const entries = [...store.tables.entries.values()].filter(entry => isVisible(entry, user));
-  const streams = store.isPlanLapsed() ? [ORGANISATION_STREAM] : listStreams(store, user);
+  const streams = store.isPlanLapsed() ? [ORGANISATION_STREAM] : listStreamKeys(store, user);
   return streams.flatMap(stream =>
     entries.filter(
-      entry => entry.version > (positions[stream] ?? 0) && getStream(entry) === stream,
+      entry => entry.version > (positions[stream] ?? 0) && getStreamKey(entry) === stream,
     ),
   );
 }
@@ -54,8 +54,8 @@ function readCursor(store: ServerStore, user: User, cursor: string | null): Posi
 /** A stream that the user has left is dropped, so joining again starts at zero. */
 function saveCursor(store: ServerStore, user: User, start: Positions, page: FeedEntry[]): string {
   const positions = Object.fromEntries([
-    ...listStreams(store, user).map(stream => [stream, start[stream] ?? 0]),
-    ...page.map(entry => [getStream(entry), entry.version]),
+    ...listStreamKeys(store, user).map(stream => [stream, start[stream] ?? 0]),
+    ...page.map(entry => [getStreamKey(entry), entry.version]),
   ]);
   const cursor = generateId();
   store.tables.cursors.set(`${user.id}:${cursor}`, positions);
@@ -93,7 +93,7 @@ export function hasChanges(store: ServerStore, userId: string, since: string | n
   const user = store.getRecord('users', userId);
   const positions = readCursor(store, user, since) ?? {};
   return (
-    Object.keys(positions).length !== listStreams(store, user).length ||
+    Object.keys(positions).length !== listStreamKeys(store, user).length ||
     listUndeliveredEntries(store, user, positions).length > 0
   );
 }

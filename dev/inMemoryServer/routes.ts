@@ -16,9 +16,9 @@ interface RouteContext {
 
 function waitForChanges({ store, auth }: RouteContext, request: Request): Promise<Reply> {
   const { id: userId } = auth.authenticateUser(request.accessToken);
-  const isBehind = (): boolean => hasChanges(store, userId, request.query.get('since'));
+  const hasUnpulledChanges = (): boolean => hasChanges(store, userId, request.query.get('since'));
   return new Promise(resolve => {
-    const unsubscribe = store.writes.subscribe(() => isBehind() && sendReply());
+    const unsubscribe = store.writes.subscribe(() => hasUnpulledChanges() && sendReply());
     const timer = setTimeout(sendReply, WAIT_TIMEOUT_MS);
     request.signal?.addEventListener?.('abort', sendReply);
 
@@ -26,10 +26,10 @@ function waitForChanges({ store, auth }: RouteContext, request: Request): Promis
       unsubscribe();
       clearTimeout(timer);
       request.signal?.removeEventListener?.('abort', sendReply);
-      resolve({ body: { hasChanges: isBehind() } });
+      resolve({ body: { hasChanges: hasUnpulledChanges() } });
     }
 
-    if (isBehind()) {
+    if (hasUnpulledChanges()) {
       sendReply();
     }
   });

@@ -14,7 +14,7 @@ Sign in as ${Object.values(TEST_LOGINS)
   .join(', ')}.
 `;
 
-async function seedOnce(): Promise<void> {
+async function seedEmptyDatabase(): Promise<void> {
   const rows = await queryDatabase(
     DEVELOPMENT_DATABASE_URL,
     'select 1 from users where email = $1',
@@ -31,4 +31,4 @@ async function seedOnce(): Promise<void> {
   console.log(SUMMARY);
 }
 
-void seedOnce();
+void seedEmptyDatabase();

@@ -13,7 +13,7 @@ import { getFormCards, searchForms } from '../support/projectScreens';
 import type { TestOrganisation } from '../support/TestOrganisation';
 
 /** Signs a "Pump inspection" that nests a signed "Valve check", and returns the team's operator. */
-async function createHistory(organisation: TestOrganisation) {
+async function createSignedNestedForm(organisation: TestOrganisation) {
   const valveTemplateId = await organisation.admin.publishTemplate(
     buildTemplateContent({ name: 'Valve check', isNestedOnly: true }),
   );
@@ -41,7 +41,7 @@ test('searching "valve" offline finds the nested form, with a notice', async ({
   organisation,
   openPhone,
 }) => {
-  const phone = await openPhone(await createHistory(organisation));
+  const phone = await openPhone(await createSignedNestedForm(organisation));
   await phone.setSwitch('Offline', true);
   await phone.openTab('Search');
 

@@ -2,6 +2,8 @@ import { buildAnswerInput, buildCreateInput, buildSignedFormInputs } from '@rond
 import type { GetTestServer } from '../support/testServers';
 import { buildChanges, createProjectTeam } from './createProjectTeam';
 
+const LOCKED_FORM_REPLY = { status: 409, data: { results: [{ code: 'submission_locked' }] } };
+
 export function describePushContract(getServer: GetTestServer) {
   describe('POST /sync/push', () => {
     it('returns the merged record', async () => {
@@ -31,15 +33,23 @@ export function describePushContract(getServer: GetTestServer) {
       ]);
     });
 
-    it('answers 409 for an edit to a signed form, and the same for its retry', async () => {
+    async function pushEditToSignedForm() {
       const { operator, form } = await createProjectTeam(getServer);
       await operator.pushChanges(buildChanges(...buildSignedFormInputs(form, { seal: 'yes' })));
       const changes = buildChanges(buildAnswerInput(form, { seal: 'no' }));
+      return { operator, changes, reply: await operator.pushChanges(changes) };
+    }
 
-      const replies = [await operator.pushChanges(changes), await operator.pushChanges(changes)];
+    it('answers 409 for an edit to a signed form', async () => {
+      const { reply } = await pushEditToSignedForm();
 
-      const refusal = { status: 409, data: { results: [{ code: 'submission_locked' }] } };
-      expect(replies).toMatchObject([refusal, refusal]);
+      expect(reply).toMatchObject(LOCKED_FORM_REPLY);
+    });
+
+    it('repeats the rejection for a retried change', async () => {
+      const { operator, changes } = await pushEditToSignedForm();
+
+      expect(await operator.pushChanges(changes)).toMatchObject(LOCKED_FORM_REPLY);
     });
 
     it('answers 200 when a change applies after a rejected one', async () => {

@@ -14,16 +14,16 @@ import { waitUntil } from './support/waitUntil';
 export function describeDatabaseFaults(createScenario: CreateScenario) {
   describe('when PostgreSQL crashes', () => {
     it('the health check answers 503', async () => {
-      const { postgres, first } = await createScenario();
+      const { postgres, firstInstance } = await createScenario();
 
       await postgres.crash();
 
-      await expect(axios.get(`${first.url}/health`)).rejects.toMatchObject({ status: 503 });
+      await expect(axios.get(`${firstInstance.url}/health`)).rejects.toMatchObject({ status: 503 });
     });
 
     it('an acknowledged push is kept', async () => {
       const scenario = await createScenario();
-      const phone = await scenario.openPhone(scenario.first);
+      const phone = await scenario.openPhone(scenario.firstInstance);
       await scenario.signFailingForm(phone);
       await phone.syncNow();
 
@@ -35,7 +35,7 @@ export function describeDatabaseFaults(createScenario: CreateScenario) {
 
     it('the push in progress is applied once after the restart', async () => {
       const scenario = await createScenario();
-      const phone = await scenario.openPhone(scenario.first);
+      const phone = await scenario.openPhone(scenario.firstInstance);
       await scenario.signFailingForm(phone);
       const lock = await blockPushes(scenario);
       const sync = phone.syncNow();
@@ -51,9 +51,9 @@ export function describeDatabaseFaults(createScenario: CreateScenario) {
 
     it('live updates between instances resume', async () => {
       const scenario = await createScenario();
-      const { first, second, postgres } = scenario;
-      const author = await signInOperator(scenario, first);
-      const colleague = await signInOperator(scenario, second);
+      const { firstInstance, secondInstance, postgres } = scenario;
+      const author = await signInOperator(scenario, firstInstance);
+      const colleague = await signInOperator(scenario, secondInstance);
       await postgres.crash();
       await postgres.start();
       // Reconnecting ends every long poll, which would hide a missing notification.
@@ -72,7 +72,7 @@ export function describeDatabaseFaults(createScenario: CreateScenario) {
 
     it('a job that fails during the outage is retried, and both instances keep running', async () => {
       const scenario = await createScenario();
-      const { first, second, mailServer, postgres } = scenario;
+      const { firstInstance, secondInstance, mailServer, postgres } = scenario;
       const stalledServer = await stallMailServer(scenario);
       const { email } = await scenario.inviteOperator();
       await stalledServer.waitForConnection();
@@ -82,7 +82,7 @@ export function describeDatabaseFaults(createScenario: CreateScenario) {
       await mailServer.start();
       await postgres.start();
 
-      expect([first.isRunning, second.isRunning]).toEqual([true, true]);
+      expect([firstInstance.isRunning, secondInstance.isRunning]).toEqual([true, true]);
       await expireHeartbeats(scenario);
       expect(await waitForMail(scenario, email)).toHaveLength(1);
     });
@@ -91,9 +91,9 @@ export function describeDatabaseFaults(createScenario: CreateScenario) {
   describe('when an older backup is restored', () => {
     it('phones send back the signed form and the work on its action', async () => {
       const scenario = await createScenario();
-      const { first, second, postgres, project } = scenario;
-      const phone = await scenario.openPhone(first);
-      const colleague = await scenario.openPhone(second);
+      const { firstInstance, secondInstance, postgres, project } = scenario;
+      const phone = await scenario.openPhone(firstInstance);
+      const colleague = await scenario.openPhone(secondInstance);
       await postgres.createBackup();
       const { form } = await scenario.signFailingForm(phone);
       await syncInOrder(phone, colleague);
@@ -102,7 +102,7 @@ export function describeDatabaseFaults(createScenario: CreateScenario) {
       await assignee.setActionStatus(action.id, 'in_progress');
       await assignee.syncNow();
 
-      await Promise.all([first.stop('SIGTERM'), second.stop('SIGTERM')]);
+      await Promise.all([firstInstance.stop('SIGTERM'), secondInstance.stop('SIGTERM')]);
       await postgres.restoreBackup();
       await scenario.startStoppedServices();
       await syncInOrder(colleague, phone, colleague, phone);

@@ -19,20 +19,20 @@ const MAX_SHUTDOWN_MS = 15_000;
 export function describeInstanceFaults(createScenario: CreateScenario) {
   describe('two instances', () => {
     it('share one rate limit', async () => {
-      const { first, second } = await createScenario();
+      const { firstInstance, secondInstance } = await createScenario();
       for (let index = 0; index < 10; index += 1) {
-        await requestSignInCode(first, 'limited@plant.test');
+        await requestSignInCode(firstInstance, 'limited@plant.test');
       }
 
-      expect(await requestSignInCode(second, 'limited@plant.test')).toBe(429);
+      expect(await requestSignInCode(secondInstance, 'limited@plant.test')).toBe(429);
     });
 
     it('share the media in the object store', async () => {
       const scenario = await createScenario();
-      const phone = await scenario.openPhone(scenario.first);
+      const phone = await scenario.openPhone(scenario.firstInstance);
       const { photo } = await scenario.signFailingForm(phone);
       await phone.syncNow();
-      const { client } = await signInOperator(scenario, scenario.second);
+      const { client } = await signInOperator(scenario, scenario.secondInstance);
 
       const { status } = await downloadMedia({ client, path: { id: photo.mediaId } });
 
@@ -43,13 +43,13 @@ export function describeInstanceFaults(createScenario: CreateScenario) {
   describe('when an instance is killed', () => {
     it('a push that it had not committed is applied once by the other instance', async () => {
       const scenario = await createScenario();
-      const phone = await scenario.openPhone(scenario.first);
+      const phone = await scenario.openPhone(scenario.firstInstance);
       await scenario.signFailingForm(phone);
       const lock = await blockPushes(scenario);
       const sync = phone.syncNow();
       await lock.waitForBlockedQuery();
 
-      await scenario.first.stop('SIGKILL');
+      await scenario.firstInstance.stop('SIGKILL');
       await lock.release();
       await sync;
 
@@ -59,11 +59,11 @@ export function describeInstanceFaults(createScenario: CreateScenario) {
 
     it('a push that it had committed but not acknowledged is not applied again', async () => {
       const scenario = await createScenario();
-      const phone = await scenario.openPhone(scenario.first);
+      const phone = await scenario.openPhone(scenario.firstInstance);
       await scenario.signFailingForm(phone);
       phone.network.interceptRequests('POST /sync/push', async (forward, config) => {
         await forward();
-        await scenario.first.stop('SIGKILL');
+        await scenario.firstInstance.stop('SIGKILL');
         return dropRequest(forward, config);
       });
       await phone.syncNow();
@@ -74,17 +74,17 @@ export function describeInstanceFaults(createScenario: CreateScenario) {
 
     it('the other instance runs the job that it held', async () => {
       const scenario = await createScenario();
-      const { first, second, mailServer } = scenario;
+      const { firstInstance, secondInstance, mailServer } = scenario;
       const stalledServer = await stallMailServer(scenario);
-      await second.stop();
+      await secondInstance.stop();
       const { email } = await scenario.inviteOperator();
       await stalledServer.waitForConnection();
 
-      await first.stop('SIGKILL');
+      await firstInstance.stop('SIGKILL');
       await stalledServer.close();
       await expireHeartbeats(scenario);
       await mailServer.start();
-      await second.start();
+      await secondInstance.start();
 
       expect(await waitForMail(scenario, email)).toHaveLength(1);
     });
@@ -95,11 +95,11 @@ export function describeInstanceFaults(createScenario: CreateScenario) {
       const scenario = await createScenario();
       const longPoll = await startLongPoll(
         scenario,
-        await signInOperator(scenario, scenario.first),
+        await signInOperator(scenario, scenario.firstInstance),
       );
 
       const startMs = Date.now();
-      await scenario.first.stop('SIGTERM');
+      await scenario.firstInstance.stop('SIGTERM');
 
       expect(Date.now() - startMs).toBeLessThan(MAX_SHUTDOWN_MS);
       expect(await longPoll.readReply()).toEqual({ hasChanges: true });
@@ -107,17 +107,17 @@ export function describeInstanceFaults(createScenario: CreateScenario) {
 
     it('finishes the push in progress and exits', async () => {
       const scenario = await createScenario();
-      const { first } = scenario;
-      const operator = await signInOperator(scenario, first);
+      const { firstInstance } = scenario;
+      const operator = await signInOperator(scenario, firstInstance);
       const lock = await blockPushes(scenario);
       const push = operator.pushChanges([scenario.buildFormCreation()]);
       await lock.waitForBlockedQuery();
 
       const startMs = Date.now();
-      const exit = first.stop('SIGTERM');
+      const exit = firstInstance.stop('SIGTERM');
       await waitUntil(
         'new requests are refused',
-        async () => !(await isFulfilled(axios.get(`${first.url}/health`))),
+        async () => !(await isFulfilled(axios.get(`${firstInstance.url}/health`))),
       );
       await lock.release();
       await exit;

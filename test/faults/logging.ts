@@ -7,12 +7,12 @@ export function describeLogging(createScenario: CreateScenario) {
   describe('the log at its most detailed level', () => {
     it('holds no sign-in code, token or secret', async () => {
       const scenario = await createScenario();
-      const { first, second, serverEnvironment } = scenario;
-      const phone = await scenario.openPhone(first);
+      const { firstInstance, secondInstance, serverEnvironment } = scenario;
+      const phone = await scenario.openPhone(firstInstance);
       const { code } = JSON.parse(phone.network.listRequests('POST /auth/verify')[0]!.data);
 
       // A process id can have six digits too.
-      const log = (first.output + second.output).replaceAll(/"pid":\d+/g, '');
+      const log = (firstInstance.output + secondInstance.output).replaceAll(/"pid":\d+/g, '');
 
       expect(log).toContain('"path":"/auth/verify"');
       expect(log).not.toMatch(new RegExp(`\\b${code}\\b`));
@@ -23,17 +23,19 @@ export function describeLogging(createScenario: CreateScenario) {
 
     it('holds no answer, even from a query that failed', async () => {
       const scenario = await createScenario();
-      const { first, postgres, project } = scenario;
-      const phone = await scenario.openPhone(first);
+      const { firstInstance, postgres, project } = scenario;
+      const phone = await scenario.openPhone(firstInstance);
       await scenario.signFailingForm(phone, 'Confidential remark');
       await postgres.runQuery(
         `alter table submissions add constraint refuse_project check (project_id <> '${project.id}')`,
       );
 
       await phone.syncNow();
-      await waitUntil('the failure is logged', () => first.output.includes('refuse_project'));
+      await waitUntil('the failure is logged', () =>
+        firstInstance.output.includes('refuse_project'),
+      );
 
-      expect(first.output).not.toContain('Confidential remark');
+      expect(firstInstance.output).not.toContain('Confidential remark');
     });
   });
 }

@@ -8,7 +8,7 @@ export function describeServiceFaults(createScenario: CreateScenario) {
       const scenario = await createScenario();
       await scenario.mailServer.stop();
       const { email } = await scenario.inviteOperator();
-      expect(await requestSignInCode(scenario.second, email)).toBe(200);
+      expect(await requestSignInCode(scenario.secondInstance, email)).toBe(200);
       await waitUntil('both jobs have failed', async () => {
         const jobs = await scenario.postgres.runQuery(
           'select from graphile_worker.jobs where last_error is not null',
@@ -25,7 +25,7 @@ export function describeServiceFaults(createScenario: CreateScenario) {
   describe('when the object store is down', () => {
     async function syncDuringOutage() {
       const scenario = await createScenario();
-      const phone = await scenario.openPhone(scenario.first);
+      const phone = await scenario.openPhone(scenario.firstInstance);
       const { photo } = await scenario.signFailingForm(phone);
       await scenario.objectStore.stop();
       return { scenario, phone, photo, isSynced: await phone.syncNow() };

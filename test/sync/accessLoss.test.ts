@@ -2,6 +2,23 @@ import { DAY_MS } from '@rondel/domain';
 import { openDraft } from '../support/openDraft';
 import { listOutboxRows, syncInOrder } from '../support/phoneSync';
 import { deliverRequest, dropRequest, replyWithStatus } from '../support/TestNetwork';
+import type { TestPhone } from '../support/TestPhone';
+
+const PROJECT_COLLECTIONS = [
+  'projects',
+  'submissions',
+  'signatures',
+  'actions',
+  'auditEvents',
+] as const;
+
+async function countProjectRecords(phone: TestPhone) {
+  const counts: Record<string, number> = {};
+  for (const collection of PROJECT_COLLECTIONS) {
+    counts[collection] = (await phone.listRecords(collection)).length;
+  }
+  return counts;
+}
 
 describe('a removed user', () => {
   async function removeUserWithUnsentWork() {
@@ -38,18 +55,15 @@ describe('a removed user', () => {
 
   it('is wiped when the server has refused their last change by its rules', async () => {
     const { team, phone, form } = await openDraft();
-    await phone.syncNow();
     const colleaguePhone = await team.openPhone(team.colleague);
     await colleaguePhone.saveAnswers(form, { seal: 'no' });
     await colleaguePhone.syncNow();
-    await phone.session.changes.submitChanges([
-      {
-        type: 'submission.archive',
-        projectId: form.projectId,
-        entityId: form.id,
-        payload: { reason: null },
-      },
-    ]);
+    await phone.submitChange({
+      type: 'submission.archive',
+      projectId: form.projectId,
+      entityId: form.id,
+      payload: { reason: null },
+    });
     team.server.setUserRemoved(team.operator.id, true);
 
     await phone.syncNow();
@@ -127,6 +141,31 @@ describe('a lapsed plan', () => {
   });
 });
 
+describe('a month-old project', () => {
+  it('arrives, leaves and arrives again as a synced user joins, leaves and rejoins its group', async () => {
+    const { team, phone: authorPhone, form } = await openDraft();
+    await authorPhone.saveAnswers(form, { seal: 'no' });
+    await authorPhone.signForm(form);
+    await authorPhone.syncNow();
+    team.advanceClocks(30 * DAY_MS);
+    const user = team.server.inviteUser({ groupIds: [] });
+    const phone = await team.openPhone(user);
+
+    const recordCounts = [];
+    for (const groupIds of [[team.group.id], [], [team.group.id]]) {
+      team.server.updateUser(user.id, { groupIds });
+      await phone.syncNow();
+      recordCounts.push(await countProjectRecords(phone));
+    }
+
+    expect(recordCounts).toEqual([
+      { projects: 1, submissions: 1, signatures: 1, actions: 1, auditEvents: 4 },
+      { projects: 0, submissions: 0, signatures: 0, actions: 0, auditEvents: 0 },
+      { projects: 1, submissions: 1, signatures: 1, actions: 1, auditEvents: 4 },
+    ]);
+  });
+});
+
 describe('a user who leaves a group', () => {
   async function leaveGroup() {
     const draft = await openDraft();
@@ -153,20 +192,6 @@ describe('a user who leaves a group', () => {
     await phone.syncNow();
 
     expect(await phone.listRecords('projects')).toHaveLength(1);
-  });
-
-  it('gets a month-old project back in full on joining again', async () => {
-    const { team, phone, store, joinGroup } = await leaveGroup();
-    for (const dayCount of [10, 10, 10]) {
-      team.advanceClocks(dayCount * DAY_MS);
-      await phone.syncNow();
-    }
-
-    joinGroup();
-    await phone.syncNow();
-
-    expect(await phone.listRecords('submissions')).toEqual(store.listRecords('submissions'));
-    expect(await phone.listRecords('auditEvents')).toEqual(store.listRecords('auditEvents'));
   });
 
   it('still has the project on joining again after the cursor could not be saved', async () => {

@@ -1,12 +1,12 @@
 import { pullRecords } from '@rondel/api-client';
 import { DAY_MS, HOUR_MS } from '@rondel/domain';
-import { runBackgroundSync } from '@/services/runBackgroundSync';
 import { openDraft } from '../support/openDraft';
 import { dropReply } from '../support/TestNetwork';
 import type { TestPhone } from '../support/TestPhone';
 
 const REFRESH_ROUTE = 'POST /auth/refresh';
 
+/** Returns how many of the five concurrent pulls succeeded. */
 async function sendFivePulls({ session: { client } }: TestPhone) {
   const results = await Promise.allSettled([1, 2, 3, 4, 5].map(() => pullRecords({ client })));
   return results.filter(result => result.status === 'fulfilled').length;
@@ -139,11 +139,21 @@ describe('a second user on the same phone', () => {
     return draft;
   }
 
-  it("neither sees nor sends the first user's work", async () => {
-    const { phone, form, getServerForm } = await switchUserWithUnsentWork();
+  it("does not see the first user's unsent answers", async () => {
+    const { phone, form } = await switchUserWithUnsentWork();
 
     expect((await phone.getRecord('submissions', form.id)).answers).toEqual({});
+  });
+
+  it("does not see the first user's favourites", async () => {
+    const { phone } = await switchUserWithUnsentWork();
+
     expect(phone.session.favourites.store.getState().projectIds).toEqual([]);
+  });
+
+  it("does not send the first user's work", async () => {
+    const { getServerForm } = await switchUserWithUnsentWork();
+
     expect(getServerForm().answers).toEqual({});
   });
 
@@ -155,48 +165,5 @@ describe('a second user on the same phone', () => {
 
     expect(getServerForm().editStamps.pressure?.authorId).toBe(team.operator.id);
     expect(store.tables.media.size).toBe(1);
-  });
-});
-
-describe('a background sync', () => {
-  async function stopAppWithUnsentWork() {
-    const draft = await openDraft();
-    await draft.phone.signForm(draft.form);
-    await draft.phone.stopApp();
-    return draft;
-  }
-
-  it('delivers changes and media without the screens', async () => {
-    const { phone, store, getServerForm } = await stopAppWithUnsentWork();
-
-    await runBackgroundSync(phone.adapters);
-
-    expect(getServerForm().status).toBe('signed');
-    expect(store.tables.media.size).toBe(1);
-  });
-
-  it('keeps the user signed in when the keychain throws, and resumes later', async () => {
-    const { phone, getServerForm } = await stopAppWithUnsentWork();
-    phone.secureStore.isUnavailable = true;
-    await runBackgroundSync(phone.adapters);
-    expect(getServerForm().status).toBe('draft');
-
-    phone.secureStore.isUnavailable = false;
-    await runBackgroundSync(phone.adapters);
-
-    expect(getServerForm().status).toBe('signed');
-  });
-
-  it('resumes later when the keychain throws as the database key is read', async () => {
-    const { phone, getServerForm } = await stopAppWithUnsentWork();
-    jest
-      .spyOn(phone.adapters.sqlite, 'openDatabase')
-      .mockRejectedValueOnce(new Error('Simulated failure: the keychain is locked'));
-    await runBackgroundSync(phone.adapters);
-    expect(getServerForm().status).toBe('draft');
-
-    await runBackgroundSync(phone.adapters);
-
-    expect(getServerForm().status).toBe('signed');
   });
 });

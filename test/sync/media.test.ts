@@ -174,11 +174,11 @@ describe('prefetching', () => {
   it('continues past a file that the server fails to read', async () => {
     const { team, phone, form } = await openDraft();
     const lead = await team.openPhone(team.lead);
-    const brokenPhoto = await phone.addPhoto(form, 'photos');
+    const unreadablePhoto = await phone.addPhoto(form, 'photos');
     const photo = await phone.addPhoto(form, 'photos');
     await phone.syncNow();
     const failure = replyWithStatus(500, 'internal_error');
-    lead.network.interceptRequests(`GET /media/${brokenPhoto.mediaId}`, failure, failure);
+    lead.network.interceptRequests(`GET /media/${unreadablePhoto.mediaId}`, failure, failure);
 
     expect(await listPrefetchedFiles(lead)).toEqual([`${photo.mediaId}.jpg`]);
   });

@@ -19,7 +19,7 @@ describe('concurrent answers', () => {
     expect(listServerHistory('conflict_resolved')).toMatchObject([{ oldValue: 5, newValue: 7 }]);
   });
 
-  it.each(['operator', 'colleague'])('merges by field when the %s syncs first', async first => {
+  it.each(['operator', 'colleague'])('merges by field when the %s syncs first', async firstUser => {
     const { team, phone, form, getServerForm } = await openDraft();
     const colleague = await team.openPhone(team.colleague);
     await phone.saveAnswers(form, { pressure: 5 });
@@ -28,7 +28,7 @@ describe('concurrent answers', () => {
     team.advanceClocks(MINUTE_MS);
     await phone.saveAnswers(form, { note: 'Noisy' });
 
-    await syncInOrder(...(first === 'operator' ? [phone, colleague] : [colleague, phone]));
+    await syncInOrder(...(firstUser === 'operator' ? [phone, colleague] : [colleague, phone]));
 
     expect(getServerForm().answers).toEqual({ pressure: 7, note: 'Noisy' });
   });

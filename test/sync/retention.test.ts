@@ -24,6 +24,21 @@ async function openSignedForm(seal: 'yes' | 'no') {
   return draft;
 }
 
+/** Returns the id of a new execution step on the server. */
+function saveLinkedStep({ form, store }: Draft) {
+  const step = {
+    id: randomUUID(),
+    projectId: form.projectId,
+    title: 'Inspect',
+    plannedAt: store.getNow(),
+    startedAt: null,
+    actualAt: null,
+    linkedSubmissionId: form.id,
+  };
+  store.saveRecords({ executionSteps: [step] });
+  return step.id;
+}
+
 async function countStoredItems({ phone }: Draft) {
   return {
     forms: (await phone.listRecords('submissions')).length,
@@ -52,13 +67,7 @@ describe('a signed form', () => {
 
   it('stays while an execution step links to it', async () => {
     const draft = await openSignedForm('yes');
-    const { form, store } = draft;
-    const step = { title: 'Inspect', plannedAt: store.getNow(), startedAt: null, actualAt: null };
-    store.saveRecords({
-      executionSteps: [
-        { ...step, id: randomUUID(), projectId: form.projectId, linkedSubmissionId: form.id },
-      ],
-    });
+    saveLinkedStep(draft);
 
     await signInAfterDays(draft, 91);
 
@@ -128,6 +137,19 @@ describe('after 90 days', () => {
 
     expect(await listOutboxRows(draft.phone)).toMatchObject([{ state: 'rejected' }]);
     expect(draft.phone.fileStore.files.size).toBe(1);
+  });
+});
+
+describe('a record that the server deletes', () => {
+  it('leaves the phone at the next sync', async () => {
+    const draft = await openDraft();
+    const [deletedId, keptId] = [saveLinkedStep(draft), saveLinkedStep(draft)];
+    await draft.phone.syncNow();
+
+    draft.store.deleteRecord('executionSteps', deletedId);
+    await draft.phone.syncNow();
+
+    expect(await draft.phone.listRecords('executionSteps')).toMatchObject([{ id: keptId }]);
   });
 });
 

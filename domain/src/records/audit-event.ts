@@ -18,7 +18,7 @@ export const AUDIT_ENTITY_TYPES = [
   'api_key',
   'webhook',
 ] as const;
-export type AuditEntityType = (typeof AUDIT_ENTITY_TYPES)[number];
+type AuditEntityType = (typeof AUDIT_ENTITY_TYPES)[number];
 
 export const AUDIT_KINDS = [
   'created',

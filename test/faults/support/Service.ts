@@ -43,10 +43,6 @@ export class Service {
     }
   }
 
-  sendSignal(signal: NodeJS.Signals) {
-    this.child?.kill(signal);
-  }
-
   /** Resolves once the process has exited. */
   async stop(signal: NodeJS.Signals = 'SIGKILL') {
     if (this.child) {

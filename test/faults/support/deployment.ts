@@ -79,16 +79,16 @@ export async function createDeployment() {
     MAIL_FROM: 'rondel@plant.test',
     LOG_LEVEL: 'debug',
   };
-  const first = createInstance(await reservePort(), serverEnvironment);
-  const second = createInstance(await reservePort(), serverEnvironment);
-  const services = [objectStore, mailServer, first, second];
+  const firstInstance = createInstance(await reservePort(), serverEnvironment);
+  const secondInstance = createInstance(await reservePort(), serverEnvironment);
+  const services = [objectStore, mailServer, firstInstance, secondInstance];
 
   return {
     postgres,
     objectStore,
     mailServer,
-    first,
-    second,
+    firstInstance,
+    secondInstance,
     serverEnvironment,
 
     async startStoppedServices() {

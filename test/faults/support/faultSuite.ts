@@ -29,7 +29,7 @@ export type Scenario = Awaited<ReturnType<typeof createScenario>>;
 export type CreateScenario = () => Promise<Scenario>;
 
 async function createScenario(deployment: Deployment, organisation: Organisation) {
-  const { first, second, postgres } = deployment;
+  const { firstInstance, secondInstance, postgres } = deployment;
   const groupIds = [(await organisation.createGroup(`Crew ${randomUUID()}`)).id];
   const template = await organisation.publishTemplate(TEMPLATE);
   const project = await organisation.createProject({
@@ -46,7 +46,7 @@ async function createScenario(deployment: Deployment, organisation: Organisation
 
     /** Its requests go to `instance`, or to the other one while `instance` is down. */
     async openPhone(instance: Instance) {
-      const fallback = instance === first ? second : first;
+      const fallback = instance === firstInstance ? secondInstance : firstInstance;
       const httpAdapter: AxiosAdapter = config => {
         const target = instance.isRunning ? instance : fallback;
         const url = axios.getUri(config).replace(instance.url, target.url);
@@ -105,7 +105,7 @@ export function setUpFaultSuite(): CreateScenario {
     deployment = await createDeployment();
     await deployment.startStoppedServices();
     organisation = await createTestServer({
-      apiUrl: deployment.first.url,
+      apiUrl: deployment.firstInstance.url,
       inboxUrl: deployment.mailServer.inboxUrl,
       serverEnvironment: deployment.serverEnvironment,
     });
