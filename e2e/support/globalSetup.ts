@@ -1,24 +1,12 @@
 import { startTemporaryServer } from '../../dev/support/temporaryServer';
-import type { TestEnvironment } from './environment';
+import { startPreviewServer } from './previewServer';
 
 /** Serves the builds that `npm run test:e2e` made. The server itself serves the console. */
 export default async function startServices() {
-  const { stop, serverProcess, ...server } = await startTemporaryServer();
-  Object.assign(process.env, { RONDEL_API_URL: server.apiUrl, MAIL_INBOX_URL: server.inboxUrl });
-  const { preview } = await import('vite');
-  const previewServer = await preview({
-    configFile: 'dev/preview/vite.config.mts',
-    logLevel: 'silent',
-    preview: { host: '127.0.0.1', port: 0 },
-  });
-
-  const environment: TestEnvironment = {
-    ...server,
-    previewUrl: previewServer.resolvedUrls!.local[0]!,
-  };
-  process.env.RONDEL_TEST_ENVIRONMENT = JSON.stringify(environment);
+  const server = await startTemporaryServer();
+  const previewServer = await startPreviewServer(server);
   return async () => {
     await previewServer.close();
-    await stop();
+    await server.stop();
   };
 }
