@@ -6,6 +6,7 @@ import {
   readFormDetails,
 } from '@/database/queries/formDetails';
 import { type PreviousChecks, readPreviousChecks } from '@/database/queries/previousChecks';
+import { findFormEquipmentId } from '@/utils/findFormEquipmentId';
 import { useLocalQuery } from './useLocalQuery';
 import { useRemoteSubmission } from './useRemoteSubmission';
 
@@ -46,7 +47,7 @@ export function usePreviousChecks({
   ancestors,
   isEditable,
 }: FormDetails): PreviousChecks | null {
-  const equipmentId = [...ancestors, submission].flatMap(form => form.equipmentId ?? []).pop();
+  const equipmentId = findFormEquipmentId(submission, ancestors);
   const checkedEquipment =
     isEditable && equipmentId
       ? {

@@ -43,7 +43,7 @@ export function useProjectOverview(projectId: string): UseQueryResult<ProjectOve
   );
 }
 
-export function useProjectName(projectId: string): string | undefined {
+export function useProjectName(projectId: string | null): string | undefined {
   return useRecord('projects', projectId).data?.name;
 }
 

@@ -11,12 +11,12 @@ import { useNow } from '@/hooks/useNow';
 import { useCurrentUser, useProjectMembers, useUserNames } from '@/hooks/usePeople';
 import { useTheme } from '@/theme/ThemeProvider';
 import { AppText } from '../common/AppText';
-import { useMemberPicker } from '../common/AssigneeField';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { DueField } from '../common/DueField';
 import { Row } from '../common/Row';
+import { useMemberPicker } from '../common/useMemberPicker';
 import { useOverlays } from '../overlay/OverlayContext';
 
 interface PropertyCardProps {

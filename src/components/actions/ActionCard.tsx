@@ -1,17 +1,18 @@
 import { type ActionItem, isActionOpen, type SourceAnswer } from '@rondel/domain';
 import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
 import Wrench from 'lucide-react-native/icons/wrench';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useEquipment } from '@/hooks/useEquipment';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useUserNames } from '@/hooks/usePeople';
-import { useRecord } from '@/hooks/useRecord';
+import { useProjectName } from '@/hooks/useProjects';
 import { useSyncState } from '@/hooks/useSync';
 import { useStackNavigation } from '@/navigation/Stack';
+import { formatEquipmentLabel } from '@/utils/labels';
 import { AppText } from '../common/AppText';
-import { Avatar } from '../common/Avatar';
+import { AvatarLabel } from '../common/AvatarLabel';
 import { Card } from '../common/Card';
 import { IconLabel } from '../common/IconLabel';
 import { Row } from '../common/Row';
@@ -41,14 +42,17 @@ function SourceAnswerLine({ sourceAnswer }: { sourceAnswer: SourceAnswer }): Rea
 }
 
 /** Opens the action when pressed. */
-export function ActionCard({ action, caption = 'assignee' }: ActionCardProps): ReactNode {
+export const ActionCard = memo(function ActionCard({
+  action,
+  caption = 'assignee',
+}: ActionCardProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const getUserName = useUserNames();
-  const project = useRecord('projects', action.projectId).data;
+  const projectName = useProjectName(action.projectId);
   const equipment = useEquipment(action.equipmentId).data;
   const syncState = useSyncState(action.id);
-  const assigneeName = action.assigneeId ? getUserName(action.assigneeId) : t('common.unassigned');
+  const assigneeName = action.assigneeId === null ? null : getUserName(action.assigneeId);
   return (
     <Card onPress={() => navigation.push('Action', { actionId: action.id })}>
       <Row isSpread canWrap>
@@ -58,14 +62,12 @@ export function ActionCard({ action, caption = 'assignee' }: ActionCardProps): R
         <SyncTag syncState={syncState} />
       </Row>
       {action.sourceAnswer && <SourceAnswerLine sourceAnswer={action.sourceAnswer} />}
-      {equipment && <IconLabel icon={Wrench} label={`${equipment.tag} · ${equipment.name}`} />}
+      {equipment && <IconLabel icon={Wrench} label={formatEquipmentLabel(equipment)} />}
       <Row isSpread canWrap>
-        <Row style={styles.shrinkable}>
-          {action.assigneeId !== null && <Avatar name={assigneeName} />}
-          <AppText variant="detail" color="mutedText" numberOfLines={1} style={styles.shrinkable}>
-            {caption === 'project' ? project?.name : assigneeName}
-          </AppText>
-        </Row>
+        <AvatarLabel
+          personName={assigneeName}
+          label={caption === 'project' ? projectName : (assigneeName ?? t('common.unassigned'))}
+        />
         {isActionOpen(action) ? (
           <ActionDueTag action={action} />
         ) : (
@@ -74,6 +76,6 @@ export function ActionCard({ action, caption = 'assignee' }: ActionCardProps): R
       </Row>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({ shrinkable: { flexShrink: 1 } });

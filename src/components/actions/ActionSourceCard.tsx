@@ -13,6 +13,7 @@ import { useUserNames } from '@/hooks/usePeople';
 import { useStackNavigation } from '@/navigation/Stack';
 import { createStyles } from '@/theme/createStyles';
 import { useTheme } from '@/theme/ThemeProvider';
+import { formatEquipmentLabel } from '@/utils/labels';
 import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
 import { Card } from '../common/Card';
@@ -77,7 +78,7 @@ export function ActionSourceCard({ action }: { action: ActionItem }): ReactNode 
       )}
       {equipment && (
         <ListRow
-          title={`${equipment.tag} · ${equipment.name}`}
+          title={formatEquipmentLabel(equipment)}
           leading={<Wrench size={18} color={colors.text} />}
           onPress={() => navigation.push('Equipment', { equipmentId: equipment.id })}
         />

@@ -51,18 +51,16 @@ export function ActionDueTag({
   action: Pick<ActionItem, 'status' | 'dueAt'>;
 }): ReactNode {
   const { t } = useTranslation();
-  const { createMoment, formatDay } = useFormatters();
+  const { getDayOffset, formatDay } = useFormatters();
   const now = useNow();
-  const dayCount = createMoment(now)
-    .startOf('day')
-    .diff(createMoment(action.dueAt).startOf('day'), 'days');
+  const dayOffset = getDayOffset(action.dueAt, now);
 
   if (isActionOverdue(action, now)) {
     const label =
-      dayCount === 0 ? t('actions.overdue') : t('actions.daysOverdue', { count: dayCount });
+      dayOffset === 0 ? t('actions.overdue') : t('actions.daysOverdue', { count: -dayOffset });
     return <Tag label={label} tone="danger" icon={TriangleAlert} />;
   }
-  if (isActionOpen(action) && dayCount === 0) {
+  if (isActionOpen(action) && dayOffset === 0) {
     return <Tag label={t('actions.dueToday')} tone="warning" icon={Clock} />;
   }
   return <Tag label={formatDay(action.dueAt, now)} icon={Calendar} />;

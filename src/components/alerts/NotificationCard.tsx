@@ -16,8 +16,9 @@ import { View } from 'react-native';
 import { Radius, Spacing } from '@/constants/layout';
 import type { InboxItem } from '@/database/queries/notifications';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useRecord } from '@/hooks/useRecord';
+import { useProjectName } from '@/hooks/useProjects';
 import { createStyles } from '@/theme/createStyles';
+import { joinLabelParts } from '@/utils/labels';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { IconTile } from '../common/IconTile';
@@ -47,9 +48,9 @@ export function NotificationCard({
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
   const { kind, title, actorName, projectId, read: isRead, createdAt } = item.notification;
-  const project = useRecord('projects', projectId).data;
+  const projectName = useProjectName(projectId);
   const { icon, tone } = KIND_STYLES[kind];
-  const details = item.isAvailable ? [actorName, project?.name] : [t('common.unavailableTitle')];
+  const details = item.isAvailable ? [actorName, projectName] : [t('common.unavailableTitle')];
   return (
     <Card onPress={onPress} style={styles.card}>
       <IconTile icon={icon} tone={isRead ? 'neutral' : tone} />
@@ -70,7 +71,7 @@ export function NotificationCard({
         </Row>
         <AppText weight={isRead ? 'regular' : 'semibold'}>{title}</AppText>
         <AppText variant="detail" color="mutedText" numberOfLines={2}>
-          {details.filter(Boolean).join(' · ')}
+          {joinLabelParts(details)}
         </AppText>
       </View>
     </Card>

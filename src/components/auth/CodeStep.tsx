@@ -1,6 +1,6 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getSignInFailure, useRequestCode, useSignIn } from '@/hooks/useAuth';
+import { getSignInFailure, type SignInFailure, useRequestCode, useSignIn } from '@/hooks/useAuth';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { InlineError } from '../common/InlineError';
@@ -8,19 +8,7 @@ import { Row } from '../common/Row';
 import { useBackButton } from '../overlay/useBackButton';
 import { CODE_LENGTH, CodeInput } from './CodeInput';
 import { StepIntroduction } from './StepIntroduction';
-
-const RESEND_DELAY_SECONDS = 45;
-
-/** Counts by the clock, because timers pause while the user is in their mail app. */
-function useResendCountdown(sentAtMs: number): number {
-  const [nowMs, setNowMs] = useState(sentAtMs);
-  useEffect(() => {
-    const timer = setInterval(() => setNowMs(Date.now()), 1000);
-    return () => clearInterval(timer);
-  }, []);
-  const elapsedSeconds = Math.round(Math.max(0, nowMs - sentAtMs) / 1000);
-  return Math.max(0, RESEND_DELAY_SECONDS - elapsedSeconds);
-}
+import { useResendCountdown } from './useResendCountdown';
 
 export function CodeStep({
   email,
@@ -31,18 +19,17 @@ export function CodeStep({
 }): ReactNode {
   const { t } = useTranslation();
   const [code, setCode] = useState('');
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const [failure, setFailure] = useState<SignInFailure | 'incomplete_code' | null>(null);
   const [sentAtMs, setSentAtMs] = useState(Date.now);
   const remainingSeconds = useResendCountdown(sentAtMs);
   const signIn = useSignIn();
   const requestCode = useRequestCode();
   useBackButton(onChangeEmail);
-  const showFailure = (error: Error): void =>
-    setErrorMessage(t(`auth.failures.${getSignInFailure(error)}`));
+  const showFailure = (error: Error): void => setFailure(getSignInFailure(error));
 
   function submitCode(submittedCode: string): void {
     if (submittedCode.length < CODE_LENGTH) {
-      setErrorMessage(t('auth.codeIncomplete'));
+      setFailure('incomplete_code');
     } else if (!signIn.isPending) {
       signIn.mutate({ email, code: submittedCode }, { onError: showFailure });
     }
@@ -50,7 +37,7 @@ export function CodeStep({
 
   function changeCode(nextCode: string): void {
     setCode(nextCode);
-    setErrorMessage(null);
+    setFailure(null);
     if (nextCode.length === CODE_LENGTH && nextCode !== code) {
       submitCode(nextCode);
     }
@@ -70,8 +57,8 @@ export function CodeStep({
         </AppText>
         {t('auth.codeMessageEnd')}
       </StepIntroduction>
-      <CodeInput code={code} isInvalid={errorMessage !== null} onChange={changeCode} />
-      <InlineError message={errorMessage} />
+      <CodeInput code={code} isInvalid={failure !== null} onChange={changeCode} />
+      <InlineError message={failure && t(`auth.failures.${failure}`)} />
       <Button
         label={t('auth.signIn')}
         isLoading={signIn.isPending}

@@ -5,10 +5,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { CalendarItem } from '@/database/queries/calendar';
+import { useEquipment } from '@/hooks/useEquipment';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNow } from '@/hooks/useNow';
-import { useRecord } from '@/hooks/useRecord';
+import { useProjectName } from '@/hooks/useProjects';
 import { useStackNavigation } from '@/navigation/Stack';
+import { joinLabelParts } from '@/utils/labels';
 import { AppText } from '../common/AppText';
 import { IconTile } from '../common/IconTile';
 import { RowCard } from '../common/RowCard';
@@ -34,17 +36,17 @@ export function AgendaCard({ item }: { item: CalendarItem }): ReactNode {
   const navigation = useStackNavigation();
   const state = getItemState(item, useNow());
   const isForm = item.type === 'form';
-  const actionProject = useRecord('projects', isForm ? null : item.action.projectId).data;
-  const actionEquipment = useRecord('equipment', isForm ? null : item.action.equipmentId).data;
+  const actionProjectName = useProjectName(isForm ? null : item.action.projectId);
+  const actionEquipment = useEquipment(isForm ? null : item.action.equipmentId).data;
   const details = isForm
     ? [item.summary.equipmentTag, item.summary.projectName]
-    : [actionEquipment?.tag, actionProject?.name];
+    : [actionEquipment?.tag, actionProjectName];
 
   return (
     <RowCard
       leading={<IconTile {...TYPE_APPEARANCES[item.type]} />}
       title={isForm ? item.summary.templateName : item.action.title}
-      subtitle={[t(`calendar.types.${item.type}`), ...details].filter(Boolean).join(' · ')}
+      subtitle={joinLabelParts([t(`calendar.types.${item.type}`), ...details])}
       trailing={
         <View>
           <AppText weight="semibold" align="right" maxFontSizeMultiplier={1.3}>

@@ -21,11 +21,9 @@ interface DueFieldProps {
 /** A due date and time, with shortcuts that keep the time of day. */
 export function DueField({ dueAt, error, onChange }: DueFieldProps): ReactNode {
   const { t } = useTranslation();
-  const { createMoment } = useFormatters();
+  const { createMoment, getDayOffset } = useFormatters();
   const now = useNow();
-  const currentDayCount = createMoment(dueAt ?? now)
-    .startOf('day')
-    .diff(createMoment(now).startOf('day'), 'days');
+  const currentDayCount = getDayOffset(dueAt ?? now, now);
   const pickerProps = {
     value: dueAt === null ? null : new Date(dueAt),
     onChange: (value: Date) => onChange(value.toISOString()),

@@ -8,6 +8,7 @@ import type { DocumentEntry } from '@/database/queries/publications';
 import { type OpenOutcome, useOpenDocument } from '@/hooks/useDocuments';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTheme } from '@/theme/ThemeProvider';
+import { joinLabelParts } from '@/utils/labels';
 import { IconTile } from '../common/IconTile';
 import { RowCard } from '../common/RowCard';
 import { useOverlays } from '../overlay/OverlayContext';
@@ -45,11 +46,11 @@ export function DocumentCard({ entry }: { entry: DocumentEntry }): ReactNode {
         <IconTile icon={isImage ? FileImage : FileText} tone={isImage ? 'accent' : 'info'} />
       }
       title={entry.title}
-      subtitle={[
+      subtitle={joinLabelParts([
         t('documents.revision', { revision: entry.revision }),
         formatDate(entry.publishedAt),
         sizeLabel,
-      ].join(' · ')}
+      ])}
       tag={entry.isNew && <NewTag />}
       trailing={
         openDocument.isPending ? (

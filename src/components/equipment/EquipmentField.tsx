@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProjectEquipment } from '@/hooks/useEquipment';
+import { formatEquipmentLabel } from '@/utils/labels';
 import { SelectField } from '../common/SelectField';
 import { usePrompts } from '../overlay/usePrompts';
 
@@ -22,7 +23,7 @@ export function EquipmentField({
     .filter(item => !item.isRetired || item.id === equipmentId)
     .map(item => ({
       value: item.id,
-      label: `${item.tag} · ${item.name}`,
+      label: formatEquipmentLabel(item),
       description: item.location,
     }));
 

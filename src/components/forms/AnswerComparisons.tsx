@@ -1,13 +1,6 @@
-import {
-  type AuditKind,
-  findField,
-  getPhotos,
-  type TemplateContent,
-  type ValueChange,
-} from '@rondel/domain';
-import { Fragment, type ReactNode } from 'react';
+import { type AuditKind, findField, type TemplateContent, type ValueChange } from '@rondel/domain';
+import type { ReactNode } from 'react';
 import { ValueChangeRow } from '../history/ValueChangeRow';
-import { PhotoGrid } from '../media/PhotoGrid';
 
 interface AnswerComparisonsProps {
   template: TemplateContent;
@@ -15,17 +8,10 @@ interface AnswerComparisonsProps {
   changes: ValueChange[];
 }
 
-/** Both values of each change, with the photos that the form itself does not show. */
+/** Both values of each change. */
 export function AnswerComparisons({ template, kind, changes }: AnswerComparisonsProps): ReactNode {
   return changes.map((change, index) => {
     const field = findField(template, change.field);
-    return (
-      field && (
-        <Fragment key={index}>
-          <ValueChangeRow field={field} change={change} kind={kind} />
-          <PhotoGrid photos={getPhotos(change.oldValue)} />
-        </Fragment>
-      )
-    );
+    return field && <ValueChangeRow key={index} field={field} change={change} kind={kind} />;
   });
 }

@@ -27,6 +27,8 @@ export interface FormContextValue
     > {
   submissionId: string;
   projectId: string;
+  /** The form's own equipment, or the one that it inherits. */
+  equipmentId: string | null;
   canEdit: boolean;
   previousChecks: PreviousChecks | null;
   editor: AnswerEditor;

@@ -8,6 +8,7 @@ import { useEquipment } from '@/hooks/useEquipment';
 import { useFormChanges } from '@/hooks/useFormChanges';
 import { useLocalMutation } from '@/hooks/useLocalMutation';
 import { useStackNavigation } from '@/navigation/Stack';
+import { formatEquipmentLabel } from '@/utils/labels';
 import { Card } from '../common/Card';
 import { IconButton } from '../common/IconButton';
 import { IconTile } from '../common/IconTile';
@@ -48,7 +49,7 @@ export function FormEquipment({ equipmentId }: { equipmentId: string | null }): 
   ) : (
     <Card style={styles.card}>
       <ListRow
-        title={`${equipment.tag} · ${equipment.name}`}
+        title={formatEquipmentLabel(equipment)}
         subtitle={equipment.location}
         leading={<IconTile icon={Wrench} />}
         onPress={openEquipment}

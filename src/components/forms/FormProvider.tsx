@@ -3,6 +3,7 @@ import { useShallow } from 'zustand/react/shallow';
 import type { FormDetails } from '@/database/queries/formDetails';
 import { usePreviousChecks } from '@/hooks/useFormDetails';
 import type { AnswerEditor } from '@/stores/answerEditorStore';
+import { findFormEquipmentId } from '@/utils/findFormEquipmentId';
 import { type FormAccess, FormContext, type FormContextValue } from './FormContext';
 
 interface FormProviderProps extends FormAccess {
@@ -34,6 +35,7 @@ export function FormProvider({
     isRemote,
     submissionId: details.submission.id,
     projectId: details.submission.projectId,
+    equipmentId: findFormEquipmentId(details.submission, details.ancestors),
     canEdit: details.isEditable && !isReadOnly,
     previousChecks: usePreviousChecks(details),
   });

@@ -1,4 +1,3 @@
-import { usePreventRemove } from '@react-navigation/native';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,33 +5,15 @@ import { StyleSheet, View } from 'react-native';
 import { Spacing } from '@/constants/layout';
 import type { FormDetails } from '@/database/queries/formDetails';
 import { useUnreviewedConflicts } from '@/hooks/useUnreviewedConflicts';
-import { useStackNavigation } from '@/navigation/Stack';
 import { Banner } from '../common/Banner';
-import { usePrompts } from '../overlay/usePrompts';
 import { useFormContext } from './FormContext';
 import { ConflictBanner } from './MergeBanners';
+import { useUnsavedAnswersGuard } from './useUnsavedAnswersGuard';
 
 interface PinnedNoticesProps {
   details: FormDetails;
   /** The number of answers whose write failed. */
   unsavedCount: number;
-}
-
-function useUnsavedAnswersGuard(unsavedCount: number): void {
-  const { t } = useTranslation();
-  const navigation = useStackNavigation();
-  const { askConfirmation } = usePrompts();
-  usePreventRemove(unsavedCount > 0, async ({ data }) => {
-    const isConfirmed = await askConfirmation({
-      title: t('forms.unsaved.title', { count: unsavedCount }),
-      message: t('forms.unsaved.leaveMessage'),
-      confirmLabel: t('forms.unsaved.leave'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      navigation.dispatch(data.action);
-    }
-  });
 }
 
 /** The notices that stay in view wherever the user has scrolled. */

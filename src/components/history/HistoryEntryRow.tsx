@@ -25,6 +25,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useStackNavigation } from '@/navigation/Stack';
 import { createStyles } from '@/theme/createStyles';
 import type { HistoryEntry } from '@/utils/buildHistory';
+import { joinLabelParts } from '@/utils/labels';
 import { ACTION_STATUS_ICONS } from '../actions/ActionTags';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
@@ -94,7 +95,7 @@ export function HistoryEntryRow({ entry, equipment, isLast }: HistoryEntryRowPro
             {entry.isUnsynced && <SyncTag syncState="local" />}
           </Row>
           <AppText variant="detail" color="mutedText">
-            {byline.filter(Boolean).join(' · ')}
+            {joinLabelParts(byline)}
           </AppText>
         </View>
         {entry.nestedTitle !== null && (

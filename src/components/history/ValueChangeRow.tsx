@@ -12,6 +12,7 @@ import { Radius, Spacing } from '@/constants/layout';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useUserNames } from '@/hooks/usePeople';
 import { createStyles } from '@/theme/createStyles';
+import { joinLabelParts } from '@/utils/labels';
 import { AppText } from '../common/AppText';
 import { AnswerMedia } from './AnswerMedia';
 import { TextChangeRow } from './TextChangeRow';
@@ -41,7 +42,7 @@ function CompetingValue({ field, value, authorId, isKept }: CompetingValueProps)
   return (
     <View style={[styles.value, isKept && styles.kept]}>
       <AppText variant="tag" tone={isKept ? 'success' : 'neutral'}>
-        {authorId ? `${outcome} · ${getUserName(authorId)}` : outcome}
+        {joinLabelParts([outcome, authorId && getUserName(authorId)])}
       </AppText>
       <AppText selectable weight="medium">
         {formatAnswer(field, value)}

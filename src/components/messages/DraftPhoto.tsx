@@ -28,7 +28,6 @@ export function DraftPhoto({
         onPress={() =>
           openViewer({
             photos: [photo],
-            initialIndex: 0,
             onChange: update => updateDraft({ photo: update([photo])[0] ?? null }),
           })
         }

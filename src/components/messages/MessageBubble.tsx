@@ -1,7 +1,7 @@
 import Clock from 'lucide-react-native/icons/clock';
 import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Radius, Spacing } from '@/constants/layout';
@@ -15,7 +15,7 @@ import type { ThreadItem } from '@/utils/buildThread';
 import { splitMentions } from '@/utils/mentions';
 import { ActionStatusTag } from '../actions/ActionTags';
 import { AppText } from '../common/AppText';
-import { Avatar } from '../common/Avatar';
+import { AvatarLabel } from '../common/AvatarLabel';
 import { Banner } from '../common/Banner';
 import { IconLabel } from '../common/IconLabel';
 import { Row } from '../common/Row';
@@ -27,20 +27,23 @@ const PHOTO_WIDTH = 200;
 /** A taller photo is cropped. */
 const MIN_PHOTO_ASPECT_RATIO = 3 / 4;
 
-export function MessageBubble({ item }: { item: ThreadItem }): ReactNode {
+export const MessageBubble = memo(function MessageBubble({
+  item,
+}: {
+  item: ThreadItem;
+}): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const { createMoment, formatTime, formatDayTime } = useFormatters();
+  const { formatRecentTime } = useFormatters();
   const now = useNow();
   const getUserName = useUserNames();
   const openViewer = usePhotoViewer();
   const { id, authorId, text, photo, mentionedUserIds, createdAt } = item.message;
   const isMine = useCurrentUser().id === authorId;
   const isQueued = [useSyncState(id), useSyncState(photo?.mediaId ?? id)].includes('local');
-  const time = createMoment(createdAt).isSame(now, 'day')
-    ? formatTime(createdAt)
-    : formatDayTime(createdAt, now);
+  const time = formatRecentTime(createdAt, now);
+  const authorName = getUserName(authorId);
   const color = isMine ? 'onPrimary' : 'text';
   const statusTag = item.newStatus && <ActionStatusTag status={item.newStatus} isPast />;
 
@@ -48,12 +51,7 @@ export function MessageBubble({ item }: { item: ThreadItem }): ReactNode {
     <View style={[styles.message, isMine ? styles.ownMessage : styles.otherMessage]}>
       {!isMine && (
         <Row canWrap>
-          <Avatar name={getUserName(authorId)} />
-          <AppText
-            variant="detail"
-            color="mutedText"
-            style={styles.author}
-          >{`${getUserName(authorId)} · ${time}`}</AppText>
+          <AvatarLabel personName={authorName} label={`${authorName} · ${time}`} />
           {statusTag}
         </Row>
       )}
@@ -76,7 +74,7 @@ export function MessageBubble({ item }: { item: ThreadItem }): ReactNode {
       {photo && (
         <Touchable
           aria-label={t('messages.openPhoto')}
-          onPress={() => openViewer({ photos: [photo], initialIndex: 0 })}
+          onPress={() => openViewer({ photos: [photo] })}
         >
           <MediaImage
             photo={photo}
@@ -112,13 +110,12 @@ export function MessageBubble({ item }: { item: ThreadItem }): ReactNode {
       )}
     </View>
   );
-}
+});
 
 const useStyles = createStyles(({ colors }) => ({
   message: { gap: Spacing.xs },
   ownMessage: { alignItems: 'flex-end', paddingLeft: '14%' },
   otherMessage: { alignItems: 'flex-start', paddingRight: '8%' },
-  author: { flexShrink: 1 },
   bubble: {
     maxWidth: '100%',
     paddingHorizontal: 14,

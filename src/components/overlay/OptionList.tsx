@@ -1,17 +1,16 @@
-import { normalizeSearchText } from '@rondel/domain';
+import { filterBySearchText } from '@rondel/domain';
 import { FlashList } from '@shopify/flash-list';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Spacing } from '@/constants/layout';
 import { useTheme } from '@/theme/ThemeProvider';
-import { EmptyState } from '../common/EmptyState';
 import { ListRow } from '../common/ListRow';
 import { SearchField } from '../common/SearchField';
+import { NoMatch } from '../search/NoMatch';
 
 export interface Option<Value> {
   value: Value;
@@ -68,27 +67,22 @@ export function OptionList<Value extends string | null>({
   if (!isSearchable) {
     return <View style={styles.shortList}>{options.map(renderOption)}</View>;
   }
-  const query = normalizeSearchText(searchText.trim());
+
   return (
     <View style={styles.searchableList}>
       <SearchField label={t('common.search')} value={searchText} onChangeText={setSearchText} />
       <FlashList
-        data={options.filter(({ label, description = '' }) =>
-          normalizeSearchText(`${label} ${description}`).includes(query),
+        data={filterBySearchText(
+          options,
+          searchText,
+          ({ label, description = '' }) => `${label} ${description}`,
         )}
         keyExtractor={option => String(option.value)}
         renderItem={({ item }) => renderOption(item)}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom: insets.bottom + Spacing.lg }}
-        ListEmptyComponent={
-          <EmptyState
-            icon={SearchX}
-            tone="neutral"
-            title={t('common.noMatchTitle')}
-            message={t('common.noMatchMessage')}
-          />
-        }
+        ListEmptyComponent={<NoMatch />}
       />
     </View>
   );

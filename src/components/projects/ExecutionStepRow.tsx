@@ -21,6 +21,7 @@ import { useNow } from '@/hooks/useNow';
 import { useStackNavigation } from '@/navigation/Stack';
 import { createStyles } from '@/theme/createStyles';
 import { useTheme } from '@/theme/ThemeProvider';
+import { joinLabelParts } from '@/utils/labels';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { ListRow } from '../common/ListRow';
@@ -58,7 +59,7 @@ function useTimingLabel(
   } else if (step.startedAt !== null) {
     parts.push(t('projects.steps.started', { time: formatActualTime(step.startedAt) }));
   }
-  return parts.join(' · ');
+  return joinLabelParts(parts);
 }
 
 export function ExecutionStepRow({ entry }: { entry: TimelineEntry }): ReactNode {

@@ -10,6 +10,7 @@ import { useDocuments } from '@/hooks/useDocuments';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNow } from '@/hooks/useNow';
 import { useStackNavigation } from '@/navigation/Stack';
+import { joinLabelParts } from '@/utils/labels';
 import { FigureStrip } from '../common/FigureStrip';
 import { IconButton } from '../common/IconButton';
 import { IconTile } from '../common/IconTile';
@@ -79,7 +80,7 @@ export function ProjectHeader({ overview, children }: ProjectHeaderProps): React
   return (
     <ScreenHeader
       title={project.name}
-      subtitle={[project.site, endLabel].filter(Boolean).join(' · ')}
+      subtitle={joinLabelParts([project.site, endLabel])}
       actions={
         <>
           <ResourcesButton projectId={project.id} />

@@ -16,6 +16,7 @@ import { Spacing } from '@/constants/layout';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNow } from '@/hooks/useNow';
 import type { SigningSubject } from '@/services/signing/signingSubject';
+import { joinLabelParts } from '@/utils/labels';
 import { Card } from '../common/Card';
 import { type Figure, FigureStrip } from '../common/FigureStrip';
 import { IconTile } from '../common/IconTile';
@@ -70,7 +71,7 @@ function ItemList({ subject: { template, forms } }: SubjectProps): ReactNode {
           return (
             <ListRow
               key={submission.id}
-              title={equipmentTag === null ? title : `${title} · ${equipmentTag}`}
+              title={joinLabelParts([title, equipmentTag])}
               subtitle={t('forms.nested.failedChecks', { count: failedCount })}
               leading={
                 failedCount > 0 ? (

@@ -10,8 +10,9 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useUserNames } from '@/hooks/usePeople';
 import { useSyncState } from '@/hooks/useSync';
 import { useStackNavigation } from '@/navigation/Stack';
+import { joinLabelParts } from '@/utils/labels';
 import { AppText } from '../common/AppText';
-import { Avatar } from '../common/Avatar';
+import { AvatarLabel } from '../common/AvatarLabel';
 import { Card } from '../common/Card';
 import { IconLabel } from '../common/IconLabel';
 import { ProgressBar } from '../common/ProgressBar';
@@ -49,6 +50,7 @@ export const SubmissionCard = memo(function SubmissionCard({
   const syncState = useSyncState(summary.rootSubmissionId);
   const { id, status, progress, parentTemplateName, equipmentTag, equipmentName } = summary;
   const personId = summary.signedBy ?? summary.assigneeId;
+  const personName = personId === null ? null : getUserName(personId);
 
   return (
     <Card
@@ -83,7 +85,10 @@ export const SubmissionCard = memo(function SubmissionCard({
         <IconLabel
           icon={Wrench}
           label={
-            <HighlightedText text={`${equipmentTag} · ${equipmentName}`} terms={criteria?.terms} />
+            <HighlightedText
+              text={joinLabelParts([equipmentTag, equipmentName])}
+              terms={criteria?.terms}
+            />
           }
         />
       )}
@@ -96,12 +101,7 @@ export const SubmissionCard = memo(function SubmissionCard({
         />
       )}
       <Row isSpread canWrap>
-        <Row style={styles.shrinkable}>
-          {personId !== null && <Avatar name={getUserName(personId)} />}
-          <AppText variant="detail" color="mutedText" style={styles.shrinkable}>
-            {personId === null ? t('common.unassigned') : getUserName(personId)}
-          </AppText>
-        </Row>
+        <AvatarLabel personName={personName} label={personName ?? t('common.unassigned')} />
         <SubmissionTime summary={summary} />
       </Row>
     </Card>

@@ -16,7 +16,7 @@ interface SubmissionTimeProps {
 /** A draft's deadline, or else when the form was signed or last changed. */
 export function SubmissionTime({ summary }: SubmissionTimeProps): ReactNode {
   const { t } = useTranslation();
-  const { createMoment, formatDayTime, formatTime } = useFormatters();
+  const { getDayOffset, formatDayTime, formatTime } = useFormatters();
   const now = useNow();
   const { status, dueAt, signedAt, updatedAt } = summary;
 
@@ -27,7 +27,7 @@ export function SubmissionTime({ summary }: SubmissionTimeProps): ReactNode {
   if (dueAt <= now) {
     return <Tag tone="danger" icon={TriangleAlert} label={t('projects.overdueSince', { time })} />;
   }
-  const dayOffset = createMoment(dueAt).diff(createMoment(now).startOf('day'), 'days');
+  const dayOffset = getDayOffset(dueAt, now);
   const relativeKey = (['projects.dueToday', 'projects.dueTomorrow'] as const)[dayOffset];
   const label = relativeKey
     ? t(relativeKey, { time: formatTime(dueAt) })

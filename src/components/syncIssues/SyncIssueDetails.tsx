@@ -8,6 +8,7 @@ import { useProjectEquipment } from '@/hooks/useEquipment';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNow } from '@/hooks/useNow';
 import { useCurrentUser } from '@/hooks/usePeople';
+import { joinLabelParts } from '@/utils/labels';
 import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
 import { AnswerMedia } from '../history/AnswerMedia';
@@ -31,7 +32,7 @@ function IssueHeading({ title, subjectName, at, explanation }: IssueHeadingProps
           {title}
         </AppText>
         <AppText variant="detail" color="mutedText">
-          {subjectName ? `${subjectName} · ${time}` : time}
+          {joinLabelParts([subjectName, time])}
         </AppText>
       </View>
       <Banner tone="danger" icon={TriangleAlert}>

@@ -8,7 +8,6 @@ export const en = {
   codeMessageStart: 'If ',
   codeMessageEnd: ' has an account, a six-digit code is on its way.',
   codeLabel: 'Six-digit code',
-  codeIncomplete: 'Enter all six digits.',
   signIn: 'Sign in',
   changeEmail: 'Change email',
   resend: 'Send a new code',
@@ -18,6 +17,7 @@ export const en = {
     'Keep this phone connected until your pending work has been sent. You will then be signed out.',
   failures: {
     invalid_request: 'Enter a full email address, such as name@company.com.',
+    incomplete_code: 'Enter all six digits.',
     invalid_code: 'That code is wrong or has expired. Check it, or send a new one.',
     too_many_attempts: 'Too many wrong codes. Send a new code to try again.',
     rate_limited: 'Too many codes were requested. Try again in an hour.',
@@ -44,7 +44,6 @@ export const fr: typeof en = {
   codeMessageStart: 'Si ',
   codeMessageEnd: ' a un compte, un code à six chiffres est en route.',
   codeLabel: 'Code à six chiffres',
-  codeIncomplete: 'Saisissez les six chiffres.',
   signIn: 'Se connecter',
   changeEmail: 'Changer d’e-mail',
   resend: 'Renvoyer un code',
@@ -54,6 +53,7 @@ export const fr: typeof en = {
     'Gardez ce téléphone connecté jusqu’à la fin de l’envoi. Vous serez ensuite déconnecté.',
   failures: {
     invalid_request: 'Saisissez une adresse complète, comme nom@entreprise.fr.',
+    incomplete_code: 'Saisissez les six chiffres.',
     invalid_code: 'Ce code est incorrect ou a expiré. Vérifiez-le ou demandez-en un autre.',
     too_many_attempts: 'Trop de codes incorrects. Demandez un nouveau code pour réessayer.',
     rate_limited: 'Trop de codes ont été demandés. Réessayez dans une heure.',

@@ -9,6 +9,7 @@ import { QueryView } from '@/components/common/QueryView';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { MessageThread } from '@/components/messages/MessageThread';
 import { ThreadScreen } from '@/components/messages/ThreadScreen';
+import { useProjectName } from '@/hooks/useProjects';
 import { useRecord } from '@/hooks/useRecord';
 import type { ScreenProps } from '@/navigation/types';
 
@@ -16,13 +17,13 @@ export function ActionScreen({ route, navigation }: ScreenProps<'Action'>): Reac
   const { t } = useTranslation();
   const { actionId } = route.params;
   const query = useRecord('actions', actionId);
-  const project = useRecord('projects', query.data?.projectId ?? null).data;
+  const projectName = useProjectName(query.data?.projectId ?? null);
   return (
     <ThreadScreen
       header={
         <ScreenHeader
           title={t('actions.title')}
-          subtitle={project?.name}
+          subtitle={projectName}
           actions={
             query.data && (
               <IconButton

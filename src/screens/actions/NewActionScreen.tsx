@@ -43,7 +43,9 @@ export function NewActionScreen({ route, navigation }: ScreenProps<'NewAction'>)
   const draft = useTextDraft(`action:${sourceSubmissionId ?? projectId}:${sourceFieldId ?? ''}`);
   const title = useTextValidation(draft.text, MAX_NAME_LENGTH);
   const [assigneeId, setAssigneeId] = useState(hasLeadRights(user.role) ? user.id : null);
-  const [equipmentId, setEquipmentId] = useState(route.params.equipmentId ?? null);
+  const [chosenEquipmentId, setChosenEquipmentId] = useState<string | null>(null);
+  // An action without equipment of its own takes that of its source form.
+  const equipmentId = chosenEquipmentId ?? route.params.equipmentId ?? null;
   const [dueAt, setDueAt] = useState(() =>
     createMoment(now).add(DEFAULT_DUE_DAYS, 'days').startOf('hour').toISOString(),
   );
@@ -111,7 +113,7 @@ export function NewActionScreen({ route, navigation }: ScreenProps<'NewAction'>)
               <EquipmentField
                 projectId={projectId}
                 equipmentId={equipmentId}
-                onChange={setEquipmentId}
+                onChange={setChosenEquipmentId}
               />
             </Card>
             <Card>

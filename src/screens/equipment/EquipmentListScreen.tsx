@@ -16,6 +16,7 @@ import { NoMatch } from '@/components/search/NoMatch';
 import { useProjectEquipment } from '@/hooks/useEquipment';
 import { useProjectName } from '@/hooks/useProjects';
 import type { ScreenProps } from '@/navigation/types';
+import { joinLabelParts } from '@/utils/labels';
 
 export function EquipmentListScreen({
   route,
@@ -32,9 +33,7 @@ export function EquipmentListScreen({
     <RowCard
       leading={<IconTile icon={Wrench} tone={isRetired ? 'neutral' : 'accent'} />}
       title={<HighlightedText text={tag} terms={terms} />}
-      subtitle={
-        <HighlightedText text={[name, location].filter(Boolean).join(' · ')} terms={terms} />
-      }
+      subtitle={<HighlightedText text={joinLabelParts([name, location])} terms={terms} />}
       tag={isRetired && <Tag label={t('equipment.retired')} />}
       onPress={() => navigation.navigate('Equipment', { equipmentId: id })}
     />

@@ -12,6 +12,7 @@ import { ReadingList } from '@/components/equipment/ReadingList';
 import { WorkSectionList } from '@/components/projects/WorkSectionList';
 import { useEquipment, useEquipmentWork } from '@/hooks/useEquipment';
 import type { ScreenProps } from '@/navigation/types';
+import { formatEquipmentLabel, joinLabelParts } from '@/utils/labels';
 
 const TABS = ['activity', 'readings'] as const;
 
@@ -41,10 +42,8 @@ export function EquipmentScreen({ route, navigation }: ScreenProps<'Equipment'>)
 
   const header = equipment ? (
     <ScreenHeader
-      title={`${equipment.tag} · ${equipment.name}`}
-      subtitle={[equipment.isRetired && t('equipment.retired'), equipment.location]
-        .filter(Boolean)
-        .join(' · ')}
+      title={formatEquipmentLabel(equipment)}
+      subtitle={joinLabelParts([equipment.isRetired && t('equipment.retired'), equipment.location])}
     >
       <SegmentedTabs
         tabs={TABS.map(value => ({ value, label: t(`equipment.${value}`) }))}

@@ -7,6 +7,7 @@ import { SigningConfirmation } from '@/components/signing/SigningConfirmation';
 import { SigningStep } from '@/components/signing/SigningStep';
 import { useSigningSubject } from '@/hooks/useSigning';
 import type { ScreenProps } from '@/navigation/types';
+import { joinLabelParts } from '@/utils/labels';
 
 export function SignatureScreen({ route: { params } }: ScreenProps<'Signature'>): ReactNode {
   const { t } = useTranslation();
@@ -17,7 +18,7 @@ export function SignatureScreen({ route: { params } }: ScreenProps<'Signature'>)
   const header = (
     <ScreenHeader
       title={t(params.mode === 'countersign' ? 'signing.countersign' : 'signing.sign')}
-      subtitle={[equipmentTag, subject?.template.name].filter(Boolean).join(' · ') || undefined}
+      subtitle={joinLabelParts([equipmentTag, subject?.template.name])}
     />
   );
 

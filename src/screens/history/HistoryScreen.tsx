@@ -11,6 +11,7 @@ import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { HistoryEntryRow } from '@/components/history/HistoryEntryRow';
 import { useHistory } from '@/hooks/useHistory';
 import type { ScreenProps } from '@/navigation/types';
+import { joinLabelParts } from '@/utils/labels';
 
 export function HistoryScreen({ route }: ScreenProps<'History'>): ReactNode {
   const { t } = useTranslation();
@@ -22,12 +23,7 @@ export function HistoryScreen({ route }: ScreenProps<'History'>): ReactNode {
   ];
   return (
     <Screen
-      header={
-        <ScreenHeader
-          title={t('history.title')}
-          subtitle={subtitleParts.filter(Boolean).join(' · ')}
-        />
-      }
+      header={<ScreenHeader title={t('history.title')} subtitle={joinLabelParts(subtitleParts)} />}
     >
       <QueryView query={query}>
         {({ entries, equipment }) => (

@@ -1,19 +1,14 @@
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Button } from '@/components/common/Button';
-import { Card } from '@/components/common/Card';
 import { EmptyState } from '@/components/common/EmptyState';
 import { QueryView } from '@/components/common/QueryView';
 import { RecordList } from '@/components/common/RecordList';
-import { Row } from '@/components/common/Row';
 import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { useOverlays } from '@/components/overlay/OverlayContext';
 import { usePrompts } from '@/components/overlay/usePrompts';
-import { ChangeIssueDetails, UploadIssueDetails } from '@/components/syncIssues/SyncIssueDetails';
+import { SyncIssueCard } from '@/components/syncIssues/SyncIssueCard';
 import type { SyncIssue } from '@/database/queries/syncIssues';
 import { useDismissSyncIssue, useRetrySyncIssue, useSyncIssues } from '@/hooks/useSyncIssues';
 import type { ScreenProps } from '@/navigation/types';
@@ -50,46 +45,6 @@ export function SyncIssuesScreen({ navigation }: ScreenProps<'SyncIssues'>): Rea
     });
   }
 
-  function renderIssue({ item: issue }: { item: SyncIssue }): ReactElement {
-    const { target } = issue;
-    return (
-      <Card>
-        {issue.kind === 'change' ? (
-          <ChangeIssueDetails issue={issue} />
-        ) : (
-          <UploadIssueDetails issue={issue} />
-        )}
-        {issue.canRetry && (
-          <Button label={t('common.tryAgain')} icon={RotateCw} onPress={() => retryIssue(issue)} />
-        )}
-        <Row canWrap>
-          {target?.targetType === 'action' && (
-            <Button
-              label={t('syncIssues.openAction')}
-              variant="secondary"
-              onPress={() => navigation.push('Action', { actionId: target.targetId })}
-              style={styles.button}
-            />
-          )}
-          {target?.targetType === 'submission' && (
-            <Button
-              label={t('actions.openForm')}
-              variant="secondary"
-              onPress={() => navigation.push('Form', { submissionId: target.targetId })}
-              style={styles.button}
-            />
-          )}
-          <Button
-            label={t('syncIssues.dismiss')}
-            variant="secondary"
-            onPress={() => confirmDismissal(issue)}
-            style={styles.button}
-          />
-        </Row>
-      </Card>
-    );
-  }
-
   return (
     <Screen
       header={
@@ -102,7 +57,13 @@ export function SyncIssuesScreen({ navigation }: ScreenProps<'SyncIssues'>): Rea
             data={issues}
             keyExtractor={issue => issue.id}
             getItemType={issue => issue.kind}
-            renderItem={renderIssue}
+            renderItem={({ item }) => (
+              <SyncIssueCard
+                issue={item}
+                onRetry={() => retryIssue(item)}
+                onDismiss={() => confirmDismissal(item)}
+              />
+            )}
             ListEmptyComponent={
               <EmptyState
                 icon={CloudCheck}
@@ -117,5 +78,3 @@ export function SyncIssuesScreen({ navigation }: ScreenProps<'SyncIssues'>): Rea
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ button: { flexGrow: 1, flexShrink: 1 } });

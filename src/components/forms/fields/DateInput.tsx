@@ -1,6 +1,7 @@
 import { isCalendarDate } from '@rondel/domain';
 import type { ReactNode } from 'react';
 import { useFormatters } from '@/hooks/useFormatters';
+import { formatCalendarDate } from '@/utils/calendarWeeks';
 import { DateTimeField } from '../../common/DateTimeField';
 import { useFormContext } from '../FormContext';
 import type { AnswerInputProps } from './AnswerProps';
@@ -18,7 +19,7 @@ export function DateInput({ field, value, error }: AnswerInputProps): ReactNode 
         typeof value === 'string' && isCalendarDate(value) ? createMoment(value).toDate() : null
       }
       error={error}
-      onChange={date => editor.setAnswer(field.id, createMoment(date).format('YYYY-MM-DD'))}
+      onChange={date => editor.setAnswer(field.id, formatCalendarDate(date))}
     />
   );
 }

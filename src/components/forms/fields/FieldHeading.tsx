@@ -21,7 +21,7 @@ const SPACE_BEFORE_PUNCTUATION_PATTERN = / (?=[?!:;])/g;
 
 function FieldButtons({ field, value }: AnswerProps): ReactNode {
   const { t } = useTranslation();
-  const { projectId, submissionId, canEdit, isReadOnly, editor } = useFormContext();
+  const { projectId, submissionId, equipmentId, canEdit, isReadOnly, editor } = useFormContext();
   const navigation = useStackNavigation();
   const { askConfirmation } = usePrompts();
   const openMenu = useCommandMenu();
@@ -63,6 +63,7 @@ function FieldButtons({ field, value }: AnswerProps): ReactNode {
           projectId,
           sourceSubmissionId: submissionId,
           sourceFieldId: field.id,
+          equipmentId: equipmentId ?? undefined,
         }),
     },
     {

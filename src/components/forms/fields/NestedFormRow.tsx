@@ -15,6 +15,7 @@ import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useUserNames } from '@/hooks/usePeople';
 import { createStyles } from '@/theme/createStyles';
 import { useTheme } from '@/theme/ThemeProvider';
+import { joinLabelParts } from '@/utils/labels';
 import { AppText } from '../../common/AppText';
 import { IconTile } from '../../common/IconTile';
 import { Row } from '../../common/Row';
@@ -63,7 +64,7 @@ export function NestedFormRow(props: NestedFormRowProps): ReactNode {
       {!isCompact && <IconTile icon={Layers} tone={tone} />}
       <Row gap="xs" isSpread canWrap style={styles.content}>
         <View style={styles.text}>
-          <AppText weight="semibold">{equipment ? `${title} · ${equipment.tag}` : title}</AppText>
+          <AppText weight="semibold">{joinLabelParts([title, equipment?.tag])}</AppText>
           <AppText variant="detail" color="mutedText" tone={tone}>
             {statusText}
           </AppText>
