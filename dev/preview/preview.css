@@ -50,6 +50,10 @@ body {
 :where(.phone [dir='auto']) {
   min-width: 0;
 }
+.text-scaled [style*='--text-scale'] {
+  font-size: calc(var(--font-size) * var(--text-scale)) !important;
+  line-height: calc(var(--line-height) * var(--text-scale)) !important;
+}
 .date-time-picker {
   padding: 12px;
   font: inherit;

@@ -38,6 +38,10 @@ export class Phone {
     await this.toolbar.getByLabel(label, { exact: true }).setChecked(isOn);
   }
 
+  async selectSetting(label: string, option: string) {
+    await this.toolbar.getByLabel(label).selectOption(option);
+  }
+
   async restartApp() {
     await this.page.reload();
   }

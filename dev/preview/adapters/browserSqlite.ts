@@ -1,6 +1,6 @@
 import { wrap } from 'comlink';
 import type { SqliteDriver } from '@/platform/sqlite';
-import { assertDiskSpace } from '../previewSettings';
+import { applyDatabaseReadMode, assertDiskSpace } from '../previewSettings';
 import type { SqliteWorker } from './sqlite.worker';
 
 /** SQLite in WebAssembly on the origin private file system, which allows one tab at a time. */
@@ -15,6 +15,8 @@ export function createBrowserSqlite(): SqliteDriver {
         executeQuery: async (sql, params) => {
           if (sql === 'commit') {
             assertDiskSpace();
+          } else if (sql.startsWith('select')) {
+            await applyDatabaseReadMode();
           }
           return worker.executeQuery(name, sql, params);
         },

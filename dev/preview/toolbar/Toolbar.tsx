@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { type PreviewSettings, previewSettings } from '../previewSettings';
+import { LanguageSelect } from './LanguageSelect';
 import { SystemAlerts } from './SystemAlerts';
 import { TestLogins } from './TestLogins';
 
@@ -72,6 +73,17 @@ export function Toolbar(): ReactNode {
           settingKey="refusalStatus"
           valuesByLabel={{ None: null, 'HTTP 503': 503, 'HTTP 403': 403 }}
         />
+        <SettingSelect
+          label="Database reads"
+          settingKey="databaseReadMode"
+          valuesByLabel={{ Normal: 'normal', Paused: 'paused', Failing: 'failing' }}
+        />
+        <SettingSelect
+          label="Text size"
+          settingKey="fontScale"
+          valuesByLabel={{ '100%': 1, '130%': 1.3, '200%': 2 }}
+        />
+        <LanguageSelect />
         <button onClick={() => location.reload()}>Restart the app</button>
       </section>
       <SystemAlerts />

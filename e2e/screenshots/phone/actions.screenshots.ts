@@ -1,4 +1,4 @@
-import { createDocument, deleteDocument } from '@rondel/api-client';
+import { createDocument, deleteDocument, removeUser } from '@rondel/api-client';
 import { addDays } from '@rondel/domain';
 import {
   createTeamWithAction,
@@ -8,18 +8,30 @@ import {
 } from '../../support/actionScreens';
 import { expect, test } from '../../support/fixtures';
 import { takePhoto } from '../../support/photoScreens';
+import { openProject } from '../../support/projectScreens';
 import { capturePhone } from './capturePhone';
 
 const ACTION_TITLE = 'Replace the seal';
 
 test('an action in each status', async ({ organisation, openPhone }) => {
   const team = await createTeamWithAction(organisation);
-  const [phone, leadPhone] = await Promise.all([openPhone(team.operator), openPhone(team.lead)]);
+  const bystander = await organisation.inviteUser('operator', 'Night Operator', {
+    groupIds: [team.group.id],
+  });
+  const [phone, leadPhone, bystanderPhone] = await Promise.all([
+    openPhone(team.operator),
+    openPhone(team.lead),
+    openPhone(bystander),
+  ]);
+  await openAction(bystanderPhone, ACTION_TITLE);
   await openAction(leadPhone, ACTION_TITLE);
   await openAction(phone, ACTION_TITLE);
   await capturePhone(phone, 'action-open', 'Start work');
+  await capturePhone(leadPhone, 'action-open-lead', 'Start work');
   await phone.getButton('Start work').click();
   await capturePhone(phone, 'action-in-progress', 'In progress');
+  await capturePhone(leadPhone, 'action-in-progress-lead', 'In progress');
+  await capturePhone(bystanderPhone, 'action-in-progress-bystander', 'In progress');
 
   await phone.getButton('Mark done').click();
   await phone.getInput('What was done?').fill('New seal fitted. Ran it for 20 minutes, no drips.');
@@ -28,6 +40,7 @@ test('an action in each status', async ({ organisation, openPhone }) => {
   await phone.getButton('Send for verification').click();
   await capturePhone(phone, 'action-done', 'A team lead will verify this work.');
   await capturePhone(leadPhone, 'action-to-verify', 'Verify and close');
+  await capturePhone(bystanderPhone, 'action-done-bystander', 'Done, to verify');
 
   await leadPhone.getButton('Reopen').click();
   await leadPhone.getButton('Reopen action').click();
@@ -35,10 +48,13 @@ test('an action in each status', async ({ organisation, openPhone }) => {
   await leadPhone.getInput('Why is it being reopened?').fill('It drips again at full load.');
   await leadPhone.getButton('Reopen action').click();
   await capturePhone(phone, 'action-reopened', 'Reopened by Shift Lead');
+  await capturePhone(leadPhone, 'action-reopened-lead', 'Reopened by Shift Lead');
+  await capturePhone(bystanderPhone, 'action-reopened-bystander', 'Reopened by Shift Lead');
 
   await markActionDone(phone, 'Gland tightened.');
   await leadPhone.getButton('Verify and close').click();
-  await capturePhone(leadPhone, 'action-verified', 'Verified');
+  await capturePhone(leadPhone, 'action-verified-lead', 'Verified');
+  await capturePhone(phone, 'action-verified', 'Verified');
   await leadPhone.getButton('History').click();
   await capturePhone(leadPhone, 'history-status-changes', 'Today');
 });
@@ -52,7 +68,7 @@ test('actions for a bystander', async ({ organisation, openPhone }) => {
   await capturePhone(phone, 'actions-no-match', 'Nothing is assigned to you');
   await phone.getButton('Show all actions').click();
   await openAction(phone, ACTION_TITLE);
-  await capturePhone(phone, 'action-bystander', /^Only the assignee/);
+  await capturePhone(phone, 'action-open-bystander', /^Only the assignee/);
 
   await phone.getButton('Pump inspection').click();
   await phone.getButton('Messages').click();
@@ -94,6 +110,11 @@ test('messages and unsynced work', async ({ organisation, openPhone }) => {
   await phone.getButton('Shift Lead').click();
   await phone.getButton('Send').click();
   await capturePhone(phone, 'messages-queued', 'Queued');
+  await phone.getButton('Back').click();
+  await phone.getButton('Back').click();
+  await phone.openTab('Profile');
+  await phone.getButton('Sync now').click();
+  await capturePhone(phone, 'profile-pending-uploads', /^Could not sync/);
 
   await phone.page.clock.setSystemTime(addDays(new Date().toISOString(), 2));
   await phone.restartApp();
@@ -107,14 +128,14 @@ test('messages and unsynced work', async ({ organisation, openPhone }) => {
   await phone.getButton('Cancel').click();
 
   await phone.page.clock.setSystemTime(new Date());
-  await phone.toolbar.getByLabel('Delay').selectOption('Timeout');
+  await phone.selectSetting('Delay', 'Timeout');
   await phone.setSwitch('Offline', false);
   await phone.restartApp();
   await phone.openTab('Profile');
   await capturePhone(phone, 'profile-syncing', 'Syncing…');
 
-  await phone.toolbar.getByLabel('Refusal').selectOption('HTTP 403');
-  await phone.toolbar.getByLabel('Delay').selectOption('None');
+  await phone.selectSetting('Refusal', 'HTTP 403');
+  await phone.selectSetting('Delay', 'None');
   await phone.restartApp();
   await phone.openTab('Profile');
   await capturePhone(phone, 'profile-needs-attention', /needs? your attention/);
@@ -138,4 +159,23 @@ test('a notification whose item is gone', async ({ organisation, openPhone }) =>
   const phone = await openPhone(operator);
   await openInbox(phone);
   await capturePhone(phone, 'notifications-unavailable', 'No longer available');
+});
+
+test('work whose assignee has left', async ({ organisation, openPhone }) => {
+  const { operator, lead, project, templateId } = await createTeamWithAction(organisation);
+  await organisation.assignForm(project.id, templateId, { assigneeId: operator.id });
+  await removeUser({ client: organisation.client, path: { id: operator.id } });
+  const phone = await openPhone(lead);
+  await openProject(phone);
+  await capturePhone(phone, 'project-reassignment-notice', /^2 open items/);
+  await phone.getButton(/^2 open items/).click();
+  await capturePhone(phone, 'reassignment', /^Their assignees have left/);
+
+  await phone.getButton(/^Replace the seal/).click();
+  await capturePhone(phone, 'action-assignee-left', /^Nobody on the project/);
+  await phone.getButton(/^Assignee/).click();
+  await capturePhone(phone, 'action-reassign-sheet', 'Reassign');
+  await phone.getButton('Close').click();
+  await phone.getButton(/^Due/).click();
+  await capturePhone(phone, 'action-due-date-sheet', 'Move the due date');
 });

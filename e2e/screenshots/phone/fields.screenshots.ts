@@ -4,6 +4,8 @@ import {
   chooseAnswer,
   drawSignature,
   getFieldCard,
+  openNestedForm,
+  runFormCommand,
   scrollToField,
   signForm,
   typeAnswer,
@@ -52,7 +54,9 @@ test('each field type empty, invalid, filled and read-only', async ({
   await capturePhone(phone, 'fields-long-choice', 'Bay 3');
   await phone.getInput('Search').fill('24');
   await phone.getText('Bay 24').click();
+  await scrollToField(phone, 'Next service');
   await phone.getButton(/^Next service,/).click();
+  await capturePhone(phone, 'fields-date-sheet', phone.getButton('Done'));
   await phone.getButton('Done').click();
   await capturePhone(phone, 'fields-filled-top', 'Bay 24');
 
@@ -84,6 +88,11 @@ test('camera, mark-up and photo limits', async ({ organisation, openPhone }) => 
   await phone.getButton('Take photo').click();
   await capturePhone(phone, 'photo-camera-denied', 'Allow camera access in Settings');
 
+  await phone.setSwitch('Deny gallery', true);
+  await phone.getButton('Gallery').click();
+  await capturePhone(phone, 'photo-gallery-denied', 'Allow photo access in Settings');
+
+  await phone.setSwitch('Deny gallery', false);
   await phone.setSwitch('Deny camera', false);
   await phone.getButton('Take photo').click();
   await capturePhone(phone, 'photo-camera', 'Torch');
@@ -109,6 +118,61 @@ test('camera, mark-up and photo limits', async ({ organisation, openPhone }) => 
   await phone.setSwitch('Full disk', true);
   await chooseAnswer(phone, 'Is the seal tight?', 'Yes');
   await capturePhone(phone, 'form-save-failed', '1 answer is not saved');
+  await phone.getButton('Back').click();
+  await capturePhone(phone, 'form-leave-unsaved', 'Leave without saving');
+});
+
+test('photo, nested and short choice fields, and an action raised from a field', async ({
+  organisation,
+  openPhone,
+}) => {
+  const nestedTemplateId = await organisation.admin.publishTemplate(
+    buildTemplateContent({ name: 'Valve check', isNestedOnly: true }),
+  );
+  const fields = [
+    buildField({ id: 'photos', label: 'Nameplate', type: 'photo' }),
+    buildField({ id: 'valve', label: 'Discharge valve', type: 'nested', nestedTemplateId }),
+    buildField({
+      id: 'oil',
+      label: 'Oil condition',
+      type: 'choice',
+      options: ['Clear', 'Milky, with water at the bottom of the sight glass'],
+    }),
+  ];
+  const { operator } = await organisation.createTeam(buildTemplateContent({ fields }));
+  const phone = await openPhone(operator);
+  await openProject(phone);
+  await startForm(phone);
+  await capturePhone(phone, 'nested-and-photo-empty', 'Not started');
+  await runFormCommand(phone, 'Discard draft');
+  await capturePhone(phone, 'form-discard', phone.getButton('Discard'));
+  await phone.getButton('Cancel').click();
+  await phone.getButton('Submit').click();
+  await phone.getButton(/^Nameplate/).click();
+  await capturePhone(phone, 'nested-and-photo-invalid', 'An answer is required.');
+
+  await pickFromGallery(phone, [await buildJpeg()]);
+  await expect(getThumbnails(phone)).toBeVisible();
+  await openNestedForm(phone, 'Discharge valve');
+  await chooseAnswer(phone, 'Is the seal tight?', 'Yes');
+  await signForm(phone);
+  await phone.getButton('Done').click();
+  await chooseAnswer(phone, 'Oil condition', 'Milky, with water at the bottom of the sight glass');
+  await capturePhone(phone, 'nested-and-photo-filled', 'Signed');
+  await signForm(phone);
+  await phone.getButton('View form').click();
+  await capturePhone(phone, 'nested-and-photo-read-only', 'Compliance');
+
+  await scrollToField(phone, 'Oil condition');
+  await phone.getButton('Options for Oil condition').click();
+  await capturePhone(phone, 'fields-commands', 'Raise an action');
+  await phone.getButton('Raise an action').click();
+  await phone.getButton('Raise action').click();
+  await capturePhone(phone, 'action-new-from-field', 'This is required.');
+  await phone.getInput('What needs to be done?').fill('Change the oil');
+  await phone.getButton('Raise action').click();
+  await phone.getButton(/^Change the oil/).click();
+  await capturePhone(phone, 'action-from-field', 'Source answer');
 });
 
 test('repeating items', async ({ organisation, openPhone }) => {

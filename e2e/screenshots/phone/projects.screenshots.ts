@@ -34,11 +34,21 @@ test('projects, documents and equipment', async ({ openPhone }) => {
     await phone.getButton('Back').click();
   }
 
+  await phone.getButton(/^\d+ Overdue$/).click();
+  await phone
+    .getButton(/days? overdue$/)
+    .first()
+    .click();
+  await capturePhone(phone, 'action-overdue', 'Source answer');
+  await phone.getButton('Back').click();
+  await phone.getButton('Back').click();
+
   await phone.setSwitch('Offline', true);
   await phone.getButton(`Add ${PROJECT_NAME} to favourites`).click();
   await expect(phone.getText('Favourites')).toBeVisible();
   await openProject(phone, PROJECT_NAME);
   await openForm(phone, 'P-101');
+  await capturePhone(phone, 'form-resumed', 'Submit');
   await chooseAnswer(phone, 'Is the shaft seal free of leaks?', 'No');
   await phone.screen.getByRole('radio', { name: /^Mechanical/ }).click();
   await capturePhone(phone, 'form-action-rule', /Signing creates an action/);
@@ -50,11 +60,19 @@ test('projects, documents and equipment', async ({ openPhone }) => {
 
   await phone.getButton('New form').click();
   await capturePhone(phone, 'project-template-chooser', 'New');
+  await phone.getInput('Search templates').fill('pump');
+  await capturePhone(phone, 'project-template-search', phone.getButton('Clear'));
   await phone.getButton('Back').click();
   await phone.openTab('Actions');
   await capturePhone(phone, 'project-actions', 'New action');
   await phone.openTab('Execution');
   await capturePhone(phone, 'project-execution', 'Isolate the motor');
+  await phone.getButton(/^Centrifugal/).click();
+  await capturePhone(phone, 'form-read-only-draft', /Read-only$/);
+  await phone.getButton('Back').click();
+  await phone.getButton(/^Documents and equipment/).click();
+  await capturePhone(phone, 'project-resources', 'Documents');
+  await phone.getButton('Close').click();
 
   await openResource(phone, 'Documents');
   await capturePhone(phone, 'documents', 'P-101 isolation points');
@@ -76,7 +94,10 @@ test('projects, documents and equipment', async ({ openPhone }) => {
 test('the other tabs and the inbox', async ({ openPhone }) => {
   const phone = await openPhone(TEST_LOGINS.lead);
   await phone.openTab('Actions');
-  await capturePhone(phone, 'actions-mine', /^Reopened|^Open/);
+  await capturePhone(phone, 'actions-all', /^Reopened|^Open/);
+  await phone.getButton('All projects').click();
+  await capturePhone(phone, 'actions-project-filter', phone.getButton('Close'));
+  await phone.getButton('Close').click();
 
   await phone.openTab('Calendar');
   await phone.screen.getByRole('radio', { name: /work/ }).first().click();
@@ -94,6 +115,9 @@ test('the other tabs and the inbox', async ({ openPhone }) => {
   await capturePhone(phone, 'search-recent', 'Recent forms');
   await searchForms(phone, 'crane');
   await capturePhone(phone, 'search-no-match', 'No match');
+  await phone.page.route(/\/api\/search/, route => route.abort());
+  await searchForms(phone, 'lockout');
+  await capturePhone(phone, 'search-unreachable', /^Older forms could not be searched/);
   await phone.setSwitch('Offline', true);
   await searchForms(phone, 'valve');
   await capturePhone(phone, 'search-offline', /^In Centrifugal/);

@@ -1,6 +1,9 @@
 import { removeUser } from '@rondel/api-client';
 import { addDays } from '@rondel/domain';
+import { buildField, buildTemplateContent } from '@rondel/domain/testing';
 import { expect, test } from '../../support/fixtures';
+import { getThumbnails, takePhoto } from '../../support/photoScreens';
+import { openProject, startForm } from '../../support/projectScreens';
 import { capturePhone } from './capturePhone';
 
 const MAX_ATTEMPT_COUNT = 5;
@@ -48,11 +51,14 @@ test('first sync and loss of access', async ({ organisation, openPhone }) => {
     /\/api\/sync(\?|$)/,
     async route => {
       await capturePhone(phone, 'projects-first-sync', 'Getting your projects');
-      await route.continue();
+      await phone.setSwitch('Offline', true);
+      await route.abort();
     },
     { times: 1 },
   );
   await phone.getInput('Six-digit code').fill(code);
+  await capturePhone(phone, 'projects-first-sync-failed', 'Your projects have not arrived yet');
+  await phone.setSwitch('Offline', false);
   await capturePhone(phone, 'projects-empty', /No project assigned yet/);
 
   await phone.setSwitch('Offline', true);
@@ -68,4 +74,20 @@ test('first sync and loss of access', async ({ organisation, openPhone }) => {
   await phone.setSwitch('Offline', false);
   await expect(phone.getInput('Work email')).toBeVisible();
   await capturePhone(phone, 'sign-in-account-removed', /account has been removed/);
+});
+
+test('the last upload of a removed user', async ({ organisation, openPhone }) => {
+  const { operator } = await organisation.createTeam(
+    buildTemplateContent({ fields: [buildField({ type: 'photo' })] }),
+  );
+  const phone = await openPhone(operator);
+  await openProject(phone);
+  await startForm(phone);
+  await phone.page.route(/\/api\/media\?/, route => route.abort());
+  await takePhoto(phone);
+  await expect(getThumbnails(phone)).toBeVisible();
+  await phone.setSwitch('Offline', true);
+  await removeUser({ client: organisation.client, path: { id: operator.id } });
+  await phone.setSwitch('Offline', false);
+  await capturePhone(phone, 'sign-in-final-upload', 'Sending your last work');
 });

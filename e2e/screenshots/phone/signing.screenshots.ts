@@ -116,3 +116,27 @@ test('a form shared by two phones', async ({ organisation, openPhone }) => {
   await leadPhone.getButton(/was not accepted/).click();
   await capturePhone(leadPhone, 'profile-rejected-upload', 'Photo not uploaded');
 });
+
+test('a colleague’s answer before and after the signature', async ({ organisation, openPhone }) => {
+  const fields = [buildField(), buildField({ id: 'guard', label: 'Is the guard in place?' })];
+  const team = await organisation.createTeam(buildTemplateContent({ fields }));
+  await organisation.assignForm(team.project.id, team.templateId);
+  const [phone, leadPhone] = await Promise.all([openPhone(team.operator), openPhone(team.lead)]);
+  for (const editingPhone of [phone, leadPhone]) {
+    await openProject(editingPhone);
+    await openForm(editingPhone);
+  }
+  await chooseAnswer(leadPhone, 'Is the seal tight?', 'Yes');
+  await chooseAnswer(phone, 'Is the guard in place?', 'N/A');
+  await capturePhone(phone, 'form-colleague-answer', /^Shift Lead, /);
+
+  await phone.getButton('Submit').click();
+  await drawSignature(phone);
+  await chooseAnswer(leadPhone, 'Is the seal tight?', 'No');
+  await capturePhone(phone, 'signature-form-changed', 'A colleague just changed this form');
+  await phone.getButton('Sign and submit').click();
+  await phone.getButton('View form').click();
+  await capturePhone(phone, 'signed-excluded-answer', '1 answer is not in this form');
+  await phone.getButton(/^1 answer is not in this form/).click();
+  await capturePhone(phone, 'signed-excluded-answer-sheet', 'Correct with this answer');
+});
