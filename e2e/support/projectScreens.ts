@@ -30,7 +30,7 @@ export async function openForm(phone: Phone, text = 'Pump inspection') {
 
 /** From the Search tab or a project's search. */
 export async function searchForms(phone: Phone, text: string) {
-  await phone.getInput('Form name, reference or equipment').fill(text);
+  await phone.getInput('Name, reference, equipment').fill(text);
 }
 
 /** From a project. */

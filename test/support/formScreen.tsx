@@ -4,6 +4,7 @@ import { buildTemplateContent } from '@rondel/domain/testing';
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { AdaptersContext } from '@/hooks/useAdapters';
+import { actionRoutes } from '@/navigation/routes/actionRoutes';
 import { type FormParamList, formRoutes } from '@/navigation/routes/formRoutes';
 import { SessionProvider } from '@/navigation/SessionProvider';
 import { Stack } from '@/navigation/Stack';
@@ -20,7 +21,7 @@ export async function pressLabel(label: string | RegExp) {
   await act(async () => void fireEvent.press(element));
 }
 
-/** Renders the form routes over an empty first screen, on the real session of `phone`. */
+/** Renders a form over an empty first screen, on the real session of `phone`. */
 export async function renderForm(
   phone: TestPhone,
   submissionId: string,
@@ -35,6 +36,7 @@ export async function renderForm(
             <Stack.Navigator screenOptions={{ headerShown: false }}>
               <Stack.Screen name="Tabs">{() => null}</Stack.Screen>
               {formRoutes}
+              {actionRoutes}
             </Stack.Navigator>
           </NavigationContainer>
         </SessionProvider>

@@ -34,11 +34,11 @@ export function ActionButtons({ action }: { action: ActionItem }): ReactNode {
 
   if (statuses.length === 0) {
     return action.status === 'done' ? (
-      <Banner tone="info" icon={Hourglass}>
+      <Banner tone="info" icon={Hourglass} isPinned>
         {t('actions.awaitingVerification')}
       </Banner>
     ) : (
-      <Banner tone="neutral" icon={Lock}>
+      <Banner tone="neutral" icon={Lock} isPinned>
         {t('actions.bystanderNotice')}
       </Banner>
     );

@@ -25,7 +25,7 @@ export function ActionListControls({
       <ProgressBar
         percentage={calculateActionPlanProgress(totals)}
         accessibilityLabel={t('actions.planProgress')}
-        valueLabel={t('actions.doneCount', totals)}
+        valueLabel={t('actions.doneCount', { ...totals, count: totals.actionCount })}
       />
       <PillRow>
         <Pill

@@ -28,6 +28,9 @@ function SourceAnswerSection({ sourceAnswer }: { sourceAnswer: SourceAnswer }): 
   const { formatAnswer } = useFormatters();
   const getUserName = useUserNames();
   const { fieldLabel, fieldType, unit, value, authorId, differsFromForm } = sourceAnswer;
+  const answer = formatAnswer({ type: fieldType, unit: unit ?? undefined }, value);
+  const isShownAsTag =
+    typeof value === 'number' || (fieldType === 'ternary' && (value === 'yes' || value === 'no'));
   return (
     <View style={styles.answer}>
       <AppText role="heading" variant="overline" color="mutedText">
@@ -37,12 +40,15 @@ function SourceAnswerSection({ sourceAnswer }: { sourceAnswer: SourceAnswer }): 
         <AppText weight="medium" style={styles.label}>
           {fieldLabel}
         </AppText>
-        <Tag
-          label={formatAnswer({ type: fieldType, unit: unit ?? undefined }, value)}
-          tone="danger"
-          icon={value === 'no' ? X : TriangleAlert}
-        />
+        {isShownAsTag && (
+          <Tag label={answer} tone="danger" icon={value === 'no' ? X : TriangleAlert} />
+        )}
       </Row>
+      {!isShownAsTag && (
+        <AppText selectable color="secondaryText">
+          {answer}
+        </AppText>
+      )}
       <PhotoGrid photos={getPhotos(value)} />
       {differsFromForm && (
         <Banner tone="warning" icon={TriangleAlert} title={t('actions.differsTitle')}>

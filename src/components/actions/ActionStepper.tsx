@@ -2,6 +2,7 @@ import { type ActionStatus, formatActionStatus } from '@rondel/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Radius, Spacing } from '@/constants/layout';
+import { MaxTextScale } from '@/constants/typography';
 import { useFormatters } from '@/hooks/useFormatters';
 import { createStyles } from '@/theme/createStyles';
 import { AppText } from '../common/AppText';
@@ -31,7 +32,7 @@ export function ActionStepper({ status }: { status: ActionStatus }): ReactNode {
             variant="tag"
             weight={step === status ? 'bold' : 'regular'}
             color={step === status ? 'text' : 'mutedText'}
-            maxFontSizeMultiplier={1.2}
+            maxFontSizeMultiplier={MaxTextScale.fixed}
           >
             {formatActionStatus(step, locale)}
           </AppText>

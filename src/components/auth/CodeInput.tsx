@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { Radius, Spacing } from '@/constants/layout';
+import { MaxTextScale } from '@/constants/typography';
 import { createStyles } from '@/theme/createStyles';
 import { AppText } from '../common/AppText';
 
@@ -27,7 +28,7 @@ export function CodeInput({ code, isInvalid, onChange }: CodeInputProps): ReactN
           aria-hidden
           style={[styles.box, index === activeIndex && styles.active, isInvalid && styles.invalid]}
         >
-          <AppText variant="heading" maxFontSizeMultiplier={1.4}>
+          <AppText variant="heading" maxFontSizeMultiplier={MaxTextScale.header}>
             {code[index]}
           </AppText>
         </View>

@@ -4,6 +4,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { MaxTextScale } from '@/constants/typography';
 import type { CalendarItem } from '@/database/queries/calendar';
 import { useEquipment } from '@/hooks/useEquipment';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -49,7 +50,7 @@ export function AgendaCard({ item }: { item: CalendarItem }): ReactNode {
       subtitle={joinLabelParts([t(`calendar.types.${item.type}`), ...details])}
       trailing={
         <View>
-          <AppText weight="semibold" align="right" maxFontSizeMultiplier={1.3}>
+          <AppText weight="semibold" align="right" maxFontSizeMultiplier={MaxTextScale.compact}>
             {formatTime(item.dueAt)}
           </AppText>
           {state && (
@@ -57,7 +58,7 @@ export function AgendaCard({ item }: { item: CalendarItem }): ReactNode {
               variant="tag"
               tone={STATE_TONES[state]}
               align="right"
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={MaxTextScale.compact}
             >
               {t(`calendar.states.${state}`)}
             </AppText>

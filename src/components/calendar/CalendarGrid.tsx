@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Radius, Spacing, TOUCH_TARGET_SIZE } from '@/constants/layout';
+import { MaxTextScale } from '@/constants/typography';
 import { type DayMarker, useDayMarkers } from '@/hooks/useCalendar';
 import { useFormatters } from '@/hooks/useFormatters';
 import { createStyles } from '@/theme/createStyles';
@@ -41,7 +42,7 @@ function DayCell({ date, marker, isSelected, isToday, onSelect }: DayCellProps):
         <AppText
           weight={isToday || isSelected ? 'bold' : 'medium'}
           color={isSelected ? 'onPrimary' : 'text'}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={MaxTextScale.compact}
         >
           {day.date()}
         </AppText>
@@ -81,7 +82,7 @@ export function CalendarGrid({
             variant="detail"
             color="mutedText"
             align="center"
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={MaxTextScale.compact}
             style={styles.weekday}
           >
             {createMoment(date).format('dd').charAt(0).toUpperCase()}

@@ -1,7 +1,7 @@
 import type { Tone } from '@rondel/domain';
 import type { ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
-import { FontFamily, type TextVariant, TextVariants } from '@/constants/typography';
+import { FontFamily, MaxTextScale, type TextVariant, TextVariants } from '@/constants/typography';
 import { useTheme } from '@/theme/ThemeProvider';
 
 export type TextColor =
@@ -26,9 +26,10 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactNode {
   const { colors } = useTheme();
+  const isLargeType = variant === 'title' || variant === 'heading';
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={isLargeType ? MaxTextScale.control : MaxTextScale.content}
       style={[
         TextVariants[variant],
         weight && { fontFamily: FontFamily[weight] },

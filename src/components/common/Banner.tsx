@@ -4,8 +4,10 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Radius, Spacing, TOUCH_TARGET_SIZE } from '@/constants/layout';
+import { MaxTextScale } from '@/constants/typography';
 import { useTheme } from '@/theme/ThemeProvider';
 import { AppText } from './AppText';
+import { InlineIcon } from './InlineIcon';
 import { Touchable } from './Touchable';
 
 interface BannerProps {
@@ -14,21 +16,24 @@ interface BannerProps {
   title?: string;
   /** Text, or nested `AppText` spans. */
   children: ReactNode;
+  /** For a banner that does not scroll, whose text must leave room for the content. */
+  isPinned?: boolean;
   onPress?: () => void;
 }
 
-export function Banner({ tone, icon: Icon, title, children, onPress }: BannerProps): ReactNode {
+export function Banner({ tone, icon, title, children, isPinned, onPress }: BannerProps): ReactNode {
   const { text, tint } = useTheme().colors.tones[tone];
+  const maxTextScale = isPinned ? MaxTextScale.compact : MaxTextScale.content;
   const content = (
     <View style={[styles.banner, onPress && styles.pressable, { backgroundColor: tint }]}>
-      <Icon size={18} color={text} />
+      <InlineIcon icon={icon} size={18} color={text} maxTextScale={maxTextScale} />
       <View style={styles.text}>
         {title !== undefined && (
-          <AppText variant="detail" weight="bold" tone={tone}>
+          <AppText variant="detail" weight="bold" tone={tone} maxFontSizeMultiplier={maxTextScale}>
             {title}
           </AppText>
         )}
-        <AppText variant="detail" weight="medium" tone={tone}>
+        <AppText variant="detail" weight="medium" tone={tone} maxFontSizeMultiplier={maxTextScale}>
           {children}
         </AppText>
       </View>

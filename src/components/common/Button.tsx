@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, type StyleProp, View, type ViewStyle } from 'react-native';
 import { Radius, Spacing, TOUCH_TARGET_SIZE } from '@/constants/layout';
+import { MaxTextScale } from '@/constants/typography';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { createStyles } from '@/theme/createStyles';
 import { useTheme } from '@/theme/ThemeProvider';
@@ -58,7 +59,7 @@ export function Button({
           weight="semibold"
           color={LABEL_COLORS[variant]}
           align="center"
-          maxFontSizeMultiplier={1.5}
+          maxFontSizeMultiplier={MaxTextScale.control}
           style={styles.label}
         >
           {label}

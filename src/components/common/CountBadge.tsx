@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { Radius, Spacing } from '@/constants/layout';
+import { MaxTextScale } from '@/constants/typography';
 import { createStyles } from '@/theme/createStyles';
 import { AppText } from './AppText';
 
@@ -20,7 +21,7 @@ export function CountBadge({
   }
   return (
     <View aria-hidden style={[styles.badge, style]}>
-      <AppText variant="tag" color="onPrimary" maxFontSizeMultiplier={1.2}>
+      <AppText variant="tag" color="onPrimary" maxFontSizeMultiplier={MaxTextScale.fixed}>
         {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
       </AppText>
     </View>

@@ -7,7 +7,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useNow } from '@/hooks/useNow';
 import { DateTimeField } from './DateTimeField';
 import { InlineError } from './InlineError';
-import { Pill, PillRow } from './Pill';
+import { Pill } from './Pill';
 import { Row } from './Row';
 
 const SHORTCUT_DAY_COUNTS = [1, 3, 7];
@@ -55,7 +55,7 @@ export function DueField({ dueAt, error, onChange }: DueFieldProps): ReactNode {
         />
       </Row>
       <InlineError message={error} />
-      <PillRow>
+      <Row canWrap style={styles.shortcuts}>
         {SHORTCUT_DAY_COUNTS.map(dayCount => (
           <Pill
             key={dayCount}
@@ -65,7 +65,7 @@ export function DueField({ dueAt, error, onChange }: DueFieldProps): ReactNode {
             onPress={() => selectDayCount(dayCount)}
           />
         ))}
-      </PillRow>
+      </Row>
     </View>
   );
 }
@@ -74,4 +74,5 @@ const styles = StyleSheet.create({
   field: { gap: Spacing.xs },
   date: { flexGrow: 3 },
   time: { flexGrow: 1 },
+  shortcuts: { rowGap: 0 },
 });

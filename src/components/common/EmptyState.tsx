@@ -44,9 +44,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: Spacing.sm,
-    paddingHorizontal: Spacing.xxl,
+    paddingHorizontal: Spacing.lg,
     paddingVertical: Spacing.xxxl,
   },
   title: { marginTop: Spacing.sm },
-  actions: { alignSelf: 'stretch', gap: Spacing.sm, marginTop: Spacing.md },
+  actions: { alignSelf: 'stretch', gap: Spacing.md, marginTop: Spacing.md },
 });

@@ -2,6 +2,7 @@ import type { Tone } from '@rondel/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Spacing } from '@/constants/layout';
+import { MaxTextScale } from '@/constants/typography';
 import { createStyles } from '@/theme/createStyles';
 import { AppText } from './AppText';
 
@@ -17,10 +18,15 @@ export function FigureStrip({ figures }: { figures: Figure[] }): ReactNode {
     <View style={styles.strip}>
       {figures.map(({ label, value, tone }, index) => (
         <View key={label} accessible style={[styles.figure, index > 0 && styles.divided]}>
-          <AppText variant="heading" tone={tone} maxFontSizeMultiplier={1.5}>
+          <AppText variant="heading" tone={tone} maxFontSizeMultiplier={MaxTextScale.control}>
             {value}
           </AppText>
-          <AppText variant="detail" color="mutedText" align="center" maxFontSizeMultiplier={1.3}>
+          <AppText
+            variant="detail"
+            color="mutedText"
+            align="center"
+            maxFontSizeMultiplier={MaxTextScale.compact}
+          >
             {label}
           </AppText>
         </View>

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTheme } from '@/theme/ThemeProvider';
 import { AppText } from './AppText';
+import { InlineIcon } from './InlineIcon';
 import { Row } from './Row';
 
 export function InlineError({ message }: { message: string | null | undefined }): ReactNode {
@@ -11,8 +12,8 @@ export function InlineError({ message }: { message: string | null | undefined })
     return null;
   }
   return (
-    <Row accessible role="alert" aria-live="polite">
-      <CircleAlert size={16} color={colors.tones.danger.text} />
+    <Row accessible role="alert" aria-live="polite" style={styles.row}>
+      <InlineIcon icon={CircleAlert} size={16} color={colors.tones.danger.text} />
       <AppText variant="detail" weight="medium" tone="danger" style={styles.message}>
         {message}
       </AppText>
@@ -20,4 +21,4 @@ export function InlineError({ message }: { message: string | null | undefined })
   );
 }
 
-const styles = StyleSheet.create({ message: { flex: 1 } });
+const styles = StyleSheet.create({ row: { alignItems: 'flex-start' }, message: { flex: 1 } });

@@ -51,5 +51,5 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: { minHeight: TOUCH_TARGET_SIZE, paddingVertical: Spacing.xs },
-  text: { flex: 1 },
+  text: { flex: 1, paddingVertical: Spacing.xs },
 });

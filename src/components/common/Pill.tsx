@@ -3,6 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode, Ref } from 'react';
 import { ScrollView } from 'react-native';
 import { Radius, Spacing, TOUCH_TARGET_SIZE } from '@/constants/layout';
+import { MaxTextScale } from '@/constants/typography';
 import { createStyles } from '@/theme/createStyles';
 import { useTheme } from '@/theme/ThemeProvider';
 import { AppText } from './AppText';
@@ -45,6 +46,7 @@ export function Pill({
           weight="medium"
           color={isSelected ? 'onPrimary' : 'secondaryText'}
           numberOfLines={1}
+          maxFontSizeMultiplier={MaxTextScale.header}
           style={styles.label}
         >
           {label}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Radius } from '@/constants/layout';
+import { MaxTextScale } from '@/constants/typography';
 import { createStyles } from '@/theme/createStyles';
 import { AppText } from './AppText';
 import { Row } from './Row';
@@ -33,7 +34,7 @@ export function ProgressBar({
           style={[styles.fill, percentage === 100 && styles.complete, { width: `${percentage}%` }]}
         />
       </View>
-      <AppText variant="detail" weight="semibold" maxFontSizeMultiplier={1.4}>
+      <AppText variant="detail" weight="semibold" maxFontSizeMultiplier={MaxTextScale.header}>
         {valueLabel}
       </AppText>
     </Row>

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from './EmptyState';
 import { ErrorState } from './ErrorState';
+import { ScrollBody } from './Screen';
 import { Skeleton } from './Skeleton';
 
 interface QueryViewProps<Data> {
@@ -19,12 +20,14 @@ export function QueryView<Data>({ query, children }: QueryViewProps<Data>): Reac
   }
   if (query.data === null) {
     return (
-      <EmptyState
-        icon={FileX}
-        tone="warning"
-        title={t('common.unavailableTitle')}
-        message={t('common.unavailableMessage')}
-      />
+      <ScrollBody>
+        <EmptyState
+          icon={FileX}
+          tone="warning"
+          title={t('common.unavailableTitle')}
+          message={t('common.unavailableMessage')}
+        />
+      </ScrollBody>
     );
   }
   return children(query.data);

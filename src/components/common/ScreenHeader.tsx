@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Spacing, TOUCH_TARGET_SIZE } from '@/constants/layout';
+import { MaxTextScale } from '@/constants/typography';
 import { createStyles } from '@/theme/createStyles';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -48,7 +49,7 @@ export function ScreenHeader({
             variant={isStack ? 'header' : 'title'}
             numberOfLines={2}
             style={styles.title}
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={MaxTextScale.header}
           >
             {title}
           </AppText>
@@ -57,7 +58,7 @@ export function ScreenHeader({
               variant="detail"
               color="mutedText"
               numberOfLines={1}
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={MaxTextScale.header}
             >
               {subtitle}
             </AppText>

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Spacing } from '@/constants/layout';
+import { MaxTextScale } from '@/constants/typography';
 import { useTheme } from '@/theme/ThemeProvider';
 import { IconButton } from './IconButton';
 import { TextField } from './TextField';
@@ -23,6 +24,7 @@ export function SearchField(props: SearchFieldProps): ReactNode {
       {...props}
       isLabelHidden
       placeholder={props.label}
+      maxFontSizeMultiplier={MaxTextScale.fixed}
       autoCorrect={false}
       autoCapitalize="none"
       enterKeyHint="search"

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Radius, Spacing, TOUCH_TARGET_SIZE } from '@/constants/layout';
+import { MaxTextScale } from '@/constants/typography';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { createStyles } from '@/theme/createStyles';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -17,6 +19,7 @@ export function SegmentedTabs<Value extends string>({
   onSelect,
 }: SegmentedTabsProps<Value>): ReactNode {
   const styles = useStyles();
+  const isCompact = useIsCompactLayout();
   return (
     <View role="tablist" style={styles.track}>
       {tabs.map(({ value, label }) => {
@@ -27,14 +30,14 @@ export function SegmentedTabs<Value extends string>({
             role="tab"
             aria-selected={isSelected}
             onPress={() => onSelect(value)}
-            style={styles.target}
+            style={[styles.target, !isCompact && styles.equalWidth]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <AppText
                 weight={isSelected ? 'semibold' : 'medium'}
                 color={isSelected ? 'onPrimary' : 'secondaryText'}
                 numberOfLines={1}
-                maxFontSizeMultiplier={1.3}
+                maxFontSizeMultiplier={MaxTextScale.compact}
                 style={styles.label}
               >
                 {label}
@@ -49,7 +52,8 @@ export function SegmentedTabs<Value extends string>({
 
 const useStyles = createStyles(({ colors }) => ({
   track: { flexDirection: 'row', borderRadius: Radius.pill, backgroundColor: colors.fill },
-  target: { flex: 1, height: TOUCH_TARGET_SIZE, padding: Spacing.xs },
+  target: { flexGrow: 1, flexShrink: 1, height: TOUCH_TARGET_SIZE, padding: Spacing.xs },
+  equalWidth: { flexBasis: 0 },
   segment: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: Radius.pill },
   selected: { backgroundColor: colors.primary },
   label: { fontSize: 14 },

@@ -5,22 +5,23 @@ import { StyleSheet } from 'react-native';
 import { Radius, Spacing } from '@/constants/layout';
 import { useTheme } from '@/theme/ThemeProvider';
 import { AppText } from './AppText';
+import { InlineIcon } from './InlineIcon';
 import { Row } from './Row';
 
-export interface TagProps {
+interface TagProps {
   label: string;
   tone?: Tone;
   icon?: LucideIcon;
 }
 
-export function Tag({ label, tone = 'neutral', icon: Icon }: TagProps): ReactNode {
+export function Tag({ label, tone = 'neutral', icon }: TagProps): ReactNode {
   const { colors } = useTheme();
   const { text, tint } = colors.tones[tone];
   // The neutral tint alone does not show on the screen's background.
   const borderColor = tone === 'neutral' ? colors.border : tint;
   return (
     <Row gap="xs" style={[styles.tag, { backgroundColor: tint, borderColor }]}>
-      {Icon && <Icon size={13} color={text} />}
+      {icon && <InlineIcon icon={icon} textVariant="tag" size={13} color={text} />}
       <AppText variant="tag" tone={tone} style={styles.label}>
         {label}
       </AppText>
@@ -31,6 +32,7 @@ export function Tag({ label, tone = 'neutral', icon: Icon }: TagProps): ReactNod
 const styles = StyleSheet.create({
   tag: {
     maxWidth: '100%',
+    alignItems: 'flex-start',
     paddingHorizontal: Spacing.sm - 1,
     paddingVertical: Spacing.xs - 1,
     borderWidth: 1,

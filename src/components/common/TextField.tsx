@@ -1,14 +1,14 @@
 import { type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { ANSWER_CONTROL_HEIGHT, Radius, Spacing } from '@/constants/layout';
-import { FontFamily } from '@/constants/typography';
+import { FontFamily, MaxTextScale } from '@/constants/typography';
 import { createStyles } from '@/theme/createStyles';
 import { useTheme } from '@/theme/ThemeProvider';
 import { AppText } from './AppText';
 import { InlineError } from './InlineError';
 import { Row } from './Row';
 
-export interface TextFieldProps extends TextInputProps {
+interface TextFieldProps extends TextInputProps {
   label: string;
   /** For a field whose card or placeholder already shows what it is. */
   isLabelHidden?: boolean;
@@ -44,7 +44,7 @@ export function TextField({
         <TextInput
           aria-label={label}
           placeholderTextColor={colors.mutedText}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MaxTextScale.content}
           style={[styles.input, inputProps.multiline && styles.multiline, style]}
           onFocus={event => {
             setIsFocused(true);

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import { Radius, Spacing } from '@/constants/layout';
+import { MaxTextScale } from '@/constants/typography';
 import { createStyles } from '@/theme/createStyles';
 import { AppText } from '../common/AppText';
 import { Row } from '../common/Row';
@@ -36,7 +37,12 @@ export function SignaturePad({
     <View style={styles.paper}>
       <View style={styles.canvas}>
         {surfaceProps.paths.length === 0 && (
-          <AppText aria-hidden align="center" style={[styles.hint, styles.mutedText]}>
+          <AppText
+            aria-hidden
+            align="center"
+            maxFontSizeMultiplier={MaxTextScale.compact}
+            style={[styles.hint, styles.mutedText]}
+          >
             {t('media.signHere')}
           </AppText>
         )}

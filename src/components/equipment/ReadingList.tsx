@@ -31,17 +31,19 @@ function ReadingCard({ series }: { series: ReadingSeries }): ReactNode {
   }
   return (
     <Card style={styles.card}>
-      <Row isSpread canWrap>
-        <View style={styles.titles}>
-          <AppText variant="cardTitle">{field.label}</AppText>
-          <AppText variant="detail" color="mutedText">
-            {series.templateName}
+      <View>
+        <Row isSpread canWrap>
+          <AppText variant="cardTitle" style={styles.label}>
+            {field.label}
           </AppText>
-        </View>
-        <AppText variant="heading" tone={newest.isFailing ? 'danger' : undefined}>
-          {formatAnswer(field, newest.value)}
+          <AppText variant="heading" tone={newest.isFailing ? 'danger' : undefined}>
+            {formatAnswer(field, newest.value)}
+          </AppText>
+        </Row>
+        <AppText variant="detail" color="mutedText">
+          {series.templateName}
         </AppText>
-      </Row>
+      </View>
       {newest.isFailing && (
         <Row>
           <Tag tone="danger" icon={TriangleAlert} label={t('equipment.failingReading')} />
@@ -104,5 +106,5 @@ export function ReadingList({ equipmentId }: { equipmentId: string }): ReactNode
 
 const styles = StyleSheet.create({
   card: { paddingBottom: Spacing.xs },
-  titles: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
+  label: { flexShrink: 1 },
 });

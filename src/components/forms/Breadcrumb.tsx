@@ -4,6 +4,7 @@ import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Spacing, TOUCH_TARGET_SIZE } from '@/constants/layout';
+import { MaxTextScale } from '@/constants/typography';
 import type { FormDetails } from '@/database/queries/formDetails';
 import { useTheme } from '@/theme/ThemeProvider';
 import { AppText } from '../common/AppText';
@@ -28,14 +29,26 @@ export function Breadcrumb({ details }: { details: FormDetails }): ReactNode {
       {ancestors.map(ancestor => (
         <Fragment key={ancestor.id}>
           <Touchable onPress={() => openForm(ancestor.id)} style={styles.link}>
-            <AppText variant="detail" weight="medium" color="brand" numberOfLines={1}>
+            <AppText
+              variant="detail"
+              weight="medium"
+              color="brand"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MaxTextScale.compact}
+            >
               {templates[ancestor.templateId]?.name}
             </AppText>
           </Touchable>
           <ChevronRight size={14} color={colors.mutedText} />
         </Fragment>
       ))}
-      <AppText variant="detail" weight="semibold" numberOfLines={1} style={styles.current}>
+      <AppText
+        variant="detail"
+        weight="semibold"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MaxTextScale.compact}
+        style={styles.current}
+      >
         {itemNumber > 0
           ? t('forms.items.position', { number: itemNumber, total: siblings.length })
           : findField(parentTemplate, submission.parentFieldId ?? '')?.label}

@@ -25,7 +25,7 @@ export function CountersignFooter({ details }: { details: FormDetails }): ReactN
   return (
     <>
       {!areMediaAvailable && (
-        <Banner tone="info" icon={CloudDownload}>
+        <Banner tone="info" icon={CloudDownload} isPinned>
           {t('common.rejections.media_pending')}
         </Banner>
       )}

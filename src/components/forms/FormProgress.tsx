@@ -11,6 +11,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Spacing, TOUCH_TARGET_SIZE } from '@/constants/layout';
+import { MaxTextScale } from '@/constants/typography';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useTheme } from '@/theme/ThemeProvider';
 import { AppText } from '../common/AppText';
 import { ProgressBar } from '../common/ProgressBar';
@@ -33,6 +35,7 @@ export function FormProgress({ form, sections, onJumpToNext }: FormProgressProps
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { canEdit } = useFormContext();
+  const isCompact = useIsCompactLayout();
   const fields = listFields({ sections });
   const { answeredCount, requiredCount } = countProgress(fields, form);
   if (requiredCount === 0) {
@@ -52,6 +55,7 @@ export function FormProgress({ form, sections, onJumpToNext }: FormProgressProps
       </View>
       {canJump && (
         <Touchable
+          aria-label={t('forms.nextUnanswered')}
           onPress={() => onJumpToNext(listIncompleteFields(form).map(({ field }) => field.id))}
           style={styles.jump}
         >
@@ -59,9 +63,9 @@ export function FormProgress({ form, sections, onJumpToNext }: FormProgressProps
             variant="detail"
             weight="semibold"
             color="secondaryText"
-            maxFontSizeMultiplier={1.2}
+            maxFontSizeMultiplier={MaxTextScale.fixed}
           >
-            {t('forms.nextUnanswered')}
+            {t(isCompact ? 'forms.nextUnansweredShort' : 'forms.nextUnanswered')}
           </AppText>
           <ArrowDown size={16} color={colors.secondaryText} />
         </Touchable>

@@ -18,7 +18,13 @@ function listValueChanges({ mergeEvents }: FormDetails, kind: AuditKind): ValueC
 }
 
 /** Opens both values of each resolved conflict. Draws nothing when there is none. */
-export function ConflictBanner({ details }: { details: FormDetails }): ReactNode {
+export function ConflictBanner({
+  details,
+  isPinned,
+}: {
+  details: FormDetails;
+  isPinned?: boolean;
+}): ReactNode {
   const { t } = useTranslation();
   const { showOverlay } = useOverlays();
   const { markConflictsReviewed } = useUnreviewedConflicts(details);
@@ -45,7 +51,13 @@ export function ConflictBanner({ details }: { details: FormDetails }): ReactNode
 
   return (
     conflicts.length > 0 && (
-      <Banner tone="warning" icon={GitMerge} title={title} onPress={showConflicts}>
+      <Banner
+        tone="warning"
+        icon={GitMerge}
+        isPinned={isPinned}
+        title={title}
+        onPress={showConflicts}
+      >
         {t('forms.merge.conflictMessage')}
       </Banner>
     )

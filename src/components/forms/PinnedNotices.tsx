@@ -32,13 +32,14 @@ export function PinnedNotices({ details, unsavedCount }: PinnedNoticesProps): Re
         <Banner
           tone="danger"
           icon={TriangleAlert}
+          isPinned
           title={t('forms.unsaved.title', { count: unsavedCount })}
           onPress={editor.retryFailedEdits}
         >
           {t('forms.unsaved.message')}
         </Banner>
       )}
-      {hasUnreviewedConflict && <ConflictBanner details={details} />}
+      {hasUnreviewedConflict && <ConflictBanner details={details} isPinned />}
     </View>
   );
 }

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { Spacing } from '@/constants/layout';
+import { MaxTextScale } from '@/constants/typography';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import type { MissingMediaStatus } from '@/hooks/useMedia';
 import { createStyles } from '@/theme/createStyles';
@@ -34,7 +35,7 @@ export function MediaPlaceholder({ status }: { status: MissingMediaStatus }): Re
         weight="medium"
         color="secondaryText"
         align="center"
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={MaxTextScale.fixed}
       >
         {t(`media.placeholders.${status}`)}
       </AppText>

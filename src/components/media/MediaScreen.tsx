@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Spacing } from '@/constants/layout';
+import { MaxTextScale } from '@/constants/typography';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 import { Row } from '../common/Row';
@@ -44,7 +45,7 @@ export function MediaScreen({
           aria-live="polite"
           variant="header"
           numberOfLines={1}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={MaxTextScale.header}
           style={styles.title}
         >
           {title}

@@ -39,6 +39,8 @@ const useStyles = createStyles(({ colors }) => ({
   paper: {
     alignSelf: 'stretch',
     overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.border,
     borderRadius: Radius.input,
     backgroundColor: colors.paper,
   },

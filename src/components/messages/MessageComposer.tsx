@@ -6,10 +6,11 @@ import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { Radius, Spacing, TOUCH_TARGET_SIZE } from '@/constants/layout';
-import { FontFamily } from '@/constants/typography';
+import { FontFamily, MaxTextScale, TextVariants } from '@/constants/typography';
 import { useSendMessage } from '@/hooks/useMessages';
 import { useCurrentUser, useProjectMembers } from '@/hooks/usePeople';
 import { useTextDraft } from '@/hooks/useTextDraft';
+import { useTextScale } from '@/hooks/useTextScale';
 import { createStyles } from '@/theme/createStyles';
 import { useTheme } from '@/theme/ThemeProvider';
 import { completeMention, listMentionCandidates, listMentionedUserIds } from '@/utils/mentions';
@@ -21,6 +22,8 @@ import { type PhotoSource, usePhotoPicker } from '../media/usePhotoPicker';
 import { usePrompts } from '../overlay/usePrompts';
 import { DraftPhoto } from './DraftPhoto';
 import { MentionPicker } from './MentionPicker';
+
+const INPUT_PADDING = 13;
 
 interface MessageComposerProps {
   projectId: string;
@@ -38,6 +41,8 @@ export function MessageComposer({ projectId, target, onSend }: MessageComposerPr
   const colleagues = useProjectMembers(projectId).filter(({ id }) => id !== user.id);
   const draft = useTextDraft(`message:${target.targetId}:${target.fieldId ?? ''}`);
   const send = useSendMessage(projectId, draft.clearDraft);
+  const singleLineHeight =
+    TextVariants.cardTitle.lineHeight * useTextScale(MaxTextScale.compact) + 2 * INPUT_PADDING;
   const inputRef = useRef<TextInput>(null);
   const text = draft.text.trim();
   const isTooLong = text.length > MAX_TEXT_LENGTH;
@@ -101,11 +106,11 @@ export function MessageComposer({ projectId, target, onSend }: MessageComposerPr
             aria-label={t('messages.write')}
             placeholder={t('messages.write')}
             placeholderTextColor={colors.mutedText}
-            maxFontSizeMultiplier={1.5}
-            numberOfLines={draft.text === '' ? 1 : undefined}
+            maxFontSizeMultiplier={MaxTextScale.compact}
+
             value={draft.text}
             onChangeText={typedText => draft.updateDraft({ text: typedText })}
-            style={styles.input}
+            style={[styles.input, draft.text === '' && { height: singleLineHeight }]}
           />
           <Touchable
             aria-label={t('messages.send')}
@@ -148,8 +153,8 @@ const useStyles = createStyles(({ colors }) => ({
     minHeight: TOUCH_TARGET_SIZE,
     maxHeight: 120,
     paddingLeft: Spacing.lg,
-    paddingTop: 13,
-    paddingBottom: 13,
+    paddingTop: INPUT_PADDING,
+    paddingBottom: INPUT_PADDING,
     fontFamily: FontFamily.regular,
     fontSize: 16,
     color: colors.text,

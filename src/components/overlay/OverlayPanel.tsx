@@ -5,6 +5,7 @@ import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Duration, Radius, Spacing, TOUCH_TARGET_SIZE } from '@/constants/layout';
+import { MaxTextScale } from '@/constants/typography';
 import { createStyles } from '@/theme/createStyles';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
@@ -38,6 +39,7 @@ export function OverlayPanel({
     <View aria-hidden={!isTopmost} style={styles.scrim}>
       <KeyboardAvoidingView
         behavior="padding"
+        keyboardVerticalOffset={isDialog ? 0 : -insets.bottom}
         style={[
           styles.layout,
           isDialog && styles.centered,
@@ -54,12 +56,19 @@ export function OverlayPanel({
           role="dialog"
           aria-modal
           aria-label={title}
+          onAccessibilityEscape={onDismiss}
           distance={isDialog ? 12 : 80}
           durationMs={Duration.sheetMs}
           style={[styles.panel, isDialog && styles.dialog, presentation === 'list' && styles.tall]}
         >
           <Row style={styles.titleRow}>
-            <AppText role="heading" variant="header" style={styles.title}>
+            <AppText
+              role="heading"
+              variant="header"
+              numberOfLines={3}
+              maxFontSizeMultiplier={MaxTextScale.control}
+              style={styles.title}
+            >
               {title}
             </AppText>
             {!isDialog && (
@@ -96,7 +105,8 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   dialog: {
-    margin: Spacing.xxl,
+    margin: Spacing.xl,
+    padding: Spacing.xs,
     borderRadius: Radius.dialog,
     borderTopLeftRadius: Radius.dialog,
     borderTopRightRadius: Radius.dialog,

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Spacing } from '@/constants/layout';
+import { MaxTextScale } from '@/constants/typography';
 import { useCurrentUser } from '@/hooks/usePeople';
 import { useNamedRecords } from '@/hooks/useRecord';
 import { AppText } from '../common/AppText';
@@ -20,8 +21,10 @@ export function IdentityCard(): ReactNode {
       <Row gap="md">
         <Avatar name={user.displayName} size={52} />
         <View style={styles.names}>
-          <AppText variant="header">{user.displayName}</AppText>
-          <AppText variant="detail" color="mutedText">
+          <AppText variant="header" maxFontSizeMultiplier={MaxTextScale.control}>
+            {user.displayName}
+          </AppText>
+          <AppText variant="detail" color="mutedText" maxFontSizeMultiplier={MaxTextScale.control}>
             {user.email}
           </AppText>
         </View>

@@ -15,6 +15,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Radius, Spacing } from '@/constants/layout';
+import { MaxTextScale } from '@/constants/typography';
 import type { TimelineEntry } from '@/database/queries/execution';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNow } from '@/hooks/useNow';
@@ -82,7 +83,7 @@ export function ExecutionStepRow({ entry }: { entry: TimelineEntry }): ReactNode
           weight="medium"
           color="mutedText"
           align="center"
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={MaxTextScale.compact}
         >
           {createMoment(step.plannedAt).format('D MMM')}
         </AppText>

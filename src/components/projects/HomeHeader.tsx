@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Image, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Radius, Spacing } from '@/constants/layout';
+import { MaxTextScale } from '@/constants/typography';
 import { useMediaUri } from '@/hooks/useMedia';
 import { useOrganisation } from '@/hooks/usePeople';
 import { createStyles } from '@/theme/createStyles';
@@ -41,7 +42,12 @@ export function HomeHeader(): ReactNode {
             RONDEL
           </AppText>
         </View>
-        <AppText variant="detail" color="mutedText" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        <AppText
+          variant="detail"
+          color="mutedText"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MaxTextScale.compact}
+        >
           {organisation?.name}
         </AppText>
       </View>

@@ -19,8 +19,8 @@ import { Card } from '../common/Card';
 import { IconTile } from '../common/IconTile';
 import { Row } from '../common/Row';
 
-/** Two tiles fit a row at normal text size, and one at large sizes. */
-const MIN_TILE_WIDTH = 136;
+/** The screen width that two tiles need at normal text size. With less, each tile is one line. */
+const MIN_TWO_COLUMN_WIDTH = 290;
 
 const TILE_ICONS: Record<HomeTile, LucideIcon> = {
   due_today: Clock,
@@ -34,14 +34,20 @@ const TILE_ICONS: Record<HomeTile, LucideIcon> = {
 function CountTile({ tile }: { tile: HomeTile }): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const isSingleColumn = width / fontScale < MIN_TWO_COLUMN_WIDTH;
   const count = useTileCount(tile);
   const tone = HOME_TILE_TONES[tile];
   const { tint } = useTheme().colors.tones[tone];
+  const label = (
+    <AppText variant="detail" weight="semibold" style={isSingleColumn && styles.inlineLabel}>
+      {t(`projects.tiles.${tile}`)}
+    </AppText>
+  );
   return (
     <Card
       onPress={() => navigation.navigate('WorkList', { tile })}
-      style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}
+      style={[styles.tile, isSingleColumn && styles.fullWidth]}
     >
       <View style={StyleSheet.absoluteFill}>
         <Svg width="100%" height="100%">
@@ -54,15 +60,14 @@ function CountTile({ tile }: { tile: HomeTile }): ReactNode {
           <Rect width="100%" height="100%" fill={`url(#${tile})`} />
         </Svg>
       </View>
-      <Row isSpread>
+      <Row gap="md" isSpread>
         <AppText variant="title" tone={tone}>
           {count ?? '–'}
         </AppText>
+        {isSingleColumn && label}
         <IconTile icon={TILE_ICONS[tile]} tone={tone} isSolid size={36} />
       </Row>
-      <AppText variant="detail" weight="semibold">
-        {t(`projects.tiles.${tile}`)}
-      </AppText>
+      {!isSingleColumn && label}
     </Card>
   );
 }
@@ -81,10 +86,12 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: Spacing.md, marginBottom: Spacing.md },
   tile: {
     flexGrow: 1,
-    flexShrink: 1,
+    flexBasis: '40%',
     gap: 0,
     paddingVertical: 10,
     paddingHorizontal: 14,
     overflow: 'hidden',
   },
+  fullWidth: { flexBasis: '100%' },
+  inlineLabel: { flex: 1 },
 });

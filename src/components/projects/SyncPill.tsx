@@ -9,6 +9,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Radius, Spacing, TOUCH_TARGET_SIZE } from '@/constants/layout';
+import { MaxTextScale } from '@/constants/typography';
 import { useSyncStatus, useSyncSummary } from '@/hooks/useSync';
 import { useStackNavigation } from '@/navigation/Stack';
 import type { SyncStatus } from '@/stores/syncStatusStore';
@@ -18,7 +19,7 @@ import { AppText } from '../common/AppText';
 import { Row } from '../common/Row';
 import { Touchable } from '../common/Touchable';
 
-/** A narrower screen shows the pending count without its word. */
+/** A narrower screen, or larger text, shows the pending count without its word. */
 const MIN_FULL_LABEL_SCREEN_WIDTH = 370;
 
 type PillState = 'synced' | 'syncing' | 'waiting' | 'offline' | 'attention';
@@ -65,7 +66,8 @@ export function SyncPill(): ReactNode {
     pendingCount > 0
       ? t('projects.sync.pending', { state: stateLabel, count: pendingCount })
       : stateLabel;
-  const isNarrow = useWindowDimensions().width < MIN_FULL_LABEL_SCREEN_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_FULL_LABEL_SCREEN_WIDTH;
 
   const openDetails = (): void =>
     state === 'attention'
@@ -86,7 +88,7 @@ export function SyncPill(): ReactNode {
         <AppText
           variant="tag"
           color="secondaryText"
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={MaxTextScale.compact}
           style={styles.label}
         >
           {isNarrow && pendingCount > 0 ? `${stateLabel} (${pendingCount})` : fullLabel}

@@ -8,7 +8,7 @@ export function NoMatch(): ReactNode {
   return (
     <EmptyState
       icon={SearchX}
-      tone="neutral"
+
       title={t('common.noMatchTitle')}
       message={t('common.noMatchMessage')}
     />

@@ -5,6 +5,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { Spacing } from '@/constants/layout';
 import { useCreatedActions } from '@/hooks/useSigning';
 import { useSyncState } from '@/hooks/useSync';
 import { useStackNavigation } from '@/navigation/Stack';
@@ -13,8 +14,9 @@ import { ActionCard } from '../actions/ActionCard';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
+import { RecordList } from '../common/RecordList';
 import { Row } from '../common/Row';
-import { Screen, ScrollBody } from '../common/Screen';
+import { Screen } from '../common/Screen';
 import { SectionHeader } from '../common/SectionHeader';
 
 const SYNC_APPEARANCES = {
@@ -59,26 +61,37 @@ export function SigningConfirmation({ header, subject }: SigningConfirmationProp
         </Row>
       }
     >
-      <ScrollBody>
-        <EmptyState
-          icon={CircleCheck}
-          tone="success"
-          title={t(`signing.confirmation.${mode}`, { count: forms.length })}
-          message={t(
-            isAwaitingLead ? 'forms.awaitingCountersignature' : 'signing.confirmation.locked',
-          )}
-        >
-          <Banner {...SYNC_APPEARANCES[syncState]}>{t(`signing.syncStates.${syncState}`)}</Banner>
-        </EmptyState>
-        {actions.length > 0 && (
-          <SectionHeader title={t('signing.createdActions', { count: actions.length })} />
-        )}
-        {actions.map(action => (
-          <ActionCard key={action.id} action={action} />
-        ))}
-      </ScrollBody>
+      <RecordList
+        data={actions}
+        keyExtractor={action => action.id}
+        renderItem={({ item }) => <ActionCard action={item} />}
+        ListHeaderComponentStyle={styles.listHeader}
+        ListHeaderComponent={
+          <>
+            <EmptyState
+              icon={CircleCheck}
+              tone="success"
+              title={t(`signing.confirmation.${mode}`, { count: forms.length })}
+              message={t(
+                isAwaitingLead ? 'forms.awaitingCountersignature' : 'signing.confirmation.locked',
+              )}
+            >
+              <Banner {...SYNC_APPEARANCES[syncState]}>
+                {t(`signing.syncStates.${syncState}`)}
+              </Banner>
+            </EmptyState>
+            {actions.length > 0 && (
+              <SectionHeader title={t('signing.createdActions', { count: actions.length })} />
+            )}
+          </>
+        }
+      />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ button: { flexGrow: 1 }, wide: { flexGrow: 4 } });
+const styles = StyleSheet.create({
+  listHeader: { paddingBottom: Spacing.md },
+  button: { flexGrow: 1 },
+  wide: { flexGrow: 4 },
+});

@@ -53,6 +53,7 @@ export function SigningStep({ header, subject, onSigned }: SigningStepProps): Re
             <Banner
               tone="warning"
               icon={TriangleAlert}
+              isPinned
               title={t('signing.changedTitle')}
               onPress={() => navigation.goBack()}
             >

@@ -23,6 +23,9 @@ import { IconTile } from '../common/IconTile';
 import { ListRow } from '../common/ListRow';
 import { SectionHeader } from '../common/SectionHeader';
 
+/** More would push the pad off the screen. */
+const MAX_ACTION_COUNT_ABOVE_PAD = 3;
+
 interface SubjectProps {
   subject: SigningSubject;
 }
@@ -109,16 +112,21 @@ function PlannedActions({ actions }: { actions: ActionItem[] }): ReactNode {
   );
 }
 
-/** What the signature covers and causes, around the pad in `children`. The list of items can be long, so it comes last. */
+/** What the signature covers and causes, around the pad in `children`. Long lists come last. */
 export function SigningSummary({
   subject,
   children,
 }: SubjectProps & { children: ReactNode }): ReactNode {
+  const actions = subject.plannedActions.length > 0 && (
+    <PlannedActions actions={subject.plannedActions} />
+  );
+  const isActionListLong = subject.plannedActions.length > MAX_ACTION_COUNT_ABOVE_PAD;
   return (
     <>
       <AnswerFigures subject={subject} />
-      {subject.plannedActions.length > 0 && <PlannedActions actions={subject.plannedActions} />}
+      {!isActionListLong && actions}
       {children}
+      {isActionListLong && actions}
       {subject.mode === 'sign_items' && <ItemList subject={subject} />}
     </>
   );

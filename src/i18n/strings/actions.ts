@@ -1,7 +1,8 @@
 export const en = {
   title: 'Action',
   planProgress: 'Action plan progress',
-  doneCount: '{{completedActionCount}} of {{actionCount}} done',
+  doneCount_zero: 'No actions',
+  doneCount: '{{completedActionCount}} of {{count}} done',
   mine: 'Mine',
   overdue: 'Overdue',
   toReassign: 'To reassign',
@@ -64,7 +65,7 @@ export const en = {
 
   newAction: 'New action',
   titleLabel: 'What needs to be done?',
-  titlePlaceholder: 'For example, refit the guard',
+  titlePlaceholder: 'E.g. refit the guard',
   anyLead: 'A team lead',
   raise: 'Raise action',
   raised: 'Action raised',
@@ -73,7 +74,8 @@ export const en = {
 export const fr: typeof en = {
   title: 'Action',
   planProgress: 'Avancement du plan d’actions',
-  doneCount: 'Terminées\u00A0: {{completedActionCount}} sur {{actionCount}}',
+  doneCount_zero: 'Aucune action',
+  doneCount: 'Terminées\u00A0: {{completedActionCount}} sur {{count}}',
   mine: 'Les miennes',
   overdue: 'En retard',
   toReassign: 'À réattribuer',
@@ -98,7 +100,7 @@ export const fr: typeof en = {
   noneOverdueTitle: 'Rien n’est en retard',
   noMatchTitle: 'Aucune action ne correspond',
   noMatchMessage: 'Modifiez les filtres pour voir le reste du plan.',
-  showAll: 'Afficher toutes les actions',
+  showAll: 'Voir toutes les actions',
 
   sourceAnswer: 'Réponse d’origine',
   openForm: 'Ouvrir le formulaire',
@@ -136,7 +138,7 @@ export const fr: typeof en = {
 
   newAction: 'Nouvelle action',
   titleLabel: 'Que faut-il faire\u00A0?',
-  titlePlaceholder: 'Par exemple, reposer le carter',
+  titlePlaceholder: 'Ex.\u00A0: reposer le carter',
   anyLead: 'Un chef d’équipe',
   raise: 'Créer l’action',
   raised: 'Action créée',

@@ -65,8 +65,8 @@ export const fr: typeof en = {
     user_removed:
       'Votre compte a été retiré. Contactez votre administrateur si vous avez encore besoin d’un accès.',
     offline_too_long:
-      'Ce téléphone est hors ligne depuis 14 jours. Reconnectez-vous ; votre travail est conservé.',
+      'Ce téléphone est hors ligne depuis 14 jours. Reconnectez-vous\u00A0; votre travail est conservé.',
     auth_session_ended:
-      'Vous avez été déconnecté. Reconnectez-vous ; votre travail non envoyé est conservé.',
+      'Vous avez été déconnecté. Reconnectez-vous\u00A0; votre travail non envoyé est conservé.',
   },
 };

@@ -9,6 +9,7 @@ export const en = {
   clearMessage: 'This removes everything added to “{{label}}”.',
   chooseOption: 'Choose an answer',
   textPlaceholder: 'Type your answer',
+  numberPlaceholder: 'Value',
   toggleSign: 'Switch between positive and negative',
   previousReading: 'Previous reading: {{reading}} on {{date}}',
   alreadyReported: 'Already reported',
@@ -31,6 +32,11 @@ export const en = {
   },
   errors: {
     required: 'An answer is required.',
+    missing: {
+      photo: 'Add at least one photo.',
+      nested: 'Fill this in and sign it.',
+      signature: 'Collect this signature.',
+    },
     wrong_type: 'This answer does not fit the field. Enter it again.',
     not_a_number: 'Enter a number, such as 12.5.',
     below_min: 'Enter {{min}} or more.',
@@ -55,6 +61,7 @@ export const fr: typeof en = {
   clearMessage: 'Tout ce qui a été ajouté à «\u00A0{{label}}\u00A0» sera retiré.',
   chooseOption: 'Choisir une réponse',
   textPlaceholder: 'Saisissez votre réponse',
+  numberPlaceholder: 'Valeur',
   toggleSign: 'Basculer entre positif et négatif',
   previousReading: 'Relevé précédent\u00A0: {{reading}} le {{date}}',
   alreadyReported: 'Déjà signalé',
@@ -73,6 +80,11 @@ export const fr: typeof en = {
   },
   errors: {
     required: 'Une réponse est obligatoire.',
+    missing: {
+      photo: 'Ajoutez au moins une photo.',
+      nested: 'Remplissez et signez cette partie.',
+      signature: 'Recueillez cette signature.',
+    },
     wrong_type: 'Cette réponse ne convient pas à ce champ. Saisissez-la de nouveau.',
     not_a_number: 'Saisissez un nombre, par exemple 12,5.',
     below_min: 'Saisissez {{min}} ou plus.',

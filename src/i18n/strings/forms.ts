@@ -13,6 +13,7 @@ export const en = {
   progress: '{{answeredCount}} of {{requiredCount}}',
   progressLabel: 'Required fields answered',
   nextUnanswered: 'Next unanswered',
+  nextUnansweredShort: 'Next',
   incompleteTitle_one: '{{count}} field to complete',
   incompleteTitle_other: '{{count}} fields to complete',
   awaitingCountersignature: 'The answers are locked and await a team lead’s countersignature.',
@@ -116,6 +117,7 @@ export const fr: typeof en = {
   progress: '{{answeredCount}} sur {{requiredCount}}',
   progressLabel: 'Champs obligatoires remplis',
   nextUnanswered: 'Prochain à remplir',
+  nextUnansweredShort: 'À remplir',
   incompleteTitle_one: '{{count}} champ à compléter',
   incompleteTitle_other: '{{count}} champs à compléter',
   awaitingCountersignature:

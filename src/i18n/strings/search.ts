@@ -1,5 +1,5 @@
 export const en = {
-  field: 'Form name, reference or equipment',
+  field: 'Name, reference, equipment',
   inProject: 'Search this project',
   recent: 'Recent forms',
   results: 'Results',

@@ -15,16 +15,17 @@ function launchFromAlert(phone: TestPhone, action: ActionItem) {
   render(<App adapters={phone.adapters} />);
 }
 
-async function openColleaguePhone() {
+/** The action is assigned to `operator`. */
+async function openPhoneWithAction(userKey: 'operator' | 'colleague') {
   const team = createTeam();
   const action = buildAction({ projectId: team.project.id, assigneeId: team.operator.id });
   team.server.store.saveRecords({ actions: [action] });
-  return { team, action, phone: await team.openPhone(team.colleague) };
+  return { team, action, phone: await team.openPhone(team[userKey]) };
 }
 
 describe('ActionScreen', () => {
   it('opens from the alert that launched the app', async () => {
-    const { phone, action } = await openColleaguePhone();
+    const { phone, action } = await openPhoneWithAction('colleague');
 
     launchFromAlert(phone, action);
 
@@ -32,7 +33,7 @@ describe('ActionScreen', () => {
   });
 
   it('says so when the action is not on the phone', async () => {
-    const { phone, action } = await openColleaguePhone();
+    const { phone, action } = await openPhoneWithAction('colleague');
 
     launchFromAlert(phone, { ...action, id: 'missing' });
 
@@ -40,7 +41,7 @@ describe('ActionScreen', () => {
   });
 
   it('offers no status change to an operator who is not the assignee', async () => {
-    const { phone, action } = await openColleaguePhone();
+    const { phone, action } = await openPhoneWithAction('colleague');
 
     launchFromAlert(phone, action);
 
@@ -49,8 +50,7 @@ describe('ActionScreen', () => {
   });
 
   it('cannot be sent for verification while its photo is being saved', async () => {
-    const { team, action } = await openColleaguePhone();
-    const phone = await team.openPhone(team.operator);
+    const { phone, action } = await openPhoneWithAction('operator');
     jest.spyOn(phone.fileStore, 'importFile').mockReturnValue(new Promise(jest.fn()));
     launchFromAlert(phone, action);
 
@@ -61,8 +61,8 @@ describe('ActionScreen', () => {
   });
 
   it('is marked done with a photo alone', async () => {
-    const { team, action } = await openColleaguePhone();
-    launchFromAlert(await team.openPhone(team.operator), action);
+    const { phone, action } = await openPhoneWithAction('operator');
+    launchFromAlert(phone, action);
 
     await pressText('Mark done');
     await pressText('Gallery');
@@ -74,7 +74,7 @@ describe('ActionScreen', () => {
   });
 
   it('keeps a rejected message in the thread', async () => {
-    const { team, phone, action } = await openColleaguePhone();
+    const { team, phone, action } = await openPhoneWithAction('colleague');
     team.server.store.saveRecords({
       actions: [{ ...action, projectId: team.server.createProject().id }],
     });

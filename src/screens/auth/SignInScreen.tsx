@@ -10,6 +10,7 @@ import { AppText } from '@/components/common/AppText';
 import { Banner } from '@/components/common/Banner';
 import { Logo } from '@/components/common/Logo';
 import { Spacing } from '@/constants/layout';
+import { MaxTextScale } from '@/constants/typography';
 import type { SignOutReason } from '@/stores/authStore';
 import { createStyles } from '@/theme/createStyles';
 
@@ -37,10 +38,12 @@ export function SignInScreen({
         <View style={styles.content}>
           <View style={styles.brand}>
             <Logo size={64} />
-            <AppText variant="title" style={styles.name}>
+            <AppText variant="title" allowFontScaling={false} style={styles.name}>
               Rondel
             </AppText>
-            <AppText color="secondaryText">{t('auth.tagline')}</AppText>
+            <AppText color="secondaryText" maxFontSizeMultiplier={MaxTextScale.compact}>
+              {t('auth.tagline')}
+            </AppText>
           </View>
           {step === 'email' && signOutReason && (
             <Banner tone="warning" icon={Info}>

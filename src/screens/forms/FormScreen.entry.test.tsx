@@ -40,7 +40,7 @@ describe('typing', () => {
     expect(screen.getByLabelText('Remarks')).toHaveDisplayValue('leak at flange');
   });
 
-  it('keeps the typed text through a sync until the field loses the focus', async () => {
+  async function syncColleagueAnswerWhileTyping() {
     const { team, phone, form } = await renderDraft({ fields: [REMARKS] });
     await typeAnswer('Remarks', 'leak at');
     await syncPhones(phone);
@@ -49,9 +49,19 @@ describe('typing', () => {
 
     await syncPhones(colleaguePhone, phone);
     await screen.findByText(/Night Operator/);
+  }
+
+  it('keeps the typed text through a sync', async () => {
+    await syncColleagueAnswerWhileTyping();
 
     expect(screen.getByLabelText('Remarks')).toHaveDisplayValue('leak at');
+  });
+
+  it('shows a synced answer once the field loses the focus', async () => {
+    await syncColleagueAnswerWhileTyping();
+
     fireEvent(screen.getByLabelText('Remarks'), 'blur');
+
     expect(screen.getByLabelText('Remarks')).toHaveDisplayValue('dry');
   });
 });
@@ -111,10 +121,15 @@ describe('a failed write', () => {
     return draft;
   }
 
-  it('keeps the value on screen and does not read Saved', async () => {
+  it('keeps the value on screen', async () => {
     await failAnswer();
 
     expect(screen.getByLabelText('Remarks')).toHaveDisplayValue('leak at flange');
+  });
+
+  it('does not read Saved', async () => {
+    await failAnswer();
+
     expect(screen.queryByText(/^Saved/)).toBeNull();
   });
 

@@ -92,6 +92,21 @@ describe('an operator', () => {
     expect(await list.findByText('Conflict resolved')).toBeOnTheScreen();
   });
 
+  it('sees a photo that a signature left out once', async () => {
+    const fields = [buildField({ id: 'photos', type: 'photo', required: false })];
+    const { team, phone, form } = await createDraft({ fields });
+    await phone.syncNow();
+    const colleaguePhone = await team.openPhone(team.colleague);
+    await phone.signForm(form);
+    await colleaguePhone.addPhoto(form, 'photos');
+    await syncPhones(phone, colleaguePhone);
+    await renderForm(colleaguePhone, form.id);
+
+    await pressText('1 answer is not in this form');
+
+    expect(await screen.findAllByLabelText('Photo 1 of 1')).toHaveLength(1);
+  });
+
   it('gets a correction prefilled with the answer that a signature left out', async () => {
     const { team, phone, form } = await createDraft();
     await phone.syncNow();
@@ -210,6 +225,16 @@ describe('a form that names equipment', () => {
     await renderSecondInspection();
 
     expect(await screen.findByText('Already reported')).toBeOnTheScreen();
+  });
+
+  it('names its equipment on an action raised from a field', async () => {
+    await renderSecondInspection();
+
+    await pressLabel('Options for Pressure');
+    await pressText('Raise an action');
+
+    await screen.findByLabelText('What needs to be done?');
+    expect(await screen.findByLabelText('Equipment, P-101 · Feed pump')).toBeOnTheScreen();
   });
 });
 

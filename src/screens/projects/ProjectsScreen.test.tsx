@@ -2,8 +2,9 @@ import { buildField, buildTemplateContent } from '@rondel/domain/testing';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { InMemoryServer } from '../../../dev/inMemoryServer/InMemoryServer';
 import { createTeam } from '../../../test/support/createTeam';
-import { pressText } from '../../../test/support/formScreen';
+import { pressText, syncPhones } from '../../../test/support/formScreen';
 import { renderApp } from '../../../test/support/renderApp';
+import type { TestPhone } from '../../../test/support/TestPhone';
 
 describe('Projects tab', () => {
   it('tells a user without a project whom to ask', async () => {
@@ -79,6 +80,12 @@ describe('Template chooser', () => {
     return screen.findByTestId('template-card');
   }
 
+  /** Also finishes the sync that the new draft starts, which would otherwise redraw outside `act`. */
+  async function waitForDraft(phone: TestPhone) {
+    await screen.findByText('Submit');
+    await syncPhones(phone);
+  }
+
   it("freezes a nested template's latest version in the draft", async () => {
     const server = new InMemoryServer();
     const { templateId } = server.publishTemplate(buildTemplateContent());
@@ -90,7 +97,7 @@ describe('Template chooser', () => {
 
     const card = await findTemplateCard();
     await act(async () => void fireEvent.press(card));
-    await screen.findByText('Submit');
+    await waitForDraft(phone);
 
     expect(await phone.listRecords('submissions')).toMatchObject([
       { nestedVersions: { [templateId]: 2 } },
@@ -107,7 +114,7 @@ describe('Template chooser', () => {
       fireEvent.press(card);
       fireEvent.press(card);
     });
-    await screen.findByText('Submit');
+    await waitForDraft(phone);
 
     expect(await phone.listRecords('submissions')).toHaveLength(1);
   });

@@ -9,7 +9,7 @@ async function openSearchTab() {
   const draft = await phone.createForm(team);
   await renderApp(phone);
   fireEvent.press(screen.getByRole('tab', { name: 'Search' }));
-  const field = await screen.findByPlaceholderText('Form name, reference or equipment');
+  const field = await screen.findByPlaceholderText('Name, reference, equipment');
   return { routes: team.server.routes, draft, field };
 }
 

@@ -62,5 +62,9 @@ export function ChoiceInput({ field, value, error }: AnswerInputProps): ReactNod
 
 const styles = StyleSheet.create({
   options: { gap: Spacing.sm },
-  option: { justifyContent: 'flex-start', paddingHorizontal: Spacing.lg },
+  option: {
+    justifyContent: 'flex-start',
+    paddingHorizontal: Spacing.lg,
+    paddingVertical: Spacing.sm,
+  },
 });

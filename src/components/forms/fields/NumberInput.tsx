@@ -35,13 +35,15 @@ export function NumberInput({ field, value, error }: AnswerInputProps): ReactNod
       label={field.label}
       isLabelHidden
       value={text}
+      placeholder={t('fields.numberPlaceholder')}
       error={NUMBER_PREFIX_PATTERN.test(typedText ?? '') ? null : error}
       inputMode="decimal"
       enterKeyHint="done"
+      inputAccessoryViewButtonLabel={t('common.done')}
       maxLength={MAX_NAME_LENGTH}
       onChangeText={typeText}
       onBlur={finishTyping}
-      style={styles.input}
+      style={text !== '' && styles.input}
       leading={
         // The decimal keypad has no minus key on iOS, nor on many Android phones.
         canBeNegative && (

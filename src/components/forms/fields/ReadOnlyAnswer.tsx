@@ -28,7 +28,7 @@ export function ReadOnlyAnswer({ field, value }: AnswerProps): ReactNode {
     return <AnswerValueView field={field} value={value} />;
   }
   return (
-    <Row>
+    <Row canWrap>
       <View style={styles.value}>
         <AnswerValueView field={field} value={value} />
       </View>
@@ -37,4 +37,4 @@ export function ReadOnlyAnswer({ field, value }: AnswerProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ value: { flex: 1 } });
+const styles = StyleSheet.create({ value: { flexGrow: 1, flexShrink: 1 } });

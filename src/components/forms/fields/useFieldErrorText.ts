@@ -12,6 +12,10 @@ export function useFieldErrorText(): (field: Field, reason: IncompleteReason) =>
   const { formatAnswer } = useFormatters();
   return (field, reason) => {
     switch (reason) {
+      case 'required':
+        return field.type === 'photo' || field.type === 'nested' || field.type === 'signature'
+          ? t(`fields.errors.missing.${field.type}`)
+          : t('fields.errors.required');
       case 'below_min':
         return t('fields.errors.below_min', { min: formatAnswer(field, field.min) });
       case 'above_max':

@@ -1,0 +1,7 @@
+import { useWindowDimensions } from 'react-native';
+import { MaxTextScale } from '@/constants/typography';
+
+/** Returns the factor by which the system enlarges text that is limited to `maxScale`. */
+export function useTextScale(maxScale: number = MaxTextScale.content): number {
+  return Math.min(useWindowDimensions().fontScale, maxScale);
+}
