@@ -43,6 +43,10 @@ body {
 .phone :is(input, textarea) {
   outline: none;
 }
+/* A phone's multiline input grows with its text. */
+.phone textarea {
+  field-sizing: content;
+}
 /* Yoga's defaults, which react-native-web applies to views only. */
 .phone svg {
   flex-shrink: 0;
@@ -55,6 +59,9 @@ body {
   line-height: calc(var(--line-height) * var(--text-scale)) !important;
 }
 .date-time-picker {
+  color-scheme: light dark;
+  border: 1px solid #9ca3af;
+  border-radius: 8px;
   padding: 12px;
   font: inherit;
   font-size: 16px;

@@ -81,12 +81,22 @@ export async function seedOverhaul(
     },
   ]);
 
+  const getStepTime = (dayOffset: number, time: string): Instant =>
+    `${addDays(now, dayOffset).slice(0, 10)}T${time}:00Z`;
   const steps: ExecutionStepInput[] = [
-    { title: 'Drain the suction line', plannedAt: addDays(now, -4), actualAt: addDays(now, -4.01) },
-    { title: 'Isolate the motor', plannedAt: addDays(now, -2), linkedSubmissionId: lockout.id },
+    {
+      title: 'Drain the suction line',
+      plannedAt: getStepTime(-4, '08:00'),
+      actualAt: getStepTime(-4, '07:52'),
+    },
+    {
+      title: 'Isolate the motor',
+      plannedAt: getStepTime(-2, '14:00'),
+      linkedSubmissionId: lockout.id,
+    },
     { title: 'Inspect pump P-101', plannedAt: dueAt, linkedSubmissionId: draft.id },
-    { title: 'Pressure test', plannedAt: addDays(now, 5) },
-    { title: 'Return to service', plannedAt: addDays(now, 10) },
+    { title: 'Pressure test', plannedAt: getStepTime(5, '09:00') },
+    { title: 'Return to service', plannedAt: getStepTime(10, '06:00') },
   ];
   for (const body of steps) {
     await createExecutionStep({ client: users.admin.client, path: { projectId }, body });

@@ -1,7 +1,7 @@
 import { createDocument, createEquipment, reviseDocument } from '@rondel/api-client';
 import { buildField, buildSignedFormInputs, buildTemplateContent } from '@rondel/domain/testing';
 import { randomUUID } from 'node:crypto';
-import { queryServerDatabase } from '../support/environment';
+import { expireRecords } from '../support/expireRecords';
 import { expect, test } from '../support/fixtures';
 import { getFieldCard, signForm, typeAnswer } from '../support/formScreens';
 import {
@@ -13,18 +13,6 @@ import {
 } from '../support/projectScreens';
 
 const PDF_BODY = { file: new Blob(['%PDF-1.4\n%%EOF\n']) };
-
-/** Moves the project's records out of the window that phones keep. */
-async function expireRecords(projectId: string) {
-  await queryServerDatabase(
-    "update submissions set updated_at = now() - interval '1 year' where project_id = $1",
-    [projectId],
-  );
-  await queryServerDatabase(
-    "update sync_entries set written_at = now() - interval '1 year' where stream_id = $1",
-    [projectId],
-  );
-}
 
 test('online search opens a form that is no longer on the phone', async ({
   organisation,

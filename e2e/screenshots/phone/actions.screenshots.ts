@@ -1,4 +1,10 @@
-import { createDocument, deleteDocument, removeUser } from '@rondel/api-client';
+import {
+  createDocument,
+  deleteDocument,
+  getStudioSettings,
+  removeUser,
+  updateStudioSettings,
+} from '@rondel/api-client';
 import { addDays } from '@rondel/domain';
 import {
   createTeamWithAction,
@@ -15,6 +21,16 @@ const ACTION_TITLE = 'Replace the seal';
 
 test('an action in each status', async ({ organisation, openPhone }) => {
   const team = await createTeamWithAction(organisation);
+  const { client } = organisation;
+  const { data: settings } = await getStudioSettings({ client });
+  await updateStudioSettings({
+    client,
+    body: {
+      ...settings,
+      primaryColor: '#0B6E4F',
+      homeTiles: ['overdue', 'my_actions', 'to_verify'],
+    },
+  });
   const bystander = await organisation.inviteUser('operator', 'Night Operator', {
     groupIds: [team.group.id],
   });
@@ -23,6 +39,8 @@ test('an action in each status', async ({ organisation, openPhone }) => {
     openPhone(team.lead),
     openPhone(bystander),
   ]);
+  await bystanderPhone.openTab('Actions');
+  await bystanderPhone.getButton('Show all actions').click();
   await openAction(bystanderPhone, ACTION_TITLE);
   await openAction(leadPhone, ACTION_TITLE);
   await openAction(phone, ACTION_TITLE);
@@ -41,6 +59,13 @@ test('an action in each status', async ({ organisation, openPhone }) => {
   await capturePhone(phone, 'action-done', 'A team lead will verify this work.');
   await capturePhone(leadPhone, 'action-to-verify', 'Verify and close');
   await capturePhone(bystanderPhone, 'action-done-bystander', 'Done, to verify');
+
+  await leadPhone.getButton('Back').click();
+  await leadPhone.openTab('Projects');
+  await capturePhone(leadPhone, 'projects-branded', leadPhone.getButton('1 To verify'));
+  await leadPhone.getButton('1 To verify').click();
+  await capturePhone(leadPhone, 'tile-to-verify', 'Done, to verify');
+  await leadPhone.getText(ACTION_TITLE).click();
 
   await leadPhone.getButton('Reopen').click();
   await leadPhone.getButton('Reopen action').click();

@@ -11,7 +11,7 @@ const APPEARANCES = {
   light: { colorScheme: 'light', width: 390, textSize: '100%', runsAxe: true },
   'dark-320': { colorScheme: 'dark', width: 320, textSize: '100%', runsAxe: true },
   'french-320': { colorScheme: 'light', width: 320, textSize: '100%', runsAxe: false },
-  'large-text': { colorScheme: 'light', width: 390, textSize: '200%', runsAxe: false },
+  'large-text': { colorScheme: 'light', width: 360, textSize: '200%', runsAxe: false },
 } as const;
 
 type Appearance = keyof typeof APPEARANCES;

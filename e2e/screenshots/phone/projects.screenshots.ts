@@ -8,6 +8,7 @@ import {
   openProject,
   openResource,
   searchForms,
+  startForm,
 } from '../../support/projectScreens';
 import { capturePhone } from './capturePhone';
 
@@ -86,6 +87,10 @@ test('projects, documents and equipment', async ({ openPhone }) => {
   await capturePhone(phone, 'equipment-activity', 'Activity');
   await phone.openTab('Readings');
   await capturePhone(phone, 'equipment-readings', 'Bearing temperature');
+  await startForm(phone, 'Lockout and tagout');
+  await capturePhone(phone, 'form-with-equipment', phone.getButton(/^Equipment, P-101/));
+  await phone.getButton(/^Equipment, P-101/).click();
+  await capturePhone(phone, 'form-equipment-picker', 'No equipment');
 
   await phone.restartApp();
   await capturePhone(phone, 'projects-offline', 'Unsynced');

@@ -1,8 +1,12 @@
-import { buildTemplateContent } from '@rondel/domain/testing';
+import { buildSignedFormInputs, buildTemplateContent } from '@rondel/domain/testing';
+import { randomUUID } from 'node:crypto';
 import { openInbox } from '../../support/actionScreens';
+import { expireRecords } from '../../support/expireRecords';
 import { expect, test } from '../../support/fixtures';
-import { openProject, openResource } from '../../support/projectScreens';
+import { openForm, openProject, openResource, searchForms } from '../../support/projectScreens';
 import { captureAppearances, capturePhone } from './capturePhone';
+
+const NOT_FOUND_PROBLEM = { type: 'urn:rondel:problem:not_found', status: 404, code: 'not_found' };
 
 test('empty states', async ({ organisation, openPhone }) => {
   const groupIds = [(await organisation.createGroup('Maintenance')).id];
@@ -53,4 +57,27 @@ test('the loading and error states that every screen shares', async ({
 
   await phone.restartApp();
   await capturePhone(phone, 'launch-error', 'This could not be shown');
+});
+
+test('a form that has left the phone', async ({ organisation, openPhone }) => {
+  const { operator, lead, project, templateId } =
+    await organisation.createTeam(buildTemplateContent());
+  const form = { id: randomUUID(), projectId: project.id, templateId };
+  await (
+    await organisation.signInToApi(lead)
+  ).pushChanges(buildSignedFormInputs(form, { seal: 'yes' }));
+  await expireRecords(project.id);
+  const phone = await openPhone(operator);
+  await phone.openTab('Search');
+  await searchForms(phone, 'pump');
+
+  await phone.page.route(/\/api\/submissions\//, route =>
+    route.fulfill({ status: 404, json: NOT_FOUND_PROBLEM }),
+  );
+  await openForm(phone);
+  await capturePhone(phone, 'screen-unavailable', 'No longer available');
+  await phone.getButton('Back').click();
+  await phone.page.unrouteAll();
+  await openForm(phone);
+  await capturePhone(phone, 'signed-from-server', /shown from the server/);
 });
