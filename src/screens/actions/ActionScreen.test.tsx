@@ -3,7 +3,7 @@ import { buildAction } from '@rondel/domain/testing';
 import { render, screen, waitFor } from '@testing-library/react-native';
 import { App } from '@/App';
 import { createTeam } from '../../../test/support/createTeam';
-import { pressText } from '../../../test/support/formScreen';
+import { pressText, syncPhones } from '../../../test/support/formScreen';
 import type { TestPhone } from '../../../test/support/TestPhone';
 
 /** Starts the app as a press on a system alert about `action` does. */
@@ -69,6 +69,7 @@ describe('ActionScreen', () => {
     await screen.findByLabelText('Remove the photo');
     await waitFor(() => expect(screen.getByLabelText('Send for verification')).toBeEnabled());
     await pressText('Send for verification');
+    await syncPhones(phone);
 
     expect(await screen.findByText('A team lead will verify this work.')).toBeOnTheScreen();
   });

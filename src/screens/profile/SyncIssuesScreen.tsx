@@ -11,11 +11,10 @@ import { usePrompts } from '@/components/overlay/usePrompts';
 import { SyncIssueCard } from '@/components/syncIssues/SyncIssueCard';
 import type { SyncIssue } from '@/database/queries/syncIssues';
 import { useDismissSyncIssue, useRetrySyncIssue, useSyncIssues } from '@/hooks/useSyncIssues';
-import type { ScreenProps } from '@/navigation/types';
 
 const RETRY_TONES = { synced: 'success', local: 'info', conflict: 'danger' } as const;
 
-export function SyncIssuesScreen({ navigation }: ScreenProps<'SyncIssues'>): ReactNode {
+export function SyncIssuesScreen(): ReactNode {
   const { t } = useTranslation();
   const { showToast } = useOverlays();
   const { askConfirmation } = usePrompts();
