@@ -4,20 +4,32 @@ import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { Executor } from '../database/database.js';
 import { requireRow } from '../database/queries.js';
 import { groupMembers } from '../database/schema/organisations.js';
-import { projectGroups, projectTemplates } from '../database/schema/projects.js';
+import { projectGroups, projects, projectTemplates } from '../database/schema/projects.js';
 import { submissions } from '../database/schema/submissions.js';
 import { templateVersions } from '../database/schema/templates.js';
-import { countActionsByStatus, readMedianCloseMs } from './action-figures.js';
+import { readActionFigures, readMedianCloseMs } from './action-figures.js';
 import type { Dashboard, DashboardQuery, SetupProgress } from './dashboard.schemas.js';
 import {
   countForms,
   countScheduledForms,
-  countSignedPerWeek,
   listMostFailedChecks,
-  readCompliance,
+  readCompletedFigures,
 } from './form-figures.js';
 import { listProjectFigures } from './project-figures.js';
+import { sumProperty } from './sum-property.js';
 import { buildPeriod } from './weeks.js';
+
+async function readProjectTimeZone(
+  db: Executor,
+  orgId: string,
+  projectId: string,
+): Promise<string> {
+  const rows = await db
+    .select({ timeZone: projects.timeZone })
+    .from(projects)
+    .where(and(eq(projects.orgId, orgId), eq(projects.id, projectId)));
+  return requireRow(rows).timeZone;
+}
 
 /** Throws `not_found` when the organisation has no project `query.projectId`. */
 export async function readDashboard(
@@ -26,25 +38,23 @@ export async function readDashboard(
   query: DashboardQuery,
 ): Promise<Dashboard> {
   const { projectId } = query;
-  const projects = await listProjectFigures({ db, orgId, projectId });
-  const { timeZone } = projectId ? requireRow(projects) : query;
+  const timeZone = projectId ? await readProjectTimeZone(db, orgId, projectId) : query.timeZone;
   const period = buildPeriod(new Date(), query.weekCount, timeZone);
   const scope = { db, orgId, projectId, periodStart: period.start };
-  const sumProjects = (key: 'formCount' | 'formProgressSum' | 'overdueActionCount'): number =>
-    projects.reduce((sum, project) => sum + project[key], 0);
+  const actionFigures = await readActionFigures(scope);
+  const projectFigures = await listProjectFigures(scope, actionFigures);
   return {
     timeZone,
     periodStart: period.start,
-    projects,
+    projects: projectFigures,
     completion: calculateProjectProgress({
-      formCount: sumProjects('formCount'),
-      formProgressSum: sumProjects('formProgressSum'),
+      formCount: sumProperty(projectFigures, 'formCount'),
+      formProgressSum: sumProperty(projectFigures, 'formProgressSum'),
     }),
-    compliance: await readCompliance(scope),
-    overdueActionCount: sumProjects('overdueActionCount'),
+    ...(await readCompletedFigures(scope, period.weeks)),
+    overdueActionCount: sumProperty(projectFigures, 'overdueActionCount'),
     awaitingCountersignatureCount: await countForms(scope, { view: 'awaiting_countersignature' }),
-    weeks: await countSignedPerWeek(scope, period.weeks),
-    actionCounts: await countActionsByStatus(scope),
+    actionCounts: actionFigures.actionCounts,
     medianCloseMs: await readMedianCloseMs(scope),
     failedChecks: await listMostFailedChecks(scope),
     scheduleCounts: await countScheduledForms(scope),

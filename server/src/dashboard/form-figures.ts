@@ -4,14 +4,14 @@ import {
   getTemplateVersionId,
   SCHEDULE_VIEWS,
 } from '@rondel/domain';
-import { and, count, desc, sql } from 'drizzle-orm';
-import { requireRow } from '../database/queries.js';
+import { and, count, desc, sql, sum } from 'drizzle-orm';
 import { submissions } from '../database/schema/submissions.js';
 import { readRecord } from '../records/record-reader.js';
 import { buildFormCondition } from '../supervision/filter-conditions.js';
 import type { FormFilter } from '../supervision/filter.schemas.js';
 import type { Dashboard, FailedCheckCount } from './dashboard.schemas.js';
 import type { FigureScope } from './figure-scope.js';
+import { sumProperty } from './sum-property.js';
 import type { Week } from './weeks.js';
 
 const FAILED_CHECK_COUNT = 5;
@@ -27,21 +27,11 @@ export function countForms(
   return db.$count(submissions, buildFormCondition(orgId, { ...filter, projectId }));
 }
 
-export async function readCompliance(scope: FigureScope): Promise<number | null> {
-  const totals = await scope.db
-    .select({
-      checkCount: sql`coalesce(sum(${submissions.checkCount}), 0)`.mapWith(Number),
-      passedCheckCount: sql`coalesce(sum(${submissions.passedCheckCount}), 0)`.mapWith(Number),
-    })
-    .from(submissions)
-    .where(buildFormCondition(scope.orgId, buildCompletedFilter(scope)));
-  return calculateComplianceScore(requireRow(totals));
-}
-
-export async function countSignedPerWeek(
+/** Reads both figures in one pass over the completed forms. */
+export async function readCompletedFigures(
   scope: FigureScope,
   weeks: Week[],
-): Promise<Dashboard['weeks']> {
+): Promise<Pick<Dashboard, 'compliance' | 'weeks'>> {
   const weekEnds = sql.param(weeks.map(week => week.end));
   const rows = await scope.db
     .select({
@@ -49,14 +39,26 @@ export async function countSignedPerWeek(
         'week_index',
       ),
       signedCount: count(),
+      checkCount: sum(submissions.checkCount).mapWith(Number),
+      passedCheckCount: sum(submissions.passedCheckCount).mapWith(Number),
     })
     .from(submissions)
     .where(buildFormCondition(scope.orgId, buildCompletedFilter(scope)))
     .groupBy(row => row.weekIndex);
-  return weeks.map((week, index) => ({
-    ...week,
-    signedCount: rows.find(row => row.weekIndex === index)?.signedCount ?? 0,
-  }));
+  return {
+    compliance: calculateComplianceScore({
+      checkCount: sumProperty(rows, 'checkCount'),
+      passedCheckCount: sumProperty(rows, 'passedCheckCount'),
+    }),
+    weeks: weeks.map((week, index) => ({
+      ...week,
+      signedCount: rows.find(row => row.weekIndex === index)?.signedCount ?? 0,
+    })),
+  };
+}
+
+export async function readCompliance(scope: FigureScope): Promise<number | null> {
+  return (await readCompletedFigures(scope, [])).compliance;
 }
 
 /** Covers nested forms. A check is labelled as in the newest template version in which it failed. */

@@ -1,11 +1,11 @@
 import { and, eq, isNull, lt, notExists } from 'drizzle-orm';
 import { NOW } from '../database/columns.js';
-import { actions } from '../database/schema/actions.js';
 import { executionSteps } from '../database/schema/execution-steps.js';
 import { projects } from '../database/schema/projects.js';
 import { submissions } from '../database/schema/submissions.js';
-import { buildActionCondition, buildFormCondition } from '../supervision/filter-conditions.js';
+import { buildFormCondition } from '../supervision/filter-conditions.js';
 import { countByKey } from '../supervision/grouped-counts.js';
+import type { ActionFigures } from './action-figures.js';
 import type { ProjectFigures } from './dashboard.schemas.js';
 import type { FigureScope } from './figure-scope.js';
 
@@ -29,18 +29,16 @@ function countLateSteps({ db, orgId }: FigureScope): Promise<(projectId: string)
   );
 }
 
-export async function listProjectFigures(scope: FigureScope): Promise<ProjectFigures[]> {
+export async function listProjectFigures(
+  scope: FigureScope,
+  actionFigures: ActionFigures,
+): Promise<ProjectFigures[]> {
   const { db, orgId, projectId } = scope;
   const rows = await db
     .select()
     .from(projects)
     .where(and(eq(projects.orgId, orgId), projectId ? eq(projects.id, projectId) : undefined))
     .orderBy(projects.name, projects.id);
-  const getOverdueActionCount = await countByKey(
-    db,
-    actions.projectId,
-    buildActionCondition(orgId, { projectId, view: 'overdue' }),
-  );
   const getOverdueFormCount = await countByKey(
     db,
     submissions.projectId,
@@ -49,7 +47,7 @@ export async function listProjectFigures(scope: FigureScope): Promise<ProjectFig
   const getLateStepCount = await countLateSteps(scope);
   return rows.map(project => ({
     ...project,
-    overdueActionCount: getOverdueActionCount(project.id),
+    overdueActionCount: actionFigures.getOverdueCount(project.id),
     overdueFormCount: getOverdueFormCount(project.id),
     lateStepCount: getLateStepCount(project.id),
   }));

@@ -15,7 +15,8 @@ export function createPool(databaseUrl: string, size: number): pg.Pool {
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     // Other zones give an old instant an offset with seconds, which `Date` cannot parse.
-    options: '-c TimeZone=UTC',
+    // On large tables, JIT compilation takes longer than these short queries run.
+    options: '-c TimeZone=UTC -c jit=off',
   });
 
   // Without both listeners, a connection that PostgreSQL closes ends the process.

@@ -5,7 +5,7 @@ import {
   type Signature,
   type Submission,
 } from '@rondel/domain';
-import { and, eq, gt, inArray, type SQL, sql } from 'drizzle-orm';
+import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { hash } from 'node:crypto';
 import { isFormTemplate } from '../database/conditions.js';
@@ -50,7 +50,7 @@ async function readForms(
     .leftJoin(templateVersions, isFormTemplate)
     .leftJoin(parents, eq(parents.id, submissions.parentSubmissionId))
     .where(and(eq(submissions.projectId, head.id), condition))
-    .orderBy(submissions.id)
+    .orderBy(submissions.createdAt, submissions.id)
     .limit(FORM_BATCH_SIZE);
   const ids = rows.map(row => row.submission.id);
   const signatureRows = await db
@@ -160,7 +160,10 @@ export async function verifyForms(
   let forms: StoredForm[] = [];
   do {
     const lastForm = forms.at(-1)?.submission;
-    forms = await readForms(context, and(condition, lastForm && gt(submissions.id, lastForm.id)));
+    const isUnread =
+      lastForm &&
+      sql`(${submissions.createdAt}, ${submissions.id}) > (${lastForm.createdAt}, ${lastForm.id})`;
+    forms = await readForms(context, and(condition, isUnread));
     const mediaRows = await readMediaRows(context, forms);
     for (const form of forms.filter(hasSignatureTrace)) {
       const reason =

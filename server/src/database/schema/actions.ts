@@ -35,6 +35,7 @@ export const actions = pgTable(
     index().on(table.projectId, table.dueAt),
     index().on(table.orgId, table.dueAt),
     index().on(table.orgId, table.createdAt),
+    index().on(table.projectId, table.createdAt, table.id),
     index('actions_open_assignee_index')
       .on(table.projectId, table.assigneeId)
       .where(sql`${table.doneAt} is null`),

@@ -71,6 +71,7 @@ export const submissions = pgTable(
     index().on(table.projectId, table.updatedAt),
     index().on(table.orgId, table.updatedAt),
     index().on(table.orgId, table.createdAt, table.id),
+    index().on(table.projectId, table.createdAt, table.id),
     index('submissions_reference_index').on(table.reference.op('text_pattern_ops')),
     index('submissions_draft_due_at_index')
       .on(table.dueAt)

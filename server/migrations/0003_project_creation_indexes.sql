@@ -1,0 +1,2 @@
+CREATE INDEX "actions_project_id_created_at_id_index" ON "actions" USING btree ("project_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "submissions_project_id_created_at_id_index" ON "submissions" USING btree ("project_id","created_at","id");
