@@ -8,7 +8,7 @@ import {
 } from '@/database/queries/outbox';
 import { deleteAllRecords } from '@/database/queries/recordWrites';
 import { listReferencedMediaIds } from '@/database/queries/retention';
-import { loadSyncMetadata, updateSyncMetadata } from '@/database/queries/syncMetadata';
+import { initializeSyncMetadata, updateSyncMetadata } from '@/database/queries/syncMetadata';
 import { readSyncSummary } from '@/database/queries/syncSummary';
 import { deleteDeliveredUploads } from '@/database/queries/uploads';
 import type { Adapters } from '@/platform/adapters';
@@ -32,7 +32,7 @@ import { SyncScheduler } from './sync/SyncScheduler';
 async function openContext(adapters: Adapters, user: User): Promise<SessionContext> {
   const deviceId = await loadDeviceId(adapters.keyValueStore);
   const database = await LocalDatabase.open(adapters.sqlite, `rondel-${user.id}`);
-  const metadata = await database.runWrite(loadSyncMetadata);
+  const metadata = await database.runWrite(initializeSyncMetadata);
   const clock = new SyncClock(adapters.device, metadata.clockOffsetMs);
   if (metadata.lastSyncAt) {
     clock.resumeAfter(metadata.lastSyncAt);
@@ -138,7 +138,7 @@ export class UserSession {
       await updateSyncMetadata(db, { lastSyncAt: null });
       return readSyncSummary(db);
     });
-    await this.media.deleteOtherFiles(() => this.database.runRead(listReferencedMediaIds));
+    await this.media.deleteUnreferencedFiles(() => this.database.runRead(listReferencedMediaIds));
     const hasUndeliveredWork = Object.keys(syncStates).length > 0;
     await (hasUndeliveredWork ? this.database.closeDatabase() : this.database.deleteDatabase());
   }

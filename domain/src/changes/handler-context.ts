@@ -118,7 +118,7 @@ export function getSubmissionTarget(
   return buildSubmissionTarget(submission, context.records.getTemplate(submission).name);
 }
 
-/** Returns `equipmentId` when the project holds it. An unknown id must not strand the work. */
+/** Returns `equipmentId` when the project holds it. An unknown id must not cause a rejection. */
 export function resolveEquipmentId(
   context: HandlerContext,
   equipmentId: string | null,

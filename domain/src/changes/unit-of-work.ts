@@ -2,7 +2,12 @@ import { isActionOpen } from '../actions/status.ts';
 import type { FormContent } from '../forms/form-content.ts';
 import { isEditable } from '../forms/permissions.ts';
 import { getFormVersionId } from '../ids.ts';
-import { areTotalsEqual, countAction, countSubmission, type Sign } from '../projects/totals.ts';
+import {
+  areTotalsEqual,
+  addActionToTotals,
+  addSubmissionToTotals,
+  type Delta,
+} from '../projects/totals.ts';
 import type { ActionItem } from '../records/action.ts';
 import type { RecordSet, RecordTypes } from '../records/collections.ts';
 import type { Notification } from '../records/notification.ts';
@@ -65,7 +70,7 @@ export class UnitOfWork {
   }
 
   findSubmission(submissionId: string): Submission | undefined {
-    return this.checkProject(this.submissions.get(submissionId));
+    return this.requireSameProject(this.submissions.get(submissionId));
   }
 
   getSubmission(submissionId: string): Submission {
@@ -73,7 +78,7 @@ export class UnitOfWork {
   }
 
   findAction(actionId: string): ActionItem | undefined {
-    return this.checkProject(this.actions.get(actionId));
+    return this.requireSameProject(this.actions.get(actionId));
   }
 
   getAction(actionId: string): ActionItem {
@@ -115,9 +120,9 @@ export class UnitOfWork {
   saveSubmission(submission: Submission): void {
     const previous = this.findSubmission(submission.id);
     if (previous) {
-      this.project = countSubmission(this.project, previous, -1);
+      this.project = addSubmissionToTotals(this.project, previous, -1);
     }
-    this.project = countSubmission(this.project, submission, 1);
+    this.project = addSubmissionToTotals(this.project, submission, 1);
     this.indexSubmission(submission);
     this.written.submissions.set(submission.id, submission);
   }
@@ -150,7 +155,7 @@ export class UnitOfWork {
     };
   }
 
-  private checkProject<Row extends { projectId: string }>(
+  private requireSameProject<Row extends { projectId: string }>(
     record: Row | undefined,
   ): Row | undefined {
     if (record && record.projectId !== this.project.id) {
@@ -171,11 +176,11 @@ export class UnitOfWork {
     }
   }
 
-  private updateActionCounts(action: ActionItem, sign: Sign): void {
-    this.project = countAction(this.project, action, sign);
+  private updateActionCounts(action: ActionItem, delta: Delta): void {
+    this.project = addActionToTotals(this.project, action, delta);
     if (action.assigneeId && isActionOpen(action)) {
       const openCount = this.openActionCounts.get(action.assigneeId) ?? 0;
-      this.openActionCounts.set(action.assigneeId, openCount + sign);
+      this.openActionCounts.set(action.assigneeId, openCount + delta);
     }
   }
 }

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { buildPhoto, TEST_TIME } from '../testing/index.ts';
 import { addMilliseconds } from '../time.ts';
 import { getPhotos } from './answers.ts';
-import { appendEdit, type FieldEdit, mergeEdit, type StoredAnswer } from './merge.ts';
+import { appendEdit, type FieldEdit, mergeEdit, type StampedAnswer } from './merge.ts';
 
 const PROPERTY_OPTIONS = { seed: 20270108, numRuns: 500 };
 
@@ -17,7 +17,7 @@ function buildEdit(
 }
 
 function mergeEdits(edits: FieldEdit[]) {
-  let stored: StoredAnswer = { value: null, stamp: undefined };
+  let stored: StampedAnswer = { value: null, stamp: undefined };
   const losingValues = [];
   for (const edit of edits) {
     const { value, stamp, loser } = mergeEdit(stored, edit, 'author');

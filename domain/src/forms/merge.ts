@@ -20,7 +20,7 @@ export interface AuthoredValue {
   authorId: string | null;
 }
 
-export interface StoredAnswer {
+export interface StampedAnswer {
   value: AnswerValue | null;
   stamp: EditStamp | undefined;
 }
@@ -39,7 +39,7 @@ function isLaterThan(edit: FieldEdit, stamp: EditStamp): boolean {
 }
 
 /** The stored time never decreases, so a slow clock cannot let an older concurrent edit win. */
-function buildStamp(stored: StoredAnswer, edit: FieldEdit, authorId: string | null): EditStamp {
+function buildStamp(stored: StampedAnswer, edit: FieldEdit, authorId: string | null): EditStamp {
   const editedAt = getLaterInstant(edit.editedAt, stored.stamp?.editedAt ?? edit.editedAt);
   return { editId: edit.editId, authorId, editedAt };
 }
@@ -56,7 +56,7 @@ export function isPhotoEdit(edit: FieldEdit): boolean {
 }
 
 function mergePhotoEdit(
-  stored: StoredAnswer,
+  stored: StampedAnswer,
   edit: FieldEdit,
   authorId: string | null,
 ): MergeResult {
@@ -84,7 +84,7 @@ function mergePhotoEdit(
  * that a user's answer always replaces a value that an API key prefilled.
  */
 export function mergeEdit(
-  stored: StoredAnswer,
+  stored: StampedAnswer,
   edit: FieldEdit,
   authorId: string | null,
 ): MergeResult {

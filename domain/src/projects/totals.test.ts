@@ -2,7 +2,7 @@ import { buildProject, buildSubmission } from '../testing/index.ts';
 import {
   calculateActionPlanProgress,
   calculateProjectProgress,
-  countSubmission,
+  addSubmissionToTotals,
 } from './totals.ts';
 
 describe('project progress', () => {
@@ -17,7 +17,7 @@ describe('project progress', () => {
   it('does not count a nested form', () => {
     const nestedForm = buildSubmission({ parentSubmissionId: 'parent', progress: 100 });
 
-    expect(countSubmission(buildProject(), nestedForm, 1)).toMatchObject({
+    expect(addSubmissionToTotals(buildProject(), nestedForm, 1)).toMatchObject({
       formCount: 0,
       formProgressSum: 0,
     });

@@ -5,7 +5,7 @@ import type { Submission } from '../records/submission.ts';
 import { calculatePercentage } from '../text/numbers.ts';
 
 /** 1 adds a record to the totals and -1 removes it. */
-export type Sign = 1 | -1;
+export type Delta = 1 | -1;
 
 /** Returns the mean progress of top-level, non-archived forms, rounded down. */
 export function calculateProjectProgress(
@@ -20,30 +20,30 @@ export function calculateActionPlanProgress(
   return calculatePercentage(totals.completedActionCount, totals.actionCount);
 }
 
-export function countSubmission<Totals extends ProjectTotals>(
+export function addSubmissionToTotals<Totals extends ProjectTotals>(
   totals: Totals,
   submission: Submission,
-  sign: Sign,
+  delta: Delta,
 ): Totals {
   if (submission.parentSubmissionId !== null || submission.status === 'archived') {
     return totals;
   }
   return {
     ...totals,
-    formCount: totals.formCount + sign,
-    formProgressSum: totals.formProgressSum + sign * submission.progress,
+    formCount: totals.formCount + delta,
+    formProgressSum: totals.formProgressSum + delta * submission.progress,
   };
 }
 
-export function countAction<Totals extends ProjectTotals>(
+export function addActionToTotals<Totals extends ProjectTotals>(
   totals: Totals,
   action: ActionItem,
-  sign: Sign,
+  delta: Delta,
 ): Totals {
   return {
     ...totals,
-    actionCount: totals.actionCount + sign,
-    completedActionCount: totals.completedActionCount + (isActionOpen(action) ? 0 : sign),
+    actionCount: totals.actionCount + delta,
+    completedActionCount: totals.completedActionCount + (isActionOpen(action) ? 0 : delta),
   };
 }
 

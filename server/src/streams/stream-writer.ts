@@ -31,14 +31,14 @@ export class StreamWriter {
     });
   }
 
-  /** Runs `work` in a transaction that holds those locks of `projectIds` that were free. */
-  writeFreeProjects<Result>(
+  /** Runs `work` in a transaction that has locked those of `projectIds` that were unlocked. */
+  writeUnlockedProjects<Result>(
     orgId: string,
     projectIds: string[],
     work: (scope: TransactionScope, streams: Stream[]) => Promise<Result>,
   ): Promise<Result> {
     return this.writeStreams(async (db, lockedStreams) => {
-      const streams = await Stream.acquireFreeLocks(db, orgId, projectIds);
+      const streams = await Stream.tryAcquireLocks(db, orgId, projectIds);
       streams.forEach(stream => lockedStreams.set(stream.id, stream));
       return work({ db, orgId }, streams);
     });

@@ -39,13 +39,13 @@ const getLockQuery = definePreparedQuery(db =>
     .prepare('lock_stream'),
 );
 
-const getFreeLocksQuery = definePreparedQuery(db =>
+const getTryLockQuery = definePreparedQuery(db =>
   db
     .select()
     .from(streams)
     .where(and(inPlaceholder(streams.id, 'ids'), eq(streams.orgId, sql.placeholder('orgId'))))
     .for('no key update', { skipLocked: true })
-    .prepare('lock_free_streams'),
+    .prepare('try_lock_streams'),
 );
 
 const buildHeadUpdate = defineUpdate(streams, ['version', 'auditSequence', 'auditHash']);
@@ -72,8 +72,8 @@ export class Stream {
   }
 
   /** Locks the streams among `ids` that no other transaction holds, without waiting for the rest. */
-  static async acquireFreeLocks(db: Executor, orgId: string, ids: string[]): Promise<Stream[]> {
-    const heads = await getFreeLocksQuery(db).execute({ ids, orgId });
+  static async tryAcquireLocks(db: Executor, orgId: string, ids: string[]): Promise<Stream[]> {
+    const heads = await getTryLockQuery(db).execute({ ids, orgId });
     return heads.map(head => new Stream(db, head));
   }
 

@@ -60,7 +60,7 @@ export class ProjectPushService {
     }
     const actor = { ...caller, hasLostAccess: access === 'upload_only' };
     const push = { orgId: caller.orgId, projectId, actor, changes };
-    return (await this.queue.enqueuePush(push)) ?? this.applyAlone(push);
+    return (await this.queue.enqueuePush(push)) ?? this.applySinglePush(push);
   }
 
   /**
@@ -70,7 +70,7 @@ export class ProjectPushService {
   private async applyGroup(orgId: string, pushes: ProjectPush[]): Promise<GroupResults> {
     const projectIds = pushes.map(push => push.projectId);
     try {
-      return await this.streams.writeFreeProjects(orgId, projectIds, (scope, streams) => {
+      return await this.streams.writeUnlockedProjects(orgId, projectIds, (scope, streams) => {
         const lockedIds = new Set(streams.map(stream => stream.id));
         const lockedPushes = pushes.filter(push => lockedIds.has(push.projectId));
         return this.applyPushes(scope, streams, lockedPushes);
@@ -83,7 +83,7 @@ export class ProjectPushService {
     }
   }
 
-  private async applyAlone(push: ProjectPush): Promise<ProjectPushResult> {
+  private async applySinglePush(push: ProjectPush): Promise<ProjectPushResult> {
     const results = await this.streams.writeProject(push.orgId, push.projectId, stream =>
       this.applyPushes(stream, [stream], [push]),
     );

@@ -17,7 +17,7 @@ export async function listInboxItems(db: Executor, limit: number): Promise<Inbox
   const rows = await db
     .select({ notification: notifications.data })
     .from(notifications)
-    .orderBy(desc(notifications.createdAt), notifications.id)
+    .orderBy(desc(notifications.createdAt), desc(notifications.id))
     .limit(limit);
   const targetIds = rows.map(row => row.notification.targetId);
   const storedTargets = await db.values<[string]>(sql`

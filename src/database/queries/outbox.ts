@@ -65,7 +65,7 @@ export async function updateOutboxStates(
   await db.update(outbox).set({ state }).where(inArray(outbox.state, fromStates));
 }
 
-/** Queues every change again, except those that never applied and that the user gave up. */
+/** Queues every change again, except those that never applied and that the user dismissed. */
 export async function requeueAllChanges(db: Executor): Promise<void> {
   await db
     .update(outbox)

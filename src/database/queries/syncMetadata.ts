@@ -2,14 +2,20 @@ import { v4 as generateId } from 'uuid';
 import type { Executor } from '../LocalDatabase';
 import { type SyncMetadata, syncMetadata } from '../syncTables';
 
-/** Inserts the row on first use. */
-export async function loadSyncMetadata(db: Executor): Promise<SyncMetadata> {
+export async function readSyncMetadata(db: Executor): Promise<SyncMetadata> {
   const [metadata] = await db.select().from(syncMetadata);
-  if (metadata) {
-    return metadata;
+  if (!metadata) {
+    throw new Error('sync_metadata has no row: initializeSyncMetadata has not run');
   }
-  await db.insert(syncMetadata).values({ databaseId: generateId() });
-  return loadSyncMetadata(db);
+  return metadata;
+}
+
+/** Inserts the row unless it exists, and returns it. */
+export async function initializeSyncMetadata(db: Executor): Promise<SyncMetadata> {
+  if ((await db.$count(syncMetadata)) === 0) {
+    await db.insert(syncMetadata).values({ databaseId: generateId() });
+  }
+  return readSyncMetadata(db);
 }
 
 export async function updateSyncMetadata(

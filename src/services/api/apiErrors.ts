@@ -16,7 +16,7 @@ export function isPermanentRefusal(error: unknown): boolean {
 }
 
 /** True for a timeout and for 413, which a smaller request may avoid. */
-export function isRequestTooLarge(error: unknown): boolean {
+export function shouldHalveBatch(error: unknown): boolean {
   return (
     isAxiosError(error) && (error.code === AxiosError.ETIMEDOUT || error.response?.status === 413)
   );

@@ -140,7 +140,7 @@ export class AuthService {
       );
     };
     if (isExpired()) {
-      // The device clock may be wrong, so a server that can be reached has the last word.
+      // The device clock may be wrong, so a reachable server decides.
       await session.scheduler.syncRecords();
     }
     return isExpired();

@@ -58,7 +58,7 @@ export class MediaLibrary {
   }
 
   /** `readKeptMediaIds` runs after the directory is listed, so a file saved meanwhile is never deleted. */
-  async deleteOtherFiles(readKeptMediaIds: () => Promise<string[]>): Promise<void> {
+  async deleteUnreferencedFiles(readKeptMediaIds: () => Promise<string[]>): Promise<void> {
     const { fileStore } = this.context.adapters;
     const directory = getMediaDirectory(this.context.user.id);
     const fileNames = await fileStore.listFiles(directory);

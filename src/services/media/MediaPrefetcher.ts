@@ -6,7 +6,7 @@ import { RetryingTask } from '../sync/RetryingTask';
 import { listRecordFiles } from './listRecordFiles';
 import type { MediaLibrary } from './MediaLibrary';
 
-/** One file that the server cannot serve must not hold back the others. A failed link ends the run. */
+/** One file that the server cannot serve must not block the others. A network error ends the run. */
 function skipRefusedFile(error: unknown): false {
   if (!isAxiosError(error) || error.status !== 500) {
     throw error;

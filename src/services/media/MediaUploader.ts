@@ -32,7 +32,7 @@ export class MediaUploader {
           if (!isAxiosError(error) || error.status !== 413) {
             throw error;
           }
-          // A proxy's size limit on one file must not hold back the files after it.
+          // A proxy's size limit on one file must not block the files after it.
           sizeErrors.push(error);
         }
       }

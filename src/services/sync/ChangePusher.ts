@@ -8,7 +8,7 @@ import {
 import { isAxiosError } from 'axios';
 import { listChanges, markChangesSent, saveOutcomes } from '@/database/queries/outbox';
 import type { OutboxState } from '@/database/syncTables';
-import { getProblem, isPermanentRefusal, isRequestTooLarge } from '../api/apiErrors';
+import { getProblem, isPermanentRefusal, shouldHalveBatch } from '../api/apiErrors';
 import type { SessionContext } from '../SessionContext';
 
 /** A push in which no change applied has a 4xx status and the usual body. */
@@ -72,7 +72,7 @@ export class ChangePusher {
       if (code && changes.length === 1) {
         return changes.map(({ clientId }) => ({ clientId, status: 'rejected', code }));
       }
-      if (code || isRequestTooLarge(error)) {
+      if (code || shouldHalveBatch(error)) {
         this.batchSize = Math.ceil(changes.length / 2);
       }
       if (!code) {

@@ -10,7 +10,7 @@ import {
   deleteExpiredRecords,
   listReferencedMediaIds,
 } from '@/database/queries/retention';
-import { loadSyncMetadata, updateSyncMetadata } from '@/database/queries/syncMetadata';
+import { readSyncMetadata, updateSyncMetadata } from '@/database/queries/syncMetadata';
 import type { MediaLibrary } from '../media/MediaLibrary';
 import type { SessionContext } from '../SessionContext';
 
@@ -42,7 +42,7 @@ export class StoragePruner {
   async pruneIfDue(): Promise<void> {
     const { clock, database } = this.context;
     const now = clock.getNow();
-    const { prunedAt } = await database.runRead(loadSyncMetadata);
+    const { prunedAt } = await database.runRead(readSyncMetadata);
     if (!this.isRequested && prunedAt !== null && addDays(prunedAt, PRUNE_INTERVAL_DAYS) > now) {
       return;
     }
@@ -51,7 +51,7 @@ export class StoragePruner {
       await deleteExpiredDeliveries(db, addDays(now, -OFFLINE_GRACE_DAYS));
       await updateSyncMetadata(db, { prunedAt: now });
     });
-    await this.media.deleteOtherFiles(() => database.runRead(listReferencedMediaIds));
+    await this.media.deleteUnreferencedFiles(() => database.runRead(listReferencedMediaIds));
     this.isRequested = false;
   }
 

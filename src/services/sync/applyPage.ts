@@ -11,7 +11,7 @@ import {
   saveServerRecords,
 } from '@/database/queries/recordWrites';
 import { addStoredProjectIds } from '@/database/queries/storedProjects';
-import { loadSyncMetadata, updateSyncMetadata } from '@/database/queries/syncMetadata';
+import { readSyncMetadata, updateSyncMetadata } from '@/database/queries/syncMetadata';
 import { evaluateChanges, groupChangesByProject } from '../changes/evaluateChanges';
 
 /** Rebuilds the local records as the server's records plus the changes that it has not answered. */
@@ -26,7 +26,7 @@ async function rebaseChanges(db: Executor, user: User): Promise<void> {
 }
 
 async function finishRecordPull(db: Executor, user: User, page: SyncPage): Promise<void> {
-  if ((await loadSyncMetadata(db)).isFullSyncRunning) {
+  if ((await readSyncMetadata(db)).isFullSyncRunning) {
     await deleteStaleRecords(db);
   }
   await rebaseChanges(db, user);

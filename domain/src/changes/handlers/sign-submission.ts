@@ -42,7 +42,7 @@ function listUnseenAnswers(
 }
 
 /** Returns the signed answers that the stored draft did not hold. */
-function listRestoredAnswers(draft: Submission, signedAnswers: Answers): ValueChange[] {
+function listAnswersMissingFromDraft(draft: Submission, signedAnswers: Answers): ValueChange[] {
   return Object.entries(signedAnswers)
     .filter(([fieldId, value]) => !areAnswersEqual(value, draft.answers[fieldId]))
     .map(([field, newValue]) => ({ field, oldValue: draft.answers[field] ?? null, newValue }));
@@ -175,7 +175,7 @@ export function signSubmission(
   saveSubmission(context, signed);
   insertSignature(context, signed, 'signer', payload);
   addSubmissionEvent(context, signed, 'signed', {
-    changes: listRestoredAnswers(draft, signed.answers),
+    changes: listAnswersMissingFromDraft(draft, signed.answers),
   });
   createSignedActions(context, form, draft, signed);
   recordExcludedAnswers(context, signed, listUnseenAnswers(context, draft, signed.answers));

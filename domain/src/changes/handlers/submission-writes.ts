@@ -82,7 +82,7 @@ export function addSubmissionEvent(
   addAuditEvent(context, { entityType: 'submission', entityId: submission.id, kind, ...details });
 }
 
-/** Falls back to the actor, because rejecting a new form would strand the answers queued after it. */
+/** Falls back to the actor, because rejecting a new form would also reject the answers queued after it. */
 export function resolveInitialAssignee(
   context: HandlerContext,
   assigneeId: string | null,

@@ -26,7 +26,7 @@ function isActorAllowed(
   );
 }
 
-function checkTransition(
+function assertTransitionAllowed(
   action: ActionItem,
   { status, comment, photo, doneChangeId }: ChangePayloads['action.transition'],
 ): void {
@@ -82,7 +82,7 @@ export function transitionAction(
   if (action.status === status) {
     return;
   }
-  checkTransition(action, payload);
+  assertTransitionAllowed(action, payload);
 
   context.records.saveAction(applyStatus(context, action, status));
   addAuditEvent(context, {
