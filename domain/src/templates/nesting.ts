@@ -72,3 +72,20 @@ export function freezeNestedVersions(
   }
   return versions;
 }
+
+/** Returns the latest version of `templateId` and of every template nested in it, by template id. */
+export async function loadTemplateTree(
+  templateId: string,
+  findLatestVersion: (templateId: string) => Promise<TemplateVersion | undefined>,
+): Promise<Map<string, TemplateVersion>> {
+  const latestVersions = new Map<string, TemplateVersion>();
+  const templateIds = new Set([templateId]);
+  for (const id of templateIds) {
+    const template = await findLatestVersion(id);
+    if (template) {
+      latestVersions.set(id, template);
+      listNestedTemplateIds(template).forEach(nestedId => templateIds.add(nestedId));
+    }
+  }
+  return latestVersions;
+}

@@ -1,14 +1,19 @@
 import {
   freezeNestedVersions,
+  loadTemplateTree,
   type Member,
   type ProjectChangeInput,
   type Submission,
+  type TemplateVersion,
 } from '@rondel/domain';
+import { and, eq } from 'drizzle-orm';
 import { readProjectContext } from '../changes/snapshot-reader.js';
+import { isLatestVersion } from '../database/conditions.js';
+import { templates, templateVersions } from '../database/schema/templates.js';
 import { buildFieldError } from '../http/api-error.js';
+import { recordColumns } from '../records/record-columns.js';
 import { readRecords } from '../records/record-reader.js';
 import type { Stream } from '../streams/stream.js';
-import { readLatestVersions } from '../templates/template-queries.js';
 import type { FormAssignment } from './projects.schemas.js';
 
 type FrozenVersions = Pick<Submission, 'templateVersion' | 'nestedVersions'>;
@@ -37,6 +42,18 @@ export async function assertEquipmentInService(
   }
 }
 
+async function findLatestVersion(
+  { db, orgId }: Stream,
+  templateId: string,
+): Promise<TemplateVersion | undefined> {
+  const [version] = await db
+    .select(recordColumns.templates)
+    .from(templates)
+    .innerJoin(templateVersions, isLatestVersion)
+    .where(and(eq(templates.orgId, orgId), eq(templates.id, templateId)));
+  return version;
+}
+
 /**
  * Checks an assignment's references and returns the latest template versions. The change handler
  * tolerates stale references from phones; the console and the API get a field error instead.
@@ -46,7 +63,7 @@ export async function resolveAssignment(
   { templateId, assigneeId, equipmentId }: Omit<FormAssignment, 'dueAt'>,
 ): Promise<FrozenVersions> {
   const { project, members } = await readProjectContext(stream);
-  const latestVersions = await readLatestVersions(stream.db, stream.orgId);
+  const latestVersions = await loadTemplateTree(templateId, id => findLatestVersion(stream, id));
   const template = latestVersions.get(templateId);
   if (!template || template.isNestedOnly || !project.templateIds.includes(templateId)) {
     throw buildFieldError(

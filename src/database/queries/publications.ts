@@ -1,4 +1,4 @@
-import { listNestedTemplateIds, type ProjectDocument, type TemplateVersion } from '@rondel/domain';
+import { loadTemplateTree, type ProjectDocument, type TemplateVersion } from '@rondel/domain';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Executor } from '../LocalDatabase';
 import { documents, readReceipts, templates } from '../recordTables';
@@ -58,25 +58,15 @@ export async function listTemplateOptions(
     .sort((first, second) => first.name.localeCompare(second.name));
 }
 
-/** Returns the latest version of `templateId` and of every template nested in it, by template id. */
-export async function readLatestTemplateTree(
+export function readLatestTemplateTree(
   db: Executor,
   templateId: string,
 ): Promise<Map<string, TemplateVersion>> {
-  const latestVersions = new Map<string, TemplateVersion>();
-  const templateIds = new Set([templateId]);
-  for (const id of templateIds) {
-    const [template] = await listRecords(
-      db,
-      'templates',
-      and(eq(templates.templateId, id), IS_LATEST_VERSION),
-    );
-    if (template) {
-      latestVersions.set(id, template);
-      listNestedTemplateIds(template).forEach(nestedId => templateIds.add(nestedId));
-    }
-  }
-  return latestVersions;
+  return loadTemplateTree(templateId, async id => {
+    const condition = and(eq(templates.templateId, id), IS_LATEST_VERSION);
+    const [version] = await listRecords(db, 'templates', condition);
+    return version;
+  });
 }
 
 /** Most recently published first. */
