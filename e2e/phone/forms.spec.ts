@@ -1,3 +1,4 @@
+import { createEquipment } from '@rondel/api-client';
 import { buildField, buildRule, buildTemplateContent } from '@rondel/domain/testing';
 import { expect, test } from '../support/fixtures';
 import {
@@ -81,6 +82,32 @@ test('jumps from the incomplete list to the last of 500 fields', async ({
   await phone.getButton(/^Check 500/).click();
 
   await expect(getFieldCard(phone, 'Check 500')).toBeInViewport();
+});
+
+test('jumps to the top of a section in a form with an equipment picker', async ({
+  organisation,
+  openPhone,
+}) => {
+  const sections = ['Motor', 'Casing'].map(title => ({
+    id: title,
+    title,
+    fields: Array.from({ length: 6 }, (_, index) =>
+      buildField({ id: `${title}${index}`, label: `${title} check ${index + 1}` }),
+    ),
+  }));
+  const { operator, project } = await organisation.createTeam(buildTemplateContent({ sections }));
+  await createEquipment({
+    client: organisation.client,
+    path: { projectId: project.id },
+    body: { tag: 'P-101', name: 'Feed pump', location: '' },
+  });
+  const phone = await startDraft(await openPhone(operator));
+  await expect(phone.getText('Choose equipment')).toBeVisible();
+
+  await phone.screen.getByRole('radio', { name: /^Casing 0/ }).click();
+
+  await expect(getFieldCard(phone, 'Casing check 1')).toBeInViewport();
+  await expect(getFieldCard(phone, 'Motor check 6')).not.toBeInViewport();
 });
 
 test('stores the picked day in a time zone behind UTC', async ({ organisation, openPhone }) => {

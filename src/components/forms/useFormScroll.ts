@@ -1,5 +1,5 @@
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
-import { type Ref, useRef, useState } from 'react';
+import { type Ref, useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { Spacing } from '@/constants/layout';
@@ -39,6 +39,14 @@ export function useFormScroll(
   const [currentSectionId, setCurrentSectionId] = useState<string>();
   // A short last section cannot reach the top of the list, and must still be selectable.
   const chosenSectionId = useRef<string>(undefined);
+  const [scrollTarget, setScrollTarget] = useState<{ index: number; animated: boolean }>();
+
+  // The list measures its header only when it renders, and the header grows as its data loads.
+  useEffect(() => {
+    if (scrollTarget) {
+      void listRef.current?.scrollToIndex({ ...scrollTarget, viewOffset: -Spacing.md });
+    }
+  }, [scrollTarget]);
 
   function getVisibleRange(): { startIndex: number; endIndex: number } {
     return listRef.current?.computeVisibleIndices() ?? { startIndex: 0, endIndex: 0 };
@@ -51,7 +59,7 @@ export function useFormScroll(
 
   function scrollToRow(index: number, animated = !isMotionReduced): void {
     Keyboard.dismiss();
-    void listRef.current?.scrollToIndex({ index, animated, viewOffset: -Spacing.md });
+    setScrollTarget({ index, animated });
   }
 
   function jumpToField(fieldId: string): void {
