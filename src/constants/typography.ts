@@ -28,7 +28,7 @@ export type TextVariant = keyof typeof TextVariants;
 /** How far text follows the system's text size. Text that scrolls doubles; fixed areas leave it room. */
 export const MaxTextScale = {
   content: 2,
-  /** Buttons, and type that is large already. */
+  /** Buttons, dialogs, and type that is large already. */
   control: 1.5,
   header: 1.4,
   /** Labels in columns, and notices that do not scroll. */

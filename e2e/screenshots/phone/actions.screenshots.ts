@@ -80,6 +80,7 @@ test('an action in each status', async ({ organisation, openPhone }) => {
   await leadPhone.getButton('Verify and close').click();
   await capturePhone(leadPhone, 'action-verified-lead', 'Verified');
   await capturePhone(phone, 'action-verified', 'Verified');
+  await capturePhone(bystanderPhone, 'action-verified-bystander', 'Verified');
   await leadPhone.getButton('History').click();
   await capturePhone(leadPhone, 'history-status-changes', 'Today');
 });

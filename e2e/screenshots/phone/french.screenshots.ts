@@ -77,7 +77,7 @@ test('the main screens in French, with long names', async ({ organisation, openP
 
   await getFormCards(phone).click();
   await chooseAnswer(phone, 'La garniture', 'Non');
-  await captureScreen('form', 'Soumettre');
+  await captureScreen('form', 'Enregistré sur ce téléphone');
   await phone.getButton('Soumettre').click();
   await captureScreen('incomplete-list', '1 champ à compléter');
   await phone.getButton('Fermer').click();

@@ -10,6 +10,7 @@ import { Spacing } from '@/constants/layout';
 import { useEquipment } from '@/hooks/useEquipment';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useUserNames } from '@/hooks/usePeople';
+import { useIsLargeText } from '@/hooks/useTextScale';
 import { useStackNavigation } from '@/navigation/Stack';
 import { createStyles } from '@/theme/createStyles';
 import { useTheme } from '@/theme/ThemeProvider';
@@ -27,6 +28,7 @@ function SourceAnswerSection({ sourceAnswer }: { sourceAnswer: SourceAnswer }): 
   const { t } = useTranslation();
   const { formatAnswer } = useFormatters();
   const getUserName = useUserNames();
+  const isLargeText = useIsLargeText();
   const { fieldLabel, fieldType, unit, value, authorId, differsFromForm } = sourceAnswer;
   const answer = formatAnswer({ type: fieldType, unit: unit ?? undefined }, value);
   const isShownAsTag =
@@ -37,7 +39,7 @@ function SourceAnswerSection({ sourceAnswer }: { sourceAnswer: SourceAnswer }): 
         {t('actions.sourceAnswer')}
       </AppText>
       <Row isSpread canWrap>
-        <AppText weight="medium" style={styles.label}>
+        <AppText weight="medium" style={[styles.label, isLargeText && styles.fullWidth]}>
           {fieldLabel}
         </AppText>
         {isShownAsTag && (
@@ -103,4 +105,5 @@ const useStyles = createStyles(({ colors }) => ({
     borderBottomColor: colors.border,
   },
   label: { flexGrow: 1, flexShrink: 1, flexBasis: '60%' },
+  fullWidth: { flexBasis: '100%' },
 }));

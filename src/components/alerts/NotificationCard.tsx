@@ -17,6 +17,7 @@ import { Radius, Spacing } from '@/constants/layout';
 import type { InboxItem } from '@/database/queries/notifications';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useProjectName } from '@/hooks/useProjects';
+import { useIsLargeText } from '@/hooks/useTextScale';
 import { createStyles } from '@/theme/createStyles';
 import { joinLabelParts } from '@/utils/labels';
 import { AppText } from '../common/AppText';
@@ -47,13 +48,14 @@ export function NotificationCard({
   const styles = useStyles();
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
+  const isLargeText = useIsLargeText();
   const { kind, title, actorName, projectId, read: isRead, createdAt } = item.notification;
   const projectName = useProjectName(projectId);
   const { icon, tone } = KIND_STYLES[kind];
   const details = item.isAvailable ? [actorName, projectName] : [t('common.unavailableTitle')];
   return (
     <Card onPress={onPress} style={styles.card}>
-      <IconTile icon={icon} tone={isRead ? 'neutral' : tone} />
+      {!isLargeText && <IconTile icon={icon} tone={isRead ? 'neutral' : tone} />}
       <View style={styles.text}>
         <Row>
           <AppText

@@ -31,7 +31,7 @@ export function DayAgenda({ view, date, isToday, grid }: DayAgendaProps): ReactN
   const { createMoment, formatTime } = useFormatters();
   const itemsQuery = useDayItems(date);
   const items = itemsQuery.data ?? [];
-  const dayLabel = createMoment(date).format('dddd D');
+  const dayLabel = createMoment(date).format('dddd\u00A0D');
 
   const renderFullCard = (
     item: CalendarItem,

@@ -18,14 +18,14 @@ export function FigureStrip({ figures }: { figures: Figure[] }): ReactNode {
     <View style={styles.strip}>
       {figures.map(({ label, value, tone }, index) => (
         <View key={label} accessible style={[styles.figure, index > 0 && styles.divided]}>
-          <AppText variant="heading" tone={tone} maxFontSizeMultiplier={MaxTextScale.control}>
+          <AppText variant="heading" tone={tone} maxFontSizeMultiplier={MaxTextScale.compact}>
             {value}
           </AppText>
           <AppText
             variant="detail"
             color="mutedText"
             align="center"
-            maxFontSizeMultiplier={MaxTextScale.compact}
+            maxFontSizeMultiplier={MaxTextScale.fixed}
           >
             {label}
           </AppText>

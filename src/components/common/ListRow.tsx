@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Spacing, TOUCH_TARGET_SIZE } from '@/constants/layout';
+import { useIsLargeText } from '@/hooks/useTextScale';
 import { useTheme } from '@/theme/ThemeProvider';
 import { AppText } from './AppText';
 import { Row } from './Row';
@@ -26,9 +27,10 @@ export function ListRow({
   ...accessibilityProps
 }: ListRowProps): ReactNode {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const content = (
     <Row gap="md" style={styles.row}>
-      {leading}
+      {!isLargeText && leading}
       <View style={styles.text}>
         <AppText weight="semibold">{title}</AppText>
         {subtitle ? (

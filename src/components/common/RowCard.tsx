@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Spacing } from '@/constants/layout';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
+import { useIsLargeText } from '@/hooks/useTextScale';
 import { useTheme } from '@/theme/ThemeProvider';
 import { AppText } from './AppText';
 import { Card } from './Card';
@@ -32,11 +33,12 @@ export function RowCard({
 }: RowCardProps): ReactNode {
   const { colors } = useTheme();
   const isCompact = useIsCompactLayout();
+  const isLargeText = useIsLargeText();
   return (
     <Card testID={testID} onPress={onPress} style={styles.card}>
       {!isCompact && leading}
       <Row canWrap gap="xs" style={styles.content}>
-        <View style={styles.text}>
+        <View style={[styles.text, isLargeText && styles.fullWidth]}>
           <AppText weight="semibold">{title}</AppText>
           <AppText variant="detail" color="mutedText" numberOfLines={2}>
             {subtitle}
@@ -53,4 +55,5 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: Spacing.md, padding: Spacing.md },
   content: { flex: 1 },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: '70%' },
+  fullWidth: { flexBasis: '100%' },
 });

@@ -18,7 +18,7 @@ export function SignatureImage({ mediaId, name, height = 96 }: SignatureImagePro
   const { t } = useTranslation();
   const media = useMediaUri(mediaId, 'signature');
   return (
-    <View style={[styles.paper, { height }]}>
+    <View style={[styles.frame, media.status === 'ready' && styles.paper, { height }]}>
       {media.status === 'ready' ? (
         <Image
           key={media.uri}
@@ -36,12 +36,12 @@ export function SignatureImage({ mediaId, name, height = 96 }: SignatureImagePro
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  paper: {
+  frame: {
     alignSelf: 'stretch',
     overflow: 'hidden',
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: Radius.input,
-    backgroundColor: colors.paper,
   },
+  paper: { backgroundColor: colors.paper },
 }));

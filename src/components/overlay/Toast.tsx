@@ -5,6 +5,7 @@ import { type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Duration, Radius, Spacing } from '@/constants/layout';
+import { MaxTextScale } from '@/constants/typography';
 import { useTheme } from '@/theme/ThemeProvider';
 import { AppText } from '../common/AppText';
 import type { ToastOptions } from './OverlayContext';
@@ -35,7 +36,12 @@ export function Toast({ toast, onHide }: { toast: ToastOptions; onHide: () => vo
       ]}
     >
       <Icon size={20} color={colors.onSolid} />
-      <AppText weight="medium" color="onSolid" style={styles.message}>
+      <AppText
+        weight="medium"
+        color="onSolid"
+        maxFontSizeMultiplier={MaxTextScale.control}
+        style={styles.message}
+      >
         {toast.message}
       </AppText>
     </SlideIn>

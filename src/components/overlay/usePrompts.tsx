@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MaxTextScale } from '@/constants/typography';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { type Option, OptionList } from './OptionList';
@@ -44,7 +45,9 @@ export function usePrompts(): Prompts {
           presentation: 'dialog',
           renderContent: close => (
             <>
-              <AppText color="secondaryText">{message}</AppText>
+              <AppText color="secondaryText" maxFontSizeMultiplier={MaxTextScale.control}>
+                {message}
+              </AppText>
               <Button
                 label={confirmLabel}
                 variant={isDestructive ? 'danger' : 'primary'}
