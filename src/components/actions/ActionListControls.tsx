@@ -25,7 +25,9 @@ export function ActionListControls({
       <ProgressBar
         percentage={calculateActionPlanProgress(totals)}
         accessibilityLabel={t('actions.planProgress')}
-        valueLabel={t('actions.doneCount', { ...totals, count: totals.actionCount })}
+        valueLabel={
+          query.data ? t('actions.doneCount', { ...totals, count: totals.actionCount }) : '–'
+        }
       />
       <PillRow>
         <Pill
