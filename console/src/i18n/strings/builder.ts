@@ -4,6 +4,7 @@ export const en = {
   outline: 'Sections and fields',
   addField: 'Add field',
   addSection: 'Add section',
+  findField: 'Find a field',
   untitledField: 'Untitled field',
   untitledSection: 'Untitled section',
   retiredMessage: 'This template is retired. Phones do not offer it for new forms.',
@@ -185,6 +186,7 @@ export const fr: typeof en = {
   outline: 'Sections et champs',
   addField: 'Ajouter un champ',
   addSection: 'Ajouter une section',
+  findField: 'Rechercher un champ',
   untitledField: 'Champ sans libellé',
   untitledSection: 'Section sans titre',
   retiredMessage:

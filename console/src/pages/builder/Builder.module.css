@@ -1,8 +1,7 @@
 .columns {
-  display: grid;
-  grid-template-columns: minmax(0, 1fr);
+  display: flex;
+  flex-direction: column;
   gap: 16px;
-  align-items: start;
 }
 .saveAlert {
   position: sticky;
@@ -14,11 +13,26 @@
 .preview {
   width: min(100%, 340px);
   height: clamp(480px, 100vh - 120px, 680px);
-  justify-self: center;
+  margin-inline: auto;
+}
+/* In one column, the inspector stays over the bottom of the outline. */
+@media (width < 768px) {
+  .inspector {
+    position: sticky;
+    bottom: 8px;
+    max-height: 42vh;
+    overflow-y: auto;
+    border-radius: var(--mantine-radius-lg);
+    box-shadow:
+      0 0 0 1px var(--rondel-strong-border),
+      var(--mantine-shadow-xl);
+  }
 }
 @media (width >= 768px) {
   .columns {
+    display: grid;
     grid-template-columns: minmax(0, 3fr) minmax(300px, 2fr);
+    align-items: start;
   }
   .inspector {
     position: sticky;

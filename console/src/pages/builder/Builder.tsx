@@ -1,6 +1,12 @@
-import { useDisclosure } from '@mantine/hooks';
+import { useDebouncedValue, useDisclosure } from '@mantine/hooks';
 import type { NestableTemplate, Template } from '@rondel/api-client';
-import { listFields, listTemplateProblems, type TemplateProblemCode } from '@rondel/domain';
+import {
+  listFields,
+  listTemplateProblems,
+  type TemplateContent,
+  type TemplateProblem,
+  type TemplateProblemCode,
+} from '@rondel/domain';
 import { type ReactNode, useLayoutEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Page } from '@console/components/Page';
@@ -26,6 +32,17 @@ const IMMEDIATE_PROBLEM_CODES: TemplateProblemCode[] = [
   'condition_not_on_earlier_field',
 ];
 
+/** The preview and the problem check read every field, so they wait for a pause in typing. */
+const PREVIEW_DEBOUNCE_MS = 200;
+
+function listProblems(
+  draft: TemplateContent,
+  nestableTemplates: NestableTemplate[],
+): TemplateProblem[] {
+  const published = nestableTemplates.filter(({ latestVersion }) => latestVersion !== null);
+  return listTemplateProblems(draft, new Set(published.map(({ id }) => id)));
+}
+
 interface BuilderProps {
   initialTemplate: Template;
   nestableTemplates: NestableTemplate[];
@@ -43,16 +60,17 @@ export function Builder({ initialTemplate, nestableTemplates }: BuilderProps): R
 
   useLayoutEffect(() => saver.setDraft(draft), [saver, draft]);
 
-  const allProblems = useMemo(() => {
-    const published = nestableTemplates.filter(({ latestVersion }) => latestVersion !== null);
-    return listTemplateProblems(draft, new Set(published.map(({ id }) => id)));
-  }, [draft, nestableTemplates]);
+  const [debouncedDraft] = useDebouncedValue(draft, PREVIEW_DEBOUNCE_MS);
+  const allProblems = useMemo(
+    () => listProblems(debouncedDraft, nestableTemplates),
+    [debouncedDraft, nestableTemplates],
+  );
   const problems = allProblems.filter(
     ({ code }) => showsAllProblems || IMMEDIATE_PROBLEM_CODES.includes(code),
   );
 
   async function startPublication(): Promise<void> {
-    const [firstProblem] = allProblems;
+    const [firstProblem] = listProblems(draft, nestableTemplates);
     setShowsAllProblems(firstProblem !== undefined);
     if (firstProblem) {
       setSelection(firstProblem);
@@ -93,7 +111,7 @@ export function Builder({ initialTemplate, nestableTemplates }: BuilderProps): R
           </div>
           <div className={classes.preview}>
             <PhonePreview
-              template={draft}
+              template={debouncedDraft}
               selectedFieldId={selection.fieldId}
               nestableTemplates={nestableTemplates}
             />

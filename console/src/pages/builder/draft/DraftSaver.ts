@@ -49,6 +49,7 @@ export class DraftSaver {
     return () => {
       this.listener = null;
       clearTimeout(this.timer);
+      this.writeBackup();
     };
   };
 
@@ -57,7 +58,6 @@ export class DraftSaver {
       return;
     }
     this.draft = draft;
-    this.writeBackup();
     this.scheduleFlush(SAVE_DEBOUNCE_MS);
     if (this.state.status === 'saved') {
       this.setState({ status: 'saving' });
@@ -67,10 +67,18 @@ export class DraftSaver {
   /** Saves now. Resolves to whether the server holds the latest edit. */
   flushEdits(): Promise<boolean> {
     clearTimeout(this.timer);
+    this.writeBackup();
     this.pendingFlush ??= this.sendEdits().finally(() => {
       this.pendingFlush = null;
     });
     return this.pendingFlush;
+  }
+
+  /** Serialises the whole draft, so it runs for each save and on leaving, not for each edit. */
+  writeBackup(): void {
+    if (this.state.status !== 'saved') {
+      writeDraftBackup(this.state.template.id, { revision: this.revision, draft: this.draft });
+    }
   }
 
   /** Call with the reply of a publication or a restoration, which leave the draft as it is. */
@@ -126,10 +134,6 @@ export class DraftSaver {
   private scheduleFlush(delayMs: number): void {
     clearTimeout(this.timer);
     this.timer = window.setTimeout(() => void this.flushEdits(), delayMs);
-  }
-
-  private writeBackup(): void {
-    writeDraftBackup(this.state.template.id, { revision: this.revision, draft: this.draft });
   }
 
   private setState(changes: Partial<SaveState>): void {

@@ -17,6 +17,7 @@ export function LeaveGuard({ saver, status }: LeaveGuardProps): ReactNode {
 
   useWindowEvent('beforeunload', event => {
     if (saver.getState().status !== 'saved') {
+      saver.writeBackup();
       event.preventDefault();
     }
   });

@@ -9,11 +9,12 @@ import {
   removeFields,
 } from '@rondel/domain';
 import { Copy, Trash2 } from 'lucide-react';
-import type { ReactNode } from 'react';
+import type { MouseEvent, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Panel } from '@console/components/Panel';
 import { useBuilder } from '../BuilderContext';
 import { generateShortId } from '../generateShortId';
+import { isKeyboardClick } from '../isKeyboardClick';
 import { RuleList } from './RuleList';
 import { SwitchRow } from './SwitchRow';
 import { TypeSettings } from './TypeSettings';
@@ -23,12 +24,20 @@ import { VisibilityEditor } from './VisibilityEditor';
 
 function FieldActions({ field }: { field: Field }): ReactNode {
   const { t } = useTranslation();
-  const { editDraft, setSelection } = useBuilder();
+  const { draft, editDraft, setSelection } = useBuilder();
 
   function insertCopy(): void {
     const copyId = generateShortId();
-    editDraft(draft => duplicateField(draft, field, copyId));
+    editDraft(current => duplicateField(current, field, copyId));
     setSelection({ fieldId: copyId, focusesInspector: true });
+  }
+
+  function deleteField(event: MouseEvent): void {
+    const fields = listFields(draft);
+    const index = fields.indexOf(field);
+    const adjacentField = fields[index + 1] ?? fields[index - 1];
+    editDraft(current => removeFields(current, [field.id]));
+    setSelection({ fieldId: adjacentField?.id, focusesInspector: isKeyboardClick(event) });
   }
 
   return (
@@ -39,10 +48,7 @@ function FieldActions({ field }: { field: Field }): ReactNode {
         </ActionIcon>
       </Tooltip>
       <Tooltip label={t('builder.field.delete')}>
-        <ActionIcon
-          aria-label={t('builder.field.delete')}
-          onClick={() => editDraft(draft => removeFields(draft, [field.id]))}
-        >
+        <ActionIcon aria-label={t('builder.field.delete')} onClick={deleteField}>
           <Trash2 size={16} />
         </ActionIcon>
       </Tooltip>

@@ -1,4 +1,4 @@
-import { Divider, Select, Text, Title } from '@mantine/core';
+import { Divider, Text, Title } from '@mantine/core';
 import {
   buildDefaultCondition,
   type Condition,
@@ -8,11 +8,10 @@ import {
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AddButton } from '../AddButton';
+import { FieldSelect } from '../FieldSelect';
 import { ConditionInputs } from './ConditionInputs';
 import { RemovableCard } from './RemovableCard';
 import { type ProblemTarget, useProblemMessages } from './useProblemMessages';
-
-const MAX_LISTED_FIELDS = 100;
 
 interface VisibilityEditorProps {
   target: ProblemTarget;
@@ -52,14 +51,9 @@ export function VisibilityEditor({
           removeLabel={t('builder.visibility.remove')}
           onRemove={() => onChange(undefined)}
         >
-          <Select
+          <FieldSelect
             aria-label={t('builder.visibility.sourceField')}
-            searchable
-            limit={MAX_LISTED_FIELDS}
-            data={candidateFields.map(({ id, label }) => ({
-              value: id,
-              label: label || t('builder.untitledField'),
-            }))}
+            fields={candidateFields}
             value={sourceField?.id ?? null}
             error={
               getMessage('condition_not_on_earlier_field') ??

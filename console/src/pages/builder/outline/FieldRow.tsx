@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Tag } from '@console/components/Tag';
 import type { Selection } from '../BuilderContext';
 import { FIELD_TYPE_ICONS } from '../fieldTypeIcons';
-import { isKeyboardClick } from './isKeyboardClick';
+import { isKeyboardClick } from '../isKeyboardClick';
 import classes from './Outline.module.css';
 
 export type ShiftField = (field: Field, offset: -1 | 1) => void;

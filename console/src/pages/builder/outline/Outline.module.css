@@ -1,3 +1,22 @@
+/* The card and the gap below it add no height of their own, because only rows are measured. */
+.section {
+  --section-gap: 16px;
+  position: relative;
+  padding-inline: 16px;
+  isolation: isolate;
+}
+.section::before {
+  content: '';
+  position: absolute;
+  inset: 0 0 var(--section-gap);
+  z-index: -1;
+  border: 1px solid var(--rondel-border);
+  border-radius: var(--mantine-radius-lg);
+  background: var(--rondel-surface);
+}
+.sectionFooter {
+  padding-bottom: calc(10px + var(--section-gap));
+}
 .row {
   display: flex;
   align-items: center;
@@ -6,14 +25,12 @@
   border: 1px solid var(--rondel-border);
   border-radius: var(--mantine-radius-md);
   background: var(--rondel-surface);
-  content-visibility: auto;
-  contain-intrinsic-height: auto 48px;
 }
 .row:hover {
   border-color: var(--rondel-strong-border);
 }
 .row[data-selected],
-.section[data-selected] {
+.section[data-selected]::before {
   border-color: var(--rondel-primary);
   box-shadow: inset 0 0 0 1px var(--rondel-primary);
 }

@@ -9,7 +9,7 @@ import {
   useSensor,
   useSensors,
 } from '@dnd-kit/core';
-import { Button, Paper, Stack, Text, VisuallyHidden } from '@mantine/core';
+import { Button, Paper, Text, VisuallyHidden } from '@mantine/core';
 import {
   type Field,
   type FieldPosition,
@@ -27,8 +27,7 @@ import { useBuilder } from '../BuilderContext';
 import { generateShortId } from '../generateShortId';
 import { getHandleId, type ShiftField } from './FieldRow';
 import classes from './Outline.module.css';
-import { SectionCard } from './SectionCard';
-import { useOutlineTags } from './useOutlineTags';
+import { SectionList } from './SectionList';
 
 const POINTER_OPTIONS = { activationConstraint: { distance: 4 } };
 
@@ -57,7 +56,6 @@ function MoveAnnouncement({ fieldId }: { fieldId: string }): ReactNode {
 export function Outline(): ReactNode {
   const { t } = useTranslation();
   const { draft, editDraft, setSelection } = useBuilder();
-  const tags = useOutlineTags();
   const sensors = useSensors(useSensor(PointerSensor, POINTER_OPTIONS));
   const [draggedField, setDraggedField] = useState<Field>();
   const [movedFieldId, setMovedFieldId] = useState<string>();
@@ -92,7 +90,7 @@ export function Outline(): ReactNode {
   }
 
   return (
-    <Stack role="group" aria-label={t('builder.outline')}>
+    <div role="group" aria-label={t('builder.outline')}>
       <DndContext
         sensors={sensors}
         collisionDetection={findSlotsNearPointer}
@@ -104,9 +102,7 @@ export function Outline(): ReactNode {
         onDragEnd={dropField}
         onDragCancel={() => setDraggedField(undefined)}
       >
-        {draft.sections.map(section => (
-          <SectionCard key={section.id} section={section} tags={tags} onShiftField={handleShift} />
-        ))}
+        <SectionList onShiftField={handleShift} />
         <DragOverlay dropAnimation={null}>
           {draggedField && (
             <Paper withBorder shadow="md" className={classes.dragOverlay}>
@@ -119,7 +115,6 @@ export function Outline(): ReactNode {
       </DndContext>
       <Button
         variant="default"
-        w="fit-content"
         leftSection={<Plus size={16} />}
         disabled={draft.sections.length >= MAX_SECTION_COUNT}
         onClick={addSection}
@@ -129,6 +124,6 @@ export function Outline(): ReactNode {
       <VisuallyHidden aria-live="polite">
         {movedFieldId && <MoveAnnouncement fieldId={movedFieldId} />}
       </VisuallyHidden>
-    </Stack>
+    </div>
   );
 }

@@ -1,74 +1,61 @@
-import { Group, Paper, Text, Title, UnstyledButton } from '@mantine/core';
+import { Text } from '@mantine/core';
 import type { Section } from '@rondel/domain';
-import { GitBranch, TriangleAlert } from 'lucide-react';
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Tag } from '@console/components/Tag';
 import { useBuilder } from '../BuilderContext';
+import type { IndexedRow } from '../getRowWindow';
 import { AddFieldMenu } from './AddFieldMenu';
 import { DropSlot } from './DropSlot';
 import { FieldRow, type ShiftField } from './FieldRow';
 import classes from './Outline.module.css';
-import { SectionMenu } from './SectionMenu';
+import { SectionHeader } from './SectionHeader';
 import type { OutlineTags } from './useOutlineTags';
 
 interface SectionCardProps {
   section: Section;
+  /** The rows of `section` to draw. */
+  rows: IndexedRow[];
+  measureRow: Ref<HTMLDivElement>;
   tags: OutlineTags;
   onShiftField: ShiftField;
 }
 
-export function SectionCard({ section, tags, onShiftField }: SectionCardProps): ReactNode {
+export function SectionCard({
+  section,
+  rows,
+  measureRow,
+  tags,
+  onShiftField,
+}: SectionCardProps): ReactNode {
   const { t } = useTranslation();
   const { draft, editDraft, selection, setSelection, problems } = useBuilder();
   const menuProps = { section, editDraft, setSelection };
   const title = section.title.trim() || t('builder.untitledSection');
-  const conditionText = tags.describeVisibility(section);
+  const headerRow = rows.find(row => row.kind === 'header');
+  const fieldRows = rows.filter(row => row.kind === 'field');
+  const footerRow = rows.find(row => row.kind === 'footer');
   return (
-    <Paper
-      component="section"
+    <section
       aria-label={title}
       className={classes.section}
       data-selected={selection.sectionId === section.id || undefined}
-      withBorder
-      radius="lg"
-      px="md"
-      pt="sm"
-      pb={10}
     >
-      <Group justify="space-between" wrap="nowrap" gap={8}>
-        <Group gap={8} miw={0}>
-          <Title order={2} miw={0}>
-            <UnstyledButton
-              fw="inherit"
-              maw="100%"
-              onClick={() => setSelection({ sectionId: section.id, focusesInspector: true })}
-            >
-              {title}
-            </UnstyledButton>
-          </Title>
-          {problems.some(problem => problem.sectionId === section.id) && (
-            <Tag tone="warning" icon={TriangleAlert}>
-              {t('builder.tags.problem')}
-            </Tag>
-          )}
-          {conditionText && (
-            <Tag tone="info" icon={GitBranch}>
-              {t('builder.tags.condition', { conditionText })}
-            </Tag>
-          )}
-        </Group>
-        <SectionMenu
-          {...menuProps}
-          title={title}
-          index={draft.sections.indexOf(section)}
-          isLast={section === draft.sections.at(-1)}
-        />
-      </Group>
+      {headerRow && (
+        <div ref={measureRow} data-index={headerRow.rowIndex}>
+          <SectionHeader
+            {...menuProps}
+            title={title}
+            index={draft.sections.indexOf(section)}
+            isLast={section === draft.sections.at(-1)}
+            conditionText={tags.describeVisibility(section)}
+            hasProblem={problems.some(problem => problem.sectionId === section.id)}
+          />
+        </div>
+      )}
       <div role="list">
-        {section.fields.map((field, index) => (
-          <Fragment key={field.id}>
-            <DropSlot sectionId={section.id} index={index} />
+        {fieldRows.map(({ key, rowIndex, field, fieldIndex }) => (
+          <div key={key} ref={measureRow} data-index={rowIndex}>
+            <DropSlot sectionId={section.id} index={fieldIndex} />
             <FieldRow
               field={field}
               isSelected={selection.fieldId === field.id}
@@ -76,16 +63,20 @@ export function SectionCard({ section, tags, onShiftField }: SectionCardProps): 
               onShift={onShiftField}
               {...tags.getFieldTagValues(field)}
             />
-          </Fragment>
+          </div>
         ))}
       </div>
-      <DropSlot sectionId={section.id} index={section.fields.length} />
-      {section.fields.length === 0 && (
-        <Text size="sm" c="dimmed" mb={8}>
-          {t('builder.section.empty')}
-        </Text>
+      {footerRow && (
+        <div ref={measureRow} data-index={footerRow.rowIndex} className={classes.sectionFooter}>
+          <DropSlot sectionId={section.id} index={section.fields.length} />
+          {section.fields.length === 0 && (
+            <Text size="sm" c="dimmed" mb={8}>
+              {t('builder.section.empty')}
+            </Text>
+          )}
+          <AddFieldMenu {...menuProps} />
+        </div>
       )}
-      <AddFieldMenu {...menuProps} />
-    </Paper>
+    </section>
   );
 }

@@ -1,18 +1,18 @@
 import { ActionIcon, Menu } from '@mantine/core';
 import { moveSection, removeSection, type Section } from '@rondel/domain';
 import { ArrowDown, ArrowUp, Ellipsis, Pencil, Trash2 } from 'lucide-react';
-import { memo, type ReactNode, useRef } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { BuilderCommands } from '../BuilderContext';
 
-interface SectionMenuProps extends BuilderCommands {
+export interface SectionMenuProps extends BuilderCommands {
   section: Section;
   title: string;
   index: number;
   isLast: boolean;
 }
 
-export const SectionMenu = memo(function SectionMenu({
+export function SectionMenu({
   section,
   title,
   index,
@@ -67,4 +67,4 @@ export const SectionMenu = memo(function SectionMenu({
       </Menu.Dropdown>
     </Menu>
   );
-});
+}

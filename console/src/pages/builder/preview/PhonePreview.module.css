@@ -13,27 +13,26 @@
   background: var(--rondel-surface);
 }
 .content {
-  position: relative;
   flex: 1;
-  padding: 0 12px 12px;
+  padding: 8px 12px 2px;
   overflow-y: auto;
   scrollbar-width: thin;
 }
 .sectionTitle {
-  margin: 14px 0 8px;
+  padding: 6px 0 8px;
   color: var(--mantine-color-dimmed);
   font-size: 11px;
   font-weight: 600;
   letter-spacing: 0.04em;
   text-transform: uppercase;
 }
+.fieldRow {
+  padding-bottom: 10px;
+}
 .card {
   display: grid;
   grid-template-columns: minmax(0, 1fr);
   gap: 8px;
-  margin-bottom: 10px;
-  content-visibility: auto;
-  contain-intrinsic-height: auto 68px;
   padding: 12px;
   border: 1px solid var(--rondel-border);
   border-radius: var(--mantine-radius-lg);

@@ -3,29 +3,19 @@ import type { NestableTemplate } from '@rondel/api-client';
 import {
   type Answers,
   calculateProgress,
+  type Field,
   getCheckResult,
   listMatchingRules,
   listVisibleSections,
   type TemplateContent,
 } from '@rondel/domain';
 import { RotateCcw } from 'lucide-react';
-import {
-  Fragment,
-  memo,
-  type ReactNode,
-  useCallback,
-  useDeferredValue,
-  useEffect,
-  useRef,
-  useState,
-} from 'react';
+import { memo, type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import classes from './PhonePreview.module.css';
 import { PreviewField } from './PreviewField';
 import type { AnswerField } from './PreviewInput';
-
-/** Leaves room for the section title above the selected field. */
-const SCROLL_MARGIN_PX = 38;
+import { PreviewList } from './PreviewList';
 
 interface PhonePreviewProps {
   template: TemplateContent;
@@ -34,31 +24,34 @@ interface PhonePreviewProps {
 }
 
 /** Visibility, progress, validation and rules come from the functions that the phone runs. */
-const PreviewScreen = memo(function PreviewScreen({
+export const PhonePreview = memo(function PhonePreview({
   template,
   selectedFieldId,
   nestableTemplates,
 }: PhonePreviewProps): ReactNode {
   const { t } = useTranslation();
-  const contentRef = useRef<HTMLDivElement>(null);
   const [answers, setAnswers] = useState<Answers>({});
   const answerField = useCallback<AnswerField>(
     (fieldId, value) => setAnswers(current => ({ ...current, [fieldId]: value })),
     [],
   );
-  const sections = listVisibleSections(template, answers);
-  const isSelectionVisible = sections.some(({ fields }) =>
-    fields.some(({ id }) => id === selectedFieldId),
-  );
 
-  useEffect(() => {
-    const card = contentRef.current?.querySelector<HTMLElement>(
-      `[data-field-id="${selectedFieldId}"]`,
+  function renderField(field: Field): ReactNode {
+    const value = answers[field.id];
+    const checkResult = getCheckResult(template, field, value);
+    return (
+      <PreviewField
+        field={field}
+        value={value}
+        checkResult={checkResult}
+        matchingRules={
+          checkResult === 'failed' ? listMatchingRules(template, field, value) : undefined
+        }
+        nestedTemplateName={nestableTemplates.find(({ id }) => id === field.nestedTemplateId)?.name}
+        onAnswer={answerField}
+      />
     );
-    if (card) {
-      contentRef.current?.scrollTo({ top: card.offsetTop - SCROLL_MARGIN_PX });
-    }
-  }, [selectedFieldId, isSelectionVisible]);
+  }
 
   return (
     <section aria-label={t('builder.preview.title')} className={classes.phone}>
@@ -86,43 +79,11 @@ const PreviewScreen = memo(function PreviewScreen({
           value={calculateProgress({ template, answers, children: [] })}
         />
       </div>
-      <div ref={contentRef} className={classes.content}>
-        {sections.length === 0 && (
-          <Text fz={13} c="dimmed" ta="center" p="xl">
-            {t('builder.preview.empty')}
-          </Text>
-        )}
-        {sections.map(section => (
-          <Fragment key={section.id}>
-            <p className={classes.sectionTitle}>{section.title}</p>
-            {section.fields.map(field => {
-              const value = answers[field.id];
-              const checkResult = getCheckResult(template, field, value);
-              return (
-                <PreviewField
-                  key={field.id}
-                  field={field}
-                  value={value}
-                  checkResult={checkResult}
-                  matchingRules={
-                    checkResult === 'failed' ? listMatchingRules(template, field, value) : undefined
-                  }
-                  nestedTemplateName={
-                    nestableTemplates.find(({ id }) => id === field.nestedTemplateId)?.name
-                  }
-                  onAnswer={answerField}
-                />
-              );
-            })}
-          </Fragment>
-        ))}
-      </div>
+      <PreviewList
+        sections={listVisibleSections(template, answers)}
+        selectedFieldId={selectedFieldId}
+        renderField={renderField}
+      />
     </section>
   );
 });
-
-/** Redraws after the rest of the builder, so that a long template does not delay typing. */
-export function PhonePreview({ template, ...props }: PhonePreviewProps): ReactNode {
-  const deferredTemplate = useDeferredValue(template);
-  return <PreviewScreen template={deferredTemplate} {...props} />;
-}

@@ -30,7 +30,7 @@ export const PreviewField = memo(function PreviewField({
   const { field, value } = inputProps;
   const label = field.label.trim() || t('builder.untitledField');
   return (
-    <div role="group" aria-label={label} data-field-id={field.id} className={classes.card}>
+    <div role="group" aria-label={label} className={classes.card}>
       <div>
         <Text fz={13} fw={500}>
           {label}

@@ -54,7 +54,9 @@ function OptionButtons({ field, value, checkResult, onAnswer }: PreviewInputProp
 }
 
 function NumberAnswerInput({ field, value, onAnswer }: PreviewInputProps): ReactNode {
-  const [text, setText] = useState('');
+  const { locale } = useFormatters();
+  // The input is mounted again whenever it scrolls back into view.
+  const [text, setText] = useState(() => formatAnswer({ type: 'number' }, value, locale));
   return (
     <TextInput
       aria-label={field.label}
