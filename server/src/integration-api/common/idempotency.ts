@@ -1,6 +1,7 @@
 import { createParamDecorator, type ExecutionContext } from '@nestjs/common';
 import { and, eq } from 'drizzle-orm';
 import { hash } from 'node:crypto';
+import { stringify } from 'safe-stable-stringify';
 import type { ApiKeyCaller, AuthenticatedRequest } from '../../auth/access.js';
 import { idempotencyKeys } from '../../database/schema/integration-api.js';
 import { ApiError, buildFieldError } from '../../http/api-error.js';
@@ -42,16 +43,9 @@ export const CurrentWriteRequest = createParamDecorator(
   },
 );
 
-/** Ignores property order. Unlike RFC 8785, it accepts whatever `JSON.parse` yields. */
+/** Ignores property order. */
 function hashRequest(parts: unknown[]): string {
-  const json = JSON.stringify(parts, (_name, value: unknown) =>
-    typeof value === 'object' && value !== null && !Array.isArray(value)
-      ? Object.fromEntries(
-          Object.entries(value).sort(([first], [second]) => (first < second ? -1 : 1)),
-        )
-      : value,
-  );
-  return hash('sha256', json);
+  return hash('sha256', stringify(parts));
 }
 
 /**
