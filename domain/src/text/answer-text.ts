@@ -2,7 +2,7 @@ import { isBlank, type OptionalAnswer } from '../forms/answers.ts';
 import type { Locale } from '../records/people.ts';
 import { type Field, TERNARY_VALUES } from '../records/template.ts';
 import { isCalendarDate } from '../time.ts';
-import { LANGUAGE_TAGS } from './locale.ts';
+import { createFormatters } from './formatters.ts';
 import { formatDecimal } from './numbers.ts';
 
 const LABELS = {
@@ -16,12 +16,7 @@ function formatTextAnswer(field: Pick<Field, 'type'>, text: string, locale: Loca
     return LABELS[locale][ternaryValue];
   }
   if (field.type === 'date' && isCalendarDate(text)) {
-    return new Date(text).toLocaleDateString(LANGUAGE_TAGS[locale], {
-      day: 'numeric',
-      month: 'short',
-      year: 'numeric',
-      timeZone: 'UTC',
-    });
+    return createFormatters(locale).formatDate(text);
   }
   return text;
 }

@@ -140,15 +140,38 @@ describe('the content of a form report', () => {
 
     expect(await readReport(`/forms/${round.items[0]!.id}`)).toContain('ARCHIVED');
   });
+});
 
-  it('prints technical symbols', async () => {
-    const fields = [buildField({ label: 'Pressure ≥ 5 bar' })];
-    const ownProject = await TestProject.create(team, {
-      template: buildTemplateContent({ fields }),
-    });
-    const { id } = await ownProject.signForm();
+describe("users' text in a report", async () => {
+  const fields = [buildField({ id: 'note', label: 'Note', type: 'text' })];
+  const noteProject = await TestProject.create(team, {
+    template: buildTemplateContent({ fields }),
+  });
 
-    expect(await readReport(`/forms/${id}`)).toContain('Pressure ≥ 5 bar');
+  async function readNoteReport(note: string) {
+    return readReport(`/forms/${(await noteProject.createDraft({ note })).id}`);
+  }
+
+  it.each([
+    ['technical symbols', 'Pressure ≥ 5 bar'],
+    ['Chinese', '法兰泄漏'],
+    ['Japanese', 'ポンプの点検'],
+    ['Korean', '밸브 누수'],
+    ['emoji', '🔧🧯'],
+  ])('prints %s', async (_kind, note) => {
+    expect(await readNoteReport(note)).toContain(`Note ${note}`);
+  });
+
+  it('prints the code point of a character that no font has', async () => {
+    expect(await readNoteReport('Valve ก')).toContain('Note Valve [U+0E01]');
+  });
+
+  it('prints code points instead of reversing right-to-left words', async () => {
+    expect(await readNoteReport('א ב')).toContain('Note [U+05D0] [U+05D1]');
+  });
+
+  it('keeps all of an answer whose code points fill several pages', async () => {
+    expect((await readNoteReport('ก'.repeat(2000))).match(/0E01/g)).toHaveLength(2000);
   });
 });
 

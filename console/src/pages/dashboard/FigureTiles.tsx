@@ -58,7 +58,7 @@ export function FigureTiles({ dashboard, projectId }: FigureProps): ReactNode {
       />
       <Tile
         label={t('dashboard.compliance')}
-        value={compliance === null ? '–' : formatPercentage(compliance)}
+        value={formatPercentage(compliance)}
         tone="success"
         icon={ShieldCheck}
         to={buildFormsPath({

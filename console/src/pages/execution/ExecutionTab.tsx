@@ -1,6 +1,7 @@
 import { Button, Text } from '@mantine/core';
 import type { TrackedStep } from '@rondel/api-client';
 import { deleteExecutionStepMutation, listExecutionStepsOptions } from '@rondel/api-client/queries';
+import { NO_VALUE } from '@rondel/domain';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { Pencil, Plus, Route, Trash2 } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
@@ -56,7 +57,7 @@ export function ExecutionTab(): ReactNode {
             </Text>
           </>
         ) : (
-          '–'
+          NO_VALUE
         ),
     },
     {
@@ -67,7 +68,7 @@ export function ExecutionTab(): ReactNode {
     {
       header: t('projects.steps.actual'),
       isSingleLine: true,
-      renderCell: ({ finishedAt }) => (finishedAt ? formatDateTime(finishedAt, timeZone) : '–'),
+      renderCell: step => formatDateTime(step.finishedAt, timeZone),
     },
     { header: t('common.status'), renderCell: step => <StepStateTag state={step.state} /> },
     {

@@ -1,6 +1,6 @@
 import type { Delivery } from '@rondel/api-client';
 import { listDeliveriesOptions, listWebhooksOptions } from '@rondel/api-client/queries';
-import { DELIVERY_STATUSES } from '@rondel/domain';
+import { DELIVERY_STATUSES, NO_VALUE } from '@rondel/domain';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { Send } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
@@ -54,7 +54,7 @@ export function DeliveriesTab(): ReactNode {
       header: t('integrations.deliveries.lastResponse'),
       renderCell: ({ attempts }) => {
         const lastAttempt = attempts.at(-1);
-        return lastAttempt ? describeAttempt(t, lastAttempt) : '–';
+        return lastAttempt ? describeAttempt(t, lastAttempt) : NO_VALUE;
       },
     },
     {

@@ -1,7 +1,7 @@
 import { Button, Checkbox, Group } from '@mantine/core';
 import type { OpenWorkItem } from '@rondel/api-client';
 import { listOpenWorkOptions } from '@rondel/api-client/queries';
-import { formatReference } from '@rondel/domain';
+import { formatReference, NO_VALUE } from '@rondel/domain';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { ArrowRightLeft, CheckCheck, FileText, ListChecks, TriangleAlert } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
@@ -111,7 +111,7 @@ export function OpenWorkTab(): ReactNode {
       sort: 'dueAt',
       isSingleLine: true,
       renderCell: ({ dueAt }) =>
-        dueAt ? <DueCell dueAt={dueAt} now={query.dataUpdatedAt} /> : '–',
+        dueAt ? <DueCell dueAt={dueAt} now={query.dataUpdatedAt} /> : NO_VALUE,
     },
   ];
 

@@ -103,8 +103,7 @@ export function SchedulesTab(): ReactNode {
     {
       header: t('schedules.nextDue'),
       isSingleLine: true,
-      renderCell: ({ nextDueAt }) =>
-        nextDueAt ? formatDateTime(nextDueAt, project.timeZone) : '–',
+      renderCell: schedule => formatDateTime(schedule.nextDueAt, project.timeZone),
     },
     {
       header: t('common.status'),

@@ -42,10 +42,7 @@ export function FormSummary({ outline }: { outline: FormOutline }): ReactNode {
     <Panel>
       <SimpleGrid cols={3}>
         {outline.submission.signedAt ? (
-          <Figure
-            label={t('records.complianceScore')}
-            value={score === null ? '–' : formatPercentage(score)}
-          />
+          <Figure label={t('records.complianceScore')} value={formatPercentage(score)} />
         ) : (
           <Figure
             label={t('records.progress')}

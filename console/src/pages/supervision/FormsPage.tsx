@@ -6,6 +6,7 @@ import {
   FORM_VIEWS,
   formatReference,
   getFormState,
+  NO_VALUE,
   SUBMISSION_STATUSES,
 } from '@rondel/domain';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
@@ -42,7 +43,7 @@ function ResultCell({ form }: { form: FormRow }): ReactNode {
   const score = calculateComplianceScore(form);
   const failedCount = form.checkCount - form.passedCheckCount;
   return score === null ? (
-    <Caption>–</Caption>
+    <Caption>{NO_VALUE}</Caption>
   ) : (
     <>
       <Text size="sm" fw={600} c={failedCount > 0 ? 'danger.8' : 'success.8'}>

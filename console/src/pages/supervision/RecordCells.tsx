@@ -1,5 +1,5 @@
 import { Anchor, Text } from '@mantine/core';
-import type { Equipment, Instant } from '@rondel/domain';
+import { type Equipment, type Instant, NO_VALUE } from '@rondel/domain';
 import { TriangleAlert } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,7 +28,7 @@ export function DateCell({ instant, timeZone, isOverdue }: DateCellProps): React
   const { t } = useTranslation();
   const { formatDate, formatDateTime } = useFormatters();
   if (!instant) {
-    return <Caption>–</Caption>;
+    return <Caption>{NO_VALUE}</Caption>;
   }
   return (
     <>
@@ -58,6 +58,6 @@ export function EquipmentCell({
       <Caption>{equipment.name}</Caption>
     </>
   ) : (
-    <Caption>–</Caption>
+    <Caption>{NO_VALUE}</Caption>
   );
 }

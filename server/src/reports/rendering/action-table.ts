@@ -2,10 +2,10 @@ import type { Photo } from '@rondel/domain';
 import type { Content, TableCell } from 'pdfmake/interfaces.js';
 import type { ActionRow } from '../../supervision/list.schemas.js';
 import { buildCaptioned, buildSpanningRow, buildTable } from './blocks.js';
-import { buildText } from './fonts.js';
 import { buildPhotoLines } from './image-blocks.js';
 import type { RenderContext } from './render-context.js';
 import { buildActionStatus } from './status-texts.js';
+import { buildText } from './text-runs.js';
 
 const COLUMN_WIDTHS = [44, 22, 20, 14];
 

@@ -1,6 +1,6 @@
 import { LIGHT_PALETTE, type Tone } from '@rondel/domain';
 import type { Content, ContentText, CustomTableLayout, TableCell } from 'pdfmake/interfaces.js';
-import { buildText, type TextStyle } from './fonts.js';
+import { buildText, type TextStyle } from './text-runs.js';
 
 const { tones, border, mutedText } = LIGHT_PALETTE;
 

@@ -2,8 +2,8 @@ import { ACTION_STATUS_TONES, formatActionStatus, LIGHT_PALETTE, type Tone } fro
 import type { Content } from 'pdfmake/interfaces.js';
 import type { Dashboard } from '../../dashboard/dashboard.schemas.js';
 import { buildCaptioned, buildSection, CONTENT_WIDTH_PT, SMALL_TEXT } from './blocks.js';
-import { buildText } from './fonts.js';
 import type { RenderContext } from './render-context.js';
+import { buildText } from './text-runs.js';
 
 const COLUMN_GAP_PT = 24;
 const BAR_WIDTH_PT = (CONTENT_WIDTH_PT - COLUMN_GAP_PT) / 2;

@@ -2,6 +2,7 @@ import {
   calculateActionPlanProgress,
   calculateProjectProgress,
   formatDuration,
+  NO_VALUE,
   SCHEDULE_VIEW_TONES,
 } from '@rondel/domain';
 import type { Content } from 'pdfmake/interfaces.js';
@@ -16,9 +17,9 @@ import {
   buildToneText,
 } from './blocks.js';
 import { buildBarList, buildFindingCharts, buildSideBySide, buildWeekChart } from './charts.js';
-import { buildText } from './fonts.js';
 import type { ReportBody } from './page-layout.js';
-import { NO_VALUE, type RenderContext } from './render-context.js';
+import type { RenderContext } from './render-context.js';
+import { buildText } from './text-runs.js';
 
 function buildTimeliness({ strings, locale }: RenderContext, dashboard: Dashboard): Content {
   const { medianCloseMs, scheduleCounts } = dashboard;

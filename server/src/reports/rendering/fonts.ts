@@ -1,33 +1,47 @@
+import { type Font, openSync } from 'fontkit';
 import { createRequire } from 'node:module';
-import type { ContentText, TFontDictionary } from 'pdfmake/interfaces.js';
 
 const require = createRequire(import.meta.url);
 
-const TEXT_FONT = {
-  normal: require.resolve('@expo-google-fonts/noto-sans/400Regular/NotoSans_400Regular.ttf'),
-  bold: require.resolve('@expo-google-fonts/noto-sans/600SemiBold/NotoSans_600SemiBold.ttf'),
-};
+interface FontFiles {
+  normal: string;
+  bold: string;
+}
+
+function resolveNotoFiles(packageName: string, filePrefix: string): FontFiles {
+  const resolveWeight = (weight: string): string =>
+    require.resolve(`@expo-google-fonts/${packageName}/${weight}/${filePrefix}_${weight}.ttf`);
+  return { normal: resolveWeight('400Regular'), bold: resolveWeight('600SemiBold') };
+}
+
 const SYMBOL_FONT_PATH = require.resolve('dejavu-fonts-ttf/ttf/DejaVuSans.ttf');
 
-/** Arrows, mathematical and technical signs, shapes and dingbats, which Noto Sans lacks. */
-const SYMBOL_PATTERN = /([\u2190-\u2BFF]+)/;
-
-export const FONTS: TFontDictionary = {
-  text: TEXT_FONT,
+/** In order of preference. A file is read only when the fonts before it lack a glyph. */
+export const FONTS: Record<string, FontFiles> = {
+  text: resolveNotoFiles('noto-sans', 'NotoSans'),
   symbols: { normal: SYMBOL_FONT_PATH, bold: SYMBOL_FONT_PATH },
+  emoji: resolveNotoFiles('noto-emoji', 'NotoEmoji'),
+  chineseAndJapanese: resolveNotoFiles('noto-sans-sc', 'NotoSansSC'),
+  korean: resolveNotoFiles('noto-sans-kr', 'NotoSansKR'),
 };
 
-export const FONT_PATHS = [...Object.values(TEXT_FONT), SYMBOL_FONT_PATH];
+export const DEFAULT_FONT_NAME = 'text';
+export const FONT_PATHS = Object.values(FONTS).flatMap(({ normal, bold }) => [normal, bold]);
 
-export type TextStyle = Omit<ContentText, 'text'>;
+const openFontsByPath = new Map<string, Font>();
 
-/** Use for every text that a user wrote: pdfmake has no font fallback, so `≥` would print as a box. */
-export function buildText(text: string, style: TextStyle = {}): ContentText {
-  if (!SYMBOL_PATTERN.test(text)) {
-    return { ...style, text };
+function openFont(path: string): Font {
+  const font = openFontsByPath.get(path) ?? openSync(path);
+  if ('fonts' in font) {
+    throw new Error(`Expected one font, not a collection: path=${path}`);
   }
-  const runs = text
-    .split(SYMBOL_PATTERN)
-    .map(run => (SYMBOL_PATTERN.test(run) ? { text: run, font: 'symbols' } : run));
-  return { ...style, text: runs };
+  openFontsByPath.set(path, font);
+  return font;
+}
+
+/** Returns the name of the first font that has a glyph for each of `codePoints`. */
+export function findFontName(codePoints: number[]): string | undefined {
+  return Object.entries(FONTS).find(([, { normal }]) =>
+    codePoints.every(codePoint => openFont(normal).hasGlyphForCodePoint(codePoint)),
+  )?.[0];
 }

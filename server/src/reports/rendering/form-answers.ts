@@ -17,11 +17,11 @@ import {
   buildToneText,
   SMALL_TEXT,
 } from './blocks.js';
-import { buildText } from './fonts.js';
 import { buildNestedSignatures } from './form-signatures.js';
 import { buildPhotoLines, buildSignatureImage } from './image-blocks.js';
 import type { RenderContext } from './render-context.js';
 import { buildFormStatus } from './status-texts.js';
+import { buildText } from './text-runs.js';
 
 const COLUMN_WIDTHS = [48, 37, 15];
 const INDENT_PT = 10;

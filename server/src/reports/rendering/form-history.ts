@@ -6,12 +6,13 @@ import {
   listOutlineActions,
   listOutlineEntries,
   listOutlineForms,
+  NO_VALUE,
 } from '@rondel/domain';
 import type { Content } from 'pdfmake/interfaces.js';
 import type { FormReportData } from '../report-data.js';
 import { buildCaptioned, buildTable, SMALL_TEXT } from './blocks.js';
-import { buildText } from './fonts.js';
-import { NO_VALUE, type RenderContext } from './render-context.js';
+import type { RenderContext } from './render-context.js';
+import { buildText } from './text-runs.js';
 
 /** First entries are only counted, because the report's answers already show them. */
 function listChangeLines(

@@ -12,6 +12,7 @@ import {
   getFormState,
   inheritRootState,
   listOutlineActions,
+  NO_VALUE,
   type Submission,
   summarizeOutlineChecks,
 } from '@rondel/domain';
@@ -27,12 +28,12 @@ import {
   buildToneText,
   SMALL_TEXT,
 } from './blocks.js';
-import { buildText } from './fonts.js';
 import { buildAnswerTables } from './form-answers.js';
 import { buildHistoryTable } from './form-history.js';
 import { buildSignatureSection } from './form-signatures.js';
 import type { ReportBody } from './page-layout.js';
-import { NO_VALUE, type RenderContext } from './render-context.js';
+import type { RenderContext } from './render-context.js';
+import { buildText } from './text-runs.js';
 
 const WATERMARKED_STATES: FormState[] = ['draft', 'archived', 'superseded'];
 

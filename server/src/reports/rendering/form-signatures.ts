@@ -2,9 +2,9 @@ import type { FormOutline, Signature } from '@rondel/domain';
 import type { Column, Content } from 'pdfmake/interfaces.js';
 import { hashSignedContent } from '../../records/hashes.js';
 import { buildCaptioned, buildHashCard, buildSection, SMALL_TEXT } from './blocks.js';
-import { buildText } from './fonts.js';
 import { buildSignatureImage } from './image-blocks.js';
 import type { RenderContext } from './render-context.js';
+import { buildText } from './text-runs.js';
 
 function buildSignature(context: RenderContext, signature: Signature, imageWidth: number): Column {
   const { strings, formatDateTime } = context;

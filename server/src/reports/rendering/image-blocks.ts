@@ -1,8 +1,8 @@
 import { fitSize, getMarkupLayers, LIGHT_PALETTE, type Photo, type Size } from '@rondel/domain';
 import type { Content } from 'pdfmake/interfaces.js';
 import { SMALL_TEXT } from './blocks.js';
-import { buildText } from './fonts.js';
 import type { RenderContext } from './render-context.js';
+import { buildText } from './text-runs.js';
 
 const PHOTOS_PER_LINE = 3;
 const PHOTO_EDGE_PT = 158;

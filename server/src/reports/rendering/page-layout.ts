@@ -1,8 +1,9 @@
 import { ensureContrast, LIGHT_PALETTE } from '@rondel/domain';
 import type { Column, Content, TDocumentDefinitions } from 'pdfmake/interfaces.js';
 import { buildHorizontalRule, CONTENT_WIDTH_PT, SMALL_TEXT } from './blocks.js';
-import { buildText } from './fonts.js';
+import { DEFAULT_FONT_NAME } from './fonts.js';
 import type { RenderContext } from './render-context.js';
+import { buildText, splitTextRuns } from './text-runs.js';
 
 const SIDE_MARGIN_PT = 40;
 const LOGO_HEIGHT_PT = 26;
@@ -11,8 +12,8 @@ const PAGE_LABEL_WIDTH_PT = 80;
 const NAME_FONT_SIZE_PT = 11;
 const MIN_NAME_WIDTH_PT = 140;
 const LINE_HEIGHT_EM = 1.4;
-/** Wider than the font's average, so that an estimated height errs on the safe side. */
-const CHARACTER_WIDTH_EM = 0.65;
+/** Wider than each font's average, so that an estimated height is never too small. */
+const CHARACTER_WIDTHS_EM = { defaultFont: 0.65, fallbackFont: 1.2 };
 
 const RONDEL_MARK = `<svg viewBox="0 0 64 64"><rect width="64" height="64" rx="16" fill="#B20000"/>
   <path d="M49 31v10.8L32 51.6 15 41.8V22.2L32 12.4l8 4.6M24.5 31.5l6.5 6.5L49.5 19" fill="none"
@@ -25,11 +26,20 @@ export interface ReportBody {
   content: Content[];
 }
 
+function estimateWidth(line: string, fontSize: number): number {
+  const { defaultFont, fallbackFont } = CHARACTER_WIDTHS_EM;
+  return splitTextRuns(line).reduce(
+    (width, { text, font }) =>
+      width + text.length * fontSize * (font === DEFAULT_FONT_NAME ? defaultFont : fallbackFont),
+    0,
+  );
+}
+
 /** pdfmake clips a header or footer to the page margin, so the margin has to fit the text. */
 function estimateHeight(text: string, width: number, fontSize = SMALL_TEXT.fontSize): number {
   const lines = text === '' ? [] : text.split('\n');
   const countRows = (line: string): number =>
-    Math.max(1, Math.ceil((line.length * fontSize * CHARACTER_WIDTH_EM) / width));
+    Math.max(1, Math.ceil(estimateWidth(line, fontSize) / width));
   return lines.reduce((height, line) => height + countRows(line) * fontSize * LINE_HEIGHT_EM, 0);
 }
 
@@ -104,7 +114,7 @@ export function buildDocument(context: RenderContext, body: ReportBody): TDocume
       SIDE_MARGIN_PT,
       50 + footerHeight,
     ],
-    defaultStyle: { font: 'text', fontSize: 9, color: LIGHT_PALETTE.text },
+    defaultStyle: { font: DEFAULT_FONT_NAME, fontSize: 9, color: LIGHT_PALETTE.text },
     images: Object.fromEntries(
       [...images].flatMap(([id, image]) => (image ? [[id, image.dataUrl]] : [])),
     ),

@@ -4,6 +4,7 @@ import {
   calculateProjectProgress,
   formatDuration,
   formatReference,
+  NO_VALUE,
   STEP_STATE_TONES,
 } from '@rondel/domain';
 import type { Content } from 'pdfmake/interfaces.js';
@@ -22,10 +23,10 @@ import {
   SMALL_TEXT,
 } from './blocks.js';
 import { buildFindingCharts } from './charts.js';
-import { buildText } from './fonts.js';
 import type { ReportBody } from './page-layout.js';
-import { NO_VALUE, type RenderContext } from './render-context.js';
+import type { RenderContext } from './render-context.js';
 import { buildFormStatus } from './status-texts.js';
+import { buildText } from './text-runs.js';
 
 /** An unfinished late step is measured up to the time of the report. */
 function buildVariance({ locale, generatedAt }: RenderContext, step: TrackedStep): Content {
