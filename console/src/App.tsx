@@ -1,9 +1,7 @@
 import { MantineProvider } from '@mantine/core';
-import { DatesProvider } from '@mantine/dates';
 import { ModalsProvider } from '@mantine/modals';
 import { Notifications } from '@mantine/notifications';
 import { QueryClientProvider } from '@tanstack/react-query';
-import 'dayjs/locale/fr';
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RouterProvider } from 'react-router/dom';
@@ -13,7 +11,7 @@ import { router } from './routes/router';
 import { buildTheme, resolveCssVariables } from './theme/theme';
 
 export function App(): ReactNode {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const theme = useMemo(() => buildTheme(t('common.close')), [t]);
   return (
     <MantineProvider
@@ -21,14 +19,12 @@ export function App(): ReactNode {
       cssVariablesResolver={resolveCssVariables}
       forceColorScheme="light"
     >
-      <DatesProvider settings={{ locale: i18n.language }}>
-        <QueryClientProvider client={queryClient}>
-          <ModalsProvider>
-            <Notifications position="top-center" />
-            <RouterProvider router={router} />
-          </ModalsProvider>
-        </QueryClientProvider>
-      </DatesProvider>
+      <QueryClientProvider client={queryClient}>
+        <ModalsProvider>
+          <Notifications position="top-center" />
+          <RouterProvider router={router} />
+        </ModalsProvider>
+      </QueryClientProvider>
     </MantineProvider>
   );
 }

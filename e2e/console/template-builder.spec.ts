@@ -108,6 +108,17 @@ test('recovers an unsaved edit after a reload', async ({
   expect(listFields(await readSavedDraft())[0]?.label).toBe('Is the gland dry?');
 });
 
+test('recovers an edit made just before a reload', async ({ builder, consolePage }) => {
+  await consolePage.route(DRAFT_URL, route =>
+    route.request().method() === 'PUT' ? route.abort() : route.continue(),
+  );
+  await builder.setLabel('Is the gland dry?');
+
+  await consolePage.reload();
+
+  await expect(builder.getField('Is the gland dry?')).toBeVisible();
+});
+
 test('keeps saving after a reply is lost', async ({ builder, consolePage, readSavedDraft }) => {
   await consolePage.route(DRAFT_URL, route => route.fetch().then(() => route.abort()), {
     times: 1,
@@ -139,4 +150,31 @@ test('keeps both versions when another administrator saved first', async ({
   await consolePage.getByRole('main').getByRole('link', { name: 'Templates' }).click();
   await consolePage.getByRole('link', { name: 'Pump inspection (copy)' }).click();
   await expect(builder.getField('Is the gland dry?')).toBeVisible();
+});
+
+test.describe('a template of 5,000 fields', () => {
+  const fields = Array.from({ length: 5000 }, (_, index) =>
+    buildField({ id: `bolt${index + 1}`, label: `Bolt ${index + 1}` }),
+  );
+  test.use({
+    templateId: async ({ organisation }, use) =>
+      use(await organisation.admin.publishTemplate(buildTemplateContent({ fields }))),
+  });
+
+  test('draws only the rows near the screen', async ({ builder }) => {
+    await expect(builder.getField('Bolt 1')).toBeVisible();
+
+    expect(await builder.page.getByText(/^Bolt \d+$/).count()).toBeLessThan(100);
+  });
+
+  test('scrolls the outline and the preview to a field that was searched for', async ({
+    builder,
+  }) => {
+    await builder.outline.getByRole('combobox', { name: 'Find a field' }).fill('bolt 4321');
+
+    await builder.page.getByRole('option', { name: 'Bolt 4321' }).click();
+
+    await expect(builder.getField('Bolt 4321')).toBeInViewport();
+    await expect(builder.preview.getByText('Bolt 4321')).toBeInViewport();
+  });
 });

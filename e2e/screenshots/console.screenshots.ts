@@ -6,11 +6,12 @@ import { openDialog } from '../support/administrationPages';
 import { downloadFile, signInToConsole } from '../support/consolePage';
 import { getEnvironment } from '../support/environment';
 import { test } from '../support/fixtures';
-import { ConsoleCapture, NARROW_VIEWPORT } from './consoleCapture';
+import { ConsoleCapture, PHONE_VIEWPORT, TABLET_VIEWPORT } from './consoleCapture';
 
 const VARIANTS = [
   { name: 'english', locale: 'en', viewport: { width: 1440, height: 900 } },
-  { name: 'french-1024', locale: 'fr', viewport: NARROW_VIEWPORT },
+  { name: 'french-1024', locale: 'fr', viewport: TABLET_VIEWPORT },
+  { name: 'french-320', locale: 'fr', viewport: PHONE_VIEWPORT },
 ] as const;
 
 /** Returns the console paths of the seeded records that have the most to show. */

@@ -25,7 +25,8 @@ export const PROJECT_TABS = [
   'documents',
   'settings',
 ];
-export const NARROW_VIEWPORT = { width: 1024, height: 768 };
+export const TABLET_VIEWPORT = { width: 1024, height: 768 };
+export const PHONE_VIEWPORT = { width: 320, height: 640 };
 
 /** Writes the console's pictures and reports into `screenshots/console/<variant>/`. */
 export class ConsoleCapture {
@@ -96,8 +97,8 @@ export class ConsoleCapture {
   private async captureWindow(name: string, checkedSelector: string) {
     await this.page.mouse.move(0, 0);
     await saveScreenshot(this.page, `${this.directory}/${name}`);
-    // A narrow variant repeats the markup that a wide one has checked.
-    if (this.page.viewportSize()!.width > NARROW_VIEWPORT.width) {
+    // The tablet layout repeats the markup that the desktop one has checked.
+    if (this.page.viewportSize()!.width !== TABLET_VIEWPORT.width) {
       await checkAccessibility(this.page, name, checkedSelector);
     }
   }

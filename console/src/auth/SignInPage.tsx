@@ -49,7 +49,7 @@ export function SignInPage(): ReactNode {
         onSubmit={submitForm}
         withBorder
         radius={16}
-        p={40}
+        p={{ base: 24, xs: 40 }}
         w={440}
       >
         <Stack>

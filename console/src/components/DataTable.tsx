@@ -1,4 +1,4 @@
-import { type MantineBreakpoint, Table, UnstyledButton, VisuallyHidden } from '@mantine/core';
+import { type MantineBreakpoint, Table, Text, UnstyledButton, VisuallyHidden } from '@mantine/core';
 import { ArrowDown, ArrowUp } from 'lucide-react';
 import type { ReactNode } from 'react';
 import type { TableState } from '@console/hooks/useTableState';
@@ -52,14 +52,26 @@ function HeaderCell<Row, Sort extends string>({
   );
 }
 
+function CellContent({ children }: { children: ReactNode }): ReactNode {
+  return typeof children === 'string' ? (
+    <Text component="div" inherit lineClamp={3} title={children}>
+      {children}
+    </Text>
+  ) : (
+    <div>{children}</div>
+  );
+}
+
+/** In a narrow window, each row is drawn as its title over a list of labelled values. */
 export function DataTable<Row extends { id: string }, Sort extends string = never>({
   label,
   columns,
   rows,
   state,
 }: DataTableProps<Row, Sort>): ReactNode {
+  const titleColumn = columns.find(column => !column.isHeaderHidden);
   return (
-    <Table.ScrollContainer type="native" minWidth={columns.length * 100}>
+    <Table.ScrollContainer type="native" minWidth={0}>
       <Table aria-label={label} className={classes.table} verticalSpacing={10}>
         <Table.Thead>
           <Table.Tr>
@@ -76,8 +88,12 @@ export function DataTable<Row extends { id: string }, Sort extends string = neve
                   key={column.header}
                   visibleFrom={column.visibleFrom}
                   data-single-line={column.isSingleLine}
+                  data-title={column === titleColumn || undefined}
+                  data-label={
+                    column === titleColumn || column.isHeaderHidden ? undefined : column.header
+                  }
                 >
-                  {column.renderCell(row)}
+                  <CellContent>{column.renderCell(row)}</CellContent>
                 </Table.Td>
               ))}
             </Table.Tr>

@@ -22,7 +22,7 @@ export function NameTags({ ids, emptyText }: { ids: string[]; emptyText: string 
     <Group gap={4}>
       {tags.slice(0, MAX_TAG_COUNT).map(({ id, name }) => (
         <Tag key={id}>
-          <Text span inherit truncate display="block" maw={200} title={name}>
+          <Text span inherit truncate display="block" maw={{ base: 140, xs: 200 }} title={name}>
             {name}
           </Text>
         </Tag>

@@ -26,7 +26,7 @@ export function Page({
   return (
     <Stack>
       <Group justify="space-between" mih={40}>
-        <Stack gap={0} miw={0} flex="1 1 320px" align="flex-start">
+        <Stack gap={0} miw={0} flex="1 1 auto" align="flex-start">
           {parent && (
             <Anchor component={Link} to={parent.to} c="dimmed" fz={13}>
               {parent.label}
@@ -39,7 +39,7 @@ export function Page({
             {status}
           </Group>
           {description && (
-            <Text size="sm" c="dimmed">
+            <Text size="sm" c="dimmed" w={0} miw="100%">
               {description}
             </Text>
           )}

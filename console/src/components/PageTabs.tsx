@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { NavLink } from 'react-router';
+import { type ReactNode, useEffect, useRef } from 'react';
+import { NavLink, useLocation } from 'react-router';
 import classes from './PageTabs.module.css';
 
 interface PageTabsProps {
@@ -9,8 +9,17 @@ interface PageTabsProps {
 
 /** Links to a page's child routes, drawn as pill tabs. */
 export function PageTabs({ label, tabs }: PageTabsProps): ReactNode {
+  const { pathname } = useLocation();
+  const listRef = useRef<HTMLElement>(null);
+
+  useEffect(() => {
+    listRef.current
+      ?.querySelector('[aria-current]')
+      ?.scrollIntoView({ block: 'nearest', inline: 'center' });
+  }, [pathname]);
+
   return (
-    <nav aria-label={label} className={classes.list}>
+    <nav ref={listRef} aria-label={label} className={classes.list}>
       {tabs.map(tab => (
         <NavLink key={tab.to} to={tab.to} end className={classes.tab}>
           {tab.label}

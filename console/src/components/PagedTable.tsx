@@ -1,11 +1,11 @@
-import { Button, Group, Pagination, Text } from '@mantine/core';
+import { Group, Pagination } from '@mantine/core';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { SearchX } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TableState } from '@console/hooks/useTableState';
+import { Caption } from './Caption';
 import { type Column, DataTable } from './DataTable';
-import { EmptyState } from './EmptyState';
+import { NoMatchState } from './NoMatchState';
 import { QueryView } from './QueryView';
 
 interface PagedTableProps<Row, Sort extends string> {
@@ -29,13 +29,13 @@ function PageControls<Sort extends string>({
   const { page, pageSize } = state.query;
   return (
     <Group justify="space-between">
-      <Text fz={13} c="dimmed">
+      <Caption>
         {t('common.rowRange', {
           first: (page - 1) * pageSize + 1,
           last: Math.min(page * pageSize, totalCount),
           totalCount,
         })}
-      </Text>
+      </Caption>
       <Pagination
         size="sm"
         hideWithOnePage
@@ -56,19 +56,9 @@ export function PagedTable<Row extends { id: string }, Sort extends string>({
   emptyState,
   ...tableProps
 }: PagedTableProps<Row, Sort>): ReactNode {
-  const { t } = useTranslation();
   const { state } = tableProps;
   const noRowsState = state.isFiltered ? (
-    <EmptyState
-      icon={SearchX}
-      tone="neutral"
-      title={t('common.noMatchTitle')}
-      message={t('common.noMatchMessage')}
-    >
-      <Button variant="default" onClick={state.clearFilters}>
-        {t('common.clearFilters')}
-      </Button>
-    </EmptyState>
+    <NoMatchState onClearFilters={state.clearFilters} />
   ) : (
     emptyState
   );

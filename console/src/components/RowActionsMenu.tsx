@@ -1,6 +1,6 @@
 import { ActionIcon, Menu } from '@mantine/core';
 import { Ellipsis, type LucideIcon } from 'lucide-react';
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 export interface RowAction {
@@ -19,10 +19,18 @@ export function RowActionsMenu({
   actions: RowAction[];
 }): ReactNode {
   const { t } = useTranslation();
+  const buttonRef = useRef<HTMLButtonElement>(null);
+
+  // A dialog returns the focus to the element that opened it, and the menu item is gone by then.
+  function runAction(onSelect: () => void): void {
+    buttonRef.current?.focus();
+    onSelect();
+  }
+
   return (
     <Menu position="bottom-end" shadow="md">
       <Menu.Target>
-        <ActionIcon display="block" aria-label={t('common.optionsFor', { name })}>
+        <ActionIcon ref={buttonRef} display="block" aria-label={t('common.optionsFor', { name })}>
           <Ellipsis size={18} />
         </ActionIcon>
       </Menu.Target>
@@ -34,7 +42,7 @@ export function RowActionsMenu({
               key={label}
               leftSection={<Icon size={16} />}
               color={isDestructive ? 'danger' : undefined}
-              onClick={onSelect}
+              onClick={() => runAction(onSelect)}
             >
               {label}
             </Menu.Item>

@@ -1,5 +1,6 @@
-import { Anchor, Text } from '@mantine/core';
+import { Anchor } from '@mantine/core';
 import type { ReactNode } from 'react';
+import { Caption } from './Caption';
 
 interface RowButtonProps {
   label: string;
@@ -14,11 +15,7 @@ export function RowButton({ label, detail, onClick }: RowButtonProps): ReactNode
       <Anchor component="button" type="button" size="sm" fw={600} ta="left" onClick={onClick}>
         {label}
       </Anchor>
-      {detail && (
-        <Text fz={13} c="dimmed">
-          {detail}
-        </Text>
-      )}
+      {detail && <Caption>{detail}</Caption>}
     </div>
   );
 }

@@ -73,3 +73,12 @@ export function StepStateTag({ state }: { state: StepState }): ReactNode {
     </Tag>
   );
 }
+
+export function OverdueTag(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Tag tone="danger" icon={TriangleAlert}>
+      {t('records.overdue')}
+    </Tag>
+  );
+}

@@ -4,6 +4,7 @@ import { MAX_NAME_LENGTH } from '@rondel/domain';
 import { Search } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 import type { FilterState } from '@console/hooks/useTableState';
+import classes from './Toolbar.module.css';
 
 const SEARCH_DEBOUNCE_MS = 250;
 
@@ -21,7 +22,7 @@ export function SearchFilter({ state, label }: { state: FilterState; label: stri
       placeholder={label}
       leftSection={<Search size={16} />}
       maxLength={MAX_NAME_LENGTH}
-      w={264}
+      className={classes.searchFilter}
       value={typedText ?? state.getFilter('search') ?? ''}
       onChange={({ target }) => {
         setTypedText(target.value);
@@ -53,7 +54,8 @@ export function SelectFilter({ state, name, label, options }: SelectFilterProps)
       onChange={value => state.setFilters({ [name]: value })}
       clearable
       searchable={options.length > 8}
-      w={176}
+      className={classes.selectFilter}
+      comboboxProps={{ width: 240, position: 'bottom-start' }}
     />
   );
 }

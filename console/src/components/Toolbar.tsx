@@ -1,5 +1,6 @@
 import { Group } from '@mantine/core';
 import type { ReactNode } from 'react';
+import classes from './Toolbar.module.css';
 
 /** The row above a table: its filters on the left and `actions` on the right. */
 export function Toolbar({
@@ -10,8 +11,8 @@ export function Toolbar({
   children: ReactNode;
 }): ReactNode {
   return (
-    <Group justify="space-between" gap={8}>
-      <Group gap={8}>{children}</Group>
+    <Group gap={8}>
+      <div className={classes.filters}>{children}</div>
       {actions && <Group gap={8}>{actions}</Group>}
     </Group>
   );

@@ -1,16 +1,20 @@
-import { AppShell, Burger, Button, ScrollArea } from '@mantine/core';
+import { AppShell, Burger, Button, Group, ScrollArea } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import type { User } from '@rondel/domain';
 import { useQuery } from '@tanstack/react-query';
-import { type ReactNode, useRef } from 'react';
+import { lazy, type ReactNode, Suspense, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Outlet, ScrollRestoration } from 'react-router';
 import { authSessionQuery } from '@console/auth/authSession';
-import { SignInPage } from '@console/auth/SignInPage';
 import { QueryView } from '@console/components/QueryView';
 import { AccountMenu } from './AccountMenu';
+import { BrandLink } from './BrandLink';
 import { Sidebar } from './Sidebar';
 import classes from './Sidebar.module.css';
+
+const SignInPage = lazy(async () => ({
+  default: (await import('@console/auth/SignInPage')).SignInPage,
+}));
 
 function SignedInLayout({ user }: { user: User }): ReactNode {
   const { t } = useTranslation();
@@ -25,14 +29,21 @@ function SignedInLayout({ user }: { user: User }): ReactNode {
       <Button className={classes.skipLink} onClick={() => mainRef.current?.focus()}>
         {t('common.navigation.skipMenu')}
       </Button>
-      <AppShell.Header hiddenFrom="sm" p={8}>
-        <Burger
-          opened={isMenuOpen}
-          onClick={menu.toggle}
-          aria-label={t('common.navigation.menu')}
-        />
+      <AppShell.Header hiddenFrom="sm">
+        <Group justify="space-between" h="100%" pl={4} pr={12}>
+          <BrandLink onNavigate={menu.close} />
+          <Burger
+            opened={isMenuOpen}
+            onClick={menu.toggle}
+            aria-label={t('common.navigation.menu')}
+          />
+        </Group>
       </AppShell.Header>
-      <AppShell.Navbar aria-label={t('common.navigation.menu')} p={12}>
+      <AppShell.Navbar
+        aria-label={t('common.navigation.menu')}
+        p={12}
+        visibleFrom={isMenuOpen ? undefined : 'sm'}
+      >
         <AppShell.Section grow component={ScrollArea}>
           <Sidebar onNavigate={menu.close} />
         </AppShell.Section>
@@ -51,7 +62,15 @@ export function ConsoleLayout(): ReactNode {
   const query = useQuery(authSessionQuery);
   return (
     <QueryView query={query}>
-      {authSession => (authSession ? <SignedInLayout user={authSession.user} /> : <SignInPage />)}
+      {authSession =>
+        authSession ? (
+          <SignedInLayout user={authSession.user} />
+        ) : (
+          <Suspense>
+            <SignInPage />
+          </Suspense>
+        )
+      }
     </QueryView>
   );
 }

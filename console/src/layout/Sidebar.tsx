@@ -1,3 +1,4 @@
+import { Box } from '@mantine/core';
 import {
   Factory,
   FileText,
@@ -12,8 +13,8 @@ import {
 } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Link, NavLink } from 'react-router';
-import { Logo } from '@console/components/Logo';
+import { NavLink } from 'react-router';
+import { BrandLink } from './BrandLink';
 import classes from './Sidebar.module.css';
 
 /** Each page's name is also its path. */
@@ -49,10 +50,9 @@ export function Sidebar({ onNavigate }: { onNavigate: () => void }): ReactNode {
   const { t } = useTranslation();
   return (
     <>
-      <Link to="/dashboard" className={classes.brand} onClick={onNavigate}>
-        <Logo size={30} />
-        <span className={classes.wordmark}>Rondel</span>
-      </Link>
+      <Box visibleFrom="sm" pt={10}>
+        <BrandLink />
+      </Box>
       {LINK_GROUPS.map(group => (
         <div key={group.name}>
           <p className={classes.groupTitle}>{t(`common.navigation.${group.name}`)}</p>

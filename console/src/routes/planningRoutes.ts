@@ -8,7 +8,7 @@ export const planningRoutes: RouteObject[] = [
   {
     path: 'plans/new',
     lazy: {
-      Component: async () => (await import('@console/pages/plans/PlanEditorPage')).PlanEditor,
+      Component: async () => (await import('@console/pages/plans/PlanEditor')).PlanEditor,
     },
   },
   {

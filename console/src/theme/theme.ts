@@ -64,8 +64,10 @@ export function buildTheme(closeLabel: string): MantineThemeOverride {
         defaultProps: { centered: true, radius: 16, padding: 'lg', overlayProps: OVERLAY_PROPS },
       },
       MultiSelect: { defaultProps: SELECT_PROPS },
+      Notification: { defaultProps: { withBorder: true } },
       Progress: { defaultProps: { size: 6, radius: 'xl' } },
       Select: { defaultProps: SELECT_PROPS },
+      Switch: { defaultProps: { withThumbIndicator: false } },
     },
   });
 }

@@ -2,8 +2,6 @@ export const en = {
   description:
     'Every change made in the console, on a phone or through the API. Entries cannot be edited or deleted.',
   search: 'Name or form reference',
-  noMatchMessage:
-    'Nothing matches these filters. To find the events of a form, search for its reference.',
   allDates: 'Any date',
   recorded: 'Recorded',
   happenedAt: 'Done {{time}}',
@@ -92,8 +90,6 @@ export const fr: typeof en = {
   description:
     'Chaque modification faite dans la console, sur un téléphone ou par l’API. Les entrées ne peuvent être ni modifiées ni supprimées.',
   search: 'Nom ou référence de formulaire',
-  noMatchMessage:
-    'Rien ne correspond à ces filtres. Pour les événements d’un formulaire, recherchez sa référence.',
   allDates: 'Toutes les dates',
   recorded: 'Enregistré le',
   happenedAt: 'Fait le {{time}}',

@@ -1,13 +1,11 @@
 import { Button, Group, Text } from '@mantine/core';
-import { DatePickerInput } from '@mantine/dates';
 import { listAuditLogOptions } from '@rondel/api-client/queries';
 import { AUDIT_ENTITY_TYPES } from '@rondel/domain';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { Calendar, SearchX } from 'lucide-react';
 import { DateTime } from 'luxon';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '@console/components/EmptyState';
+import { NoMatchState } from '@console/components/NoMatchState';
 import { Page } from '@console/components/Page';
 import { Panel } from '@console/components/Panel';
 import { QueryView } from '@console/components/QueryView';
@@ -16,6 +14,7 @@ import { Toolbar } from '@console/components/Toolbar';
 import { buildSelectOptions, useOptions } from '@console/hooks/useOptions';
 import { useTableState } from '@console/hooks/useTableState';
 import { AuditTable } from './AuditTable';
+import { PeriodFilter } from './PeriodFilter';
 
 const CATEGORIES = ['administrative', 'field'] as const;
 
@@ -43,26 +42,17 @@ export function AuditPage(): ReactNode {
     ...CATEGORIES.map(value => ({ value, label: t(`audit.categories.${value}`) })),
     ...AUDIT_ENTITY_TYPES.map(value => ({ value, label: t(`audit.entityTypes.${value}`) })),
   ];
-  const periodFilter = (
-    <DatePickerInput
-      type="range"
-      allowSingleDateInRange
-      clearable
-      aria-label={t('audit.allDates')}
-      placeholder={t('audit.allDates')}
-      valueFormat="D MMM YYYY"
-      leftSection={<Calendar size={16} />}
-      radius="xl"
-      miw={160}
-      value={[firstDay.toISODate(), lastDay.toISODate()]}
-      onChange={([from, to]) => state.setFilters({ from, to })}
-    />
-  );
   return (
     <Page
       title={t('common.navigation.audit')}
       description={t('audit.description')}
-      actions={periodFilter}
+      actions={
+        <PeriodFilter
+          firstDay={firstDay.toISODate()}
+          lastDay={lastDay.toISODate()}
+          onChange={(from, to) => state.setFilters({ from, to })}
+        />
+      }
     >
       <Panel>
         <Toolbar>
@@ -84,16 +74,7 @@ export function AuditPage(): ReactNode {
         <QueryView query={query}>
           {data =>
             data.items.length === 0 ? (
-              <EmptyState
-                icon={SearchX}
-                tone="neutral"
-                title={t('common.noMatchTitle')}
-                message={t('audit.noMatchMessage')}
-              >
-                <Button variant="default" onClick={state.clearFilters}>
-                  {t('common.clearFilters')}
-                </Button>
-              </EmptyState>
+              <NoMatchState onClearFilters={state.clearFilters} />
             ) : (
               <>
                 <AuditTable page={data} state={state} />

@@ -82,7 +82,7 @@ export function AuditTable({
     },
     {
       header: t('audit.actor'),
-      width: '16%',
+      width: '14%',
       renderCell: ({ userId, apiKeyId, actorName, isAfterAccessLoss }) => (
         <>
           <Text size="sm">{userId || apiKeyId ? actorName : t('common.automation')}</Text>
@@ -95,10 +95,10 @@ export function AuditTable({
         </>
       ),
     },
-    { header: t('audit.event'), width: '25%', renderCell: entry => <EventCell entry={entry} /> },
+    { header: t('audit.event'), width: '24%', renderCell: entry => <EventCell entry={entry} /> },
     {
       header: t('projects.project'),
-      width: '17%',
+      width: '16%',
       renderCell: entry => (
         <Text size="sm" lineClamp={2}>
           {getName(entry.projectId)}

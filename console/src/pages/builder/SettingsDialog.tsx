@@ -43,7 +43,6 @@ export function SettingsDialog({ onClose }: { onClose: () => void }): ReactNode 
           key={flag}
           label={t(`builder.settings.${flag}.label`)}
           description={t(`builder.settings.${flag}.description`)}
-          withThumbIndicator={false}
           {...form.getInputProps(flag, { type: 'checkbox' })}
         />
       ))}

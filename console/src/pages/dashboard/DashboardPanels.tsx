@@ -3,12 +3,12 @@ import { ACTION_STATUS_TONES, formatDuration, SCHEDULE_VIEW_TONES } from '@ronde
 import { ShieldCheck } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Caption } from '@console/components/Caption';
 import { EmptyState } from '@console/components/EmptyState';
 import { Panel } from '@console/components/Panel';
 import { RowLink } from '@console/components/RowLink';
 import { useFormatters } from '@console/hooks/useFormatters';
 import { buildActionsPath, buildFormsPath } from '@console/pages/supervision/listPaths';
-import { Caption } from '@console/pages/supervision/RecordParts';
 import { BarList } from './BarList';
 import type { FigureProps } from './figureProps';
 

@@ -5,13 +5,13 @@ import { Check, Clock, TriangleAlert } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
+import { Caption } from '@console/components/Caption';
 import { type Column, DataTable } from '@console/components/DataTable';
 import { Panel } from '@console/components/Panel';
 import { ProgressMeter } from '@console/components/ProgressMeter';
 import { RowLink } from '@console/components/RowLink';
 import { Tag } from '@console/components/Tag';
 import { buildActionsPath, buildFormsPath } from '@console/pages/supervision/listPaths';
-import { Caption } from '@console/pages/supervision/RecordParts';
 
 function ProjectStatus({ project }: { project: ProjectFigures }): ReactNode {
   const { t } = useTranslation();

@@ -4,9 +4,9 @@ import { Check, Factory, LayoutTemplate, Signature, Users } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
+import { Caption } from '@console/components/Caption';
 import { Panel } from '@console/components/Panel';
 import { Tag } from '@console/components/Tag';
-import { Caption } from '@console/pages/supervision/RecordParts';
 
 const STEPS = [
   { name: 'hasTeam', icon: Users, to: '/users' },

@@ -6,6 +6,7 @@ import { Check, Download, EyeOff } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { downloadFile } from '@console/api/downloadFile';
+import { Caption } from '@console/components/Caption';
 import { Dialog } from '@console/components/Dialog';
 import { QueryView } from '@console/components/QueryView';
 import { Tag } from '@console/components/Tag';
@@ -34,9 +35,9 @@ function RevisionRow({
         <Text size="sm" fw={500} truncate>
           {fileName}
         </Text>
-        <Text fz={13} c="dimmed">
+        <Caption>
           {publisherName} · {formatDateTime(publishedAt, timeZone)}
-        </Text>
+        </Caption>
       </Stack>
       <ActionIcon
         aria-label={t('documents.download', { revision })}

@@ -6,6 +6,7 @@ import { Eye, FileImage, FileText, Pencil, Plus, Trash2, Upload } from 'lucide-r
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { askConfirmation } from '@console/components/askConfirmation';
+import { buildMenuColumn } from '@console/components/buildMenuColumn';
 import type { Column } from '@console/components/DataTable';
 import { EmptyState } from '@console/components/EmptyState';
 import { PagedTable } from '@console/components/PagedTable';
@@ -87,39 +88,34 @@ export function DocumentsTab(): ReactNode {
         </Tag>
       ),
     },
-    {
-      header: t('common.options'),
-      isHeaderHidden: true,
-      width: 40,
-      renderCell: document => (
-        <RowActionsMenu
-          name={document.title}
-          actions={[
-            {
-              label: t('documents.showDetail'),
-              icon: Eye,
-              onSelect: () => setDialog({ name: 'detail', document }),
-            },
-            {
-              label: t('documents.uploadRevision'),
-              icon: Upload,
-              onSelect: () => setDialog({ name: 'upload', document }),
-            },
-            {
-              label: t('documents.rename'),
-              icon: Pencil,
-              onSelect: () => setDialog({ name: 'rename', document }),
-            },
-            {
-              label: t('common.delete'),
-              icon: Trash2,
-              isDestructive: true,
-              onSelect: () => confirmDeletion(document),
-            },
-          ]}
-        />
-      ),
-    },
+    buildMenuColumn(document => (
+      <RowActionsMenu
+        name={document.title}
+        actions={[
+          {
+            label: t('documents.showDetail'),
+            icon: Eye,
+            onSelect: () => setDialog({ name: 'detail', document }),
+          },
+          {
+            label: t('documents.uploadRevision'),
+            icon: Upload,
+            onSelect: () => setDialog({ name: 'upload', document }),
+          },
+          {
+            label: t('documents.rename'),
+            icon: Pencil,
+            onSelect: () => setDialog({ name: 'rename', document }),
+          },
+          {
+            label: t('common.delete'),
+            icon: Trash2,
+            isDestructive: true,
+            onSelect: () => confirmDeletion(document),
+          },
+        ]}
+      />
+    )),
   ];
 
   return (

@@ -8,6 +8,7 @@ import { FileCheck, Upload } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showFormErrors, showSuccessToast } from '@console/api/apiErrors';
+import { Caption } from '@console/components/Caption';
 import { FormDialog } from '@console/components/FormDialog';
 import { useProjectContext } from '../projects/useProjectContext';
 
@@ -79,9 +80,7 @@ export function UploadDocumentDialog({
             <Text size="sm" fw={600} maw="100%">
               {selectedFile?.name ?? t('documents.dropFile')}
             </Text>
-            <Text fz={13} c="dimmed">
-              {t('documents.fileHint')}
-            </Text>
+            <Caption>{t('documents.fileHint')}</Caption>
           </Stack>
         </Dropzone>
       </Input.Wrapper>

@@ -16,6 +16,7 @@ import {
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNavigate } from 'react-router';
+import { buildMenuColumn } from '@console/components/buildMenuColumn';
 import type { Column } from '@console/components/DataTable';
 import { EmptyState } from '@console/components/EmptyState';
 import { PagedTable } from '@console/components/PagedTable';
@@ -114,14 +115,9 @@ export function EquipmentTab(): ReactNode {
           </Tag>
         ),
     },
-    {
-      header: t('common.options'),
-      isHeaderHidden: true,
-      width: 40,
-      renderCell: equipment => (
-        <EquipmentMenu equipment={equipment} onEdit={() => setEditor({ equipment })} />
-      ),
-    },
+    buildMenuColumn(equipment => (
+      <EquipmentMenu equipment={equipment} onEdit={() => setEditor({ equipment })} />
+    )),
   ];
 
   return (

@@ -1,4 +1,4 @@
-import { Button, Text } from '@mantine/core';
+import { Button } from '@mantine/core';
 import type { TrackedStep } from '@rondel/api-client';
 import { deleteExecutionStepMutation, listExecutionStepsOptions } from '@rondel/api-client/queries';
 import { NO_VALUE } from '@rondel/domain';
@@ -7,6 +7,8 @@ import { Pencil, Plus, Route, Trash2 } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { askConfirmation } from '@console/components/askConfirmation';
+import { buildMenuColumn } from '@console/components/buildMenuColumn';
+import { Caption } from '@console/components/Caption';
 import { type Column, DataTable } from '@console/components/DataTable';
 import { EmptyState } from '@console/components/EmptyState';
 import { Panel } from '@console/components/Panel';
@@ -52,9 +54,7 @@ export function ExecutionTab(): ReactNode {
         linkedForm ? (
           <>
             <RowLink to={`/forms/${linkedForm.id}`}>{getName(linkedForm.templateId)}</RowLink>
-            <Text fz={13} c="dimmed">
-              {getName(linkedForm.assigneeId) ?? t('common.unassigned')}
-            </Text>
+            <Caption>{getName(linkedForm.assigneeId) ?? t('common.unassigned')}</Caption>
           </>
         ) : (
           NO_VALUE
@@ -71,25 +71,20 @@ export function ExecutionTab(): ReactNode {
       renderCell: step => formatDateTime(step.finishedAt, timeZone),
     },
     { header: t('common.status'), renderCell: step => <StepStateTag state={step.state} /> },
-    {
-      header: t('common.options'),
-      isHeaderHidden: true,
-      width: 40,
-      renderCell: step => (
-        <RowActionsMenu
-          name={step.title}
-          actions={[
-            { label: t('common.edit'), icon: Pencil, onSelect: () => setEditor({ step }) },
-            {
-              label: t('common.delete'),
-              icon: Trash2,
-              isDestructive: true,
-              onSelect: () => confirmDeletion(step),
-            },
-          ]}
-        />
-      ),
-    },
+    buildMenuColumn(step => (
+      <RowActionsMenu
+        name={step.title}
+        actions={[
+          { label: t('common.edit'), icon: Pencil, onSelect: () => setEditor({ step }) },
+          {
+            label: t('common.delete'),
+            icon: Trash2,
+            isDestructive: true,
+            onSelect: () => confirmDeletion(step),
+          },
+        ]}
+      />
+    )),
   ];
 
   return (

@@ -55,7 +55,6 @@ export function ColumnMapping({ tables, mapping, onChange }: ColumnMappingProps)
               <Select<string>
                 aria-label={name}
                 data={roleOptions}
-                styles={{ input: { textOverflow: 'ellipsis' } }}
                 value={role}
                 comboboxProps={{ width: 220, position: 'bottom-end' }}
                 onChange={value => value && correctRole(index, value)}

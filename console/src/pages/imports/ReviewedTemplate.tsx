@@ -9,6 +9,7 @@ import { Tag } from '@console/components/Tag';
 import { useFormatters } from '@console/hooks/useFormatters';
 import { describeCondition } from '@console/pages/builder/describeCondition';
 import { FIELD_TYPE_ICONS } from '@console/pages/builder/fieldTypeIcons';
+import classes from './ReviewedTemplate.module.css';
 import type { ReviewRow } from './reviewRows';
 import { RowsCheckbox, type RowSelection } from './RowsCheckbox';
 
@@ -44,7 +45,7 @@ function FieldCells({ row, selection }: { row: ReviewRow; selection: RowSelectio
       <Table.Td>
         <RowsCheckbox label={field.label} rows={[row]} selection={selection} />
       </Table.Td>
-      <Table.Td w={160} c="var(--rondel-secondary-text)">
+      <Table.Td className={classes.typeCell}>
         <Group gap={6} wrap="nowrap">
           <Icon size={15} />
           {[t(`builder.fieldTypes.${field.type}`), field.unit, field.options?.length]
@@ -52,7 +53,7 @@ function FieldCells({ row, selection }: { row: ReviewRow; selection: RowSelectio
             .join(' · ')}
         </Group>
       </Table.Td>
-      <Table.Td w="30%">
+      <Table.Td className={classes.tagsCell}>
         <Group gap={4} justify="flex-end">
           <VisibilityTag template={template} condition={field.visibleIf} />
           {field.failingValue && field.failingValue !== 'no' && (
@@ -107,7 +108,7 @@ export function ReviewedTemplate({
         onChange={({ target }) => setTypedName(target.value)}
         onBlur={commitName}
       />
-      <Table.ScrollContainer type="native" minWidth={520} mx={-10}>
+      <Table.ScrollContainer type="native" minWidth={0} mx={-10}>
         <Table aria-label={template.name} verticalSpacing={8}>
           {[...new Set(pageRows.map(row => row.section))].map(section => (
             <Table.Tbody key={section.id}>
@@ -126,7 +127,7 @@ export function ReviewedTemplate({
               {pageRows
                 .filter(row => row.section === section)
                 .map(row => (
-                  <Table.Tr key={row.key} h={42}>
+                  <Table.Tr key={row.key} className={classes.fieldRow}>
                     <FieldCells row={row} selection={selection} />
                   </Table.Tr>
                 ))}

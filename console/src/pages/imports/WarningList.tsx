@@ -3,6 +3,7 @@ import type { ImportWarning } from '@rondel/api-client';
 import { Check, TriangleAlert } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Caption } from '@console/components/Caption';
 import { Panel } from '@console/components/Panel';
 import { Tag } from '@console/components/Tag';
 import { describeLocation } from './describeLocation';
@@ -67,9 +68,7 @@ export function WarningList({ warnings, options, onOptionsChange }: WarningListP
                 <Text size="sm" fw={500} style={{ overflowWrap: 'anywhere' }}>
                   {warning.value}
                 </Text>
-                <Text fz={13} c="dimmed">
-                  {t(`imports.warnings.${warning.code}`)}
-                </Text>
+                <Caption>{t(`imports.warnings.${warning.code}`)}</Caption>
               </Stack>
             ))}
           </Stack>

@@ -2,10 +2,12 @@ import { Text } from '@mantine/core';
 import type { ApiKey } from '@rondel/api-client';
 import { listApiKeysOptions, revokeApiKeyMutation } from '@rondel/api-client/queries';
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { Ban, Eye, KeyRound, Pencil } from 'lucide-react';
+import { Ban, Check, Eye, KeyRound, Pencil } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { askConfirmation } from '@console/components/askConfirmation';
+import { buildMenuColumn } from '@console/components/buildMenuColumn';
+import { Caption } from '@console/components/Caption';
 import { type Column, DataTable } from '@console/components/DataTable';
 import { EmptyState } from '@console/components/EmptyState';
 import { NameTags } from '@console/components/NameTags';
@@ -14,7 +16,6 @@ import { QueryView } from '@console/components/QueryView';
 import { RowActionsMenu } from '@console/components/RowActionsMenu';
 import { Tag } from '@console/components/Tag';
 import { useFormatters } from '@console/hooks/useFormatters';
-import { Caption } from '../supervision/RecordParts';
 
 export function ApiKeysTab(): ReactNode {
   const { t } = useTranslation();
@@ -78,16 +79,15 @@ export function ApiKeysTab(): ReactNode {
       header: t('common.status'),
       renderCell: ({ revokedAt }) =>
         revokedAt ? (
-          <Tag>{t('integrations.keys.revoked')}</Tag>
+          <Tag icon={Ban}>{t('integrations.keys.revoked')}</Tag>
         ) : (
-          <Tag tone="success">{t('integrations.keys.active')}</Tag>
+          <Tag tone="success" icon={Check}>
+            {t('integrations.keys.active')}
+          </Tag>
         ),
     },
-    {
-      header: t('common.options'),
-      isHeaderHidden: true,
-      width: 40,
-      renderCell: apiKey =>
+    buildMenuColumn(
+      apiKey =>
         !apiKey.revokedAt && (
           <RowActionsMenu
             name={apiKey.name}
@@ -101,7 +101,7 @@ export function ApiKeysTab(): ReactNode {
             ]}
           />
         ),
-    },
+    ),
   ];
 
   return (

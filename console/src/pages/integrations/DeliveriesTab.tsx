@@ -5,6 +5,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { Send } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LIVE_REFRESH } from '@console/api/liveRefresh';
 import type { Column } from '@console/components/DataTable';
 import { EmptyState } from '@console/components/EmptyState';
 import { PagedTable } from '@console/components/PagedTable';
@@ -16,7 +17,8 @@ import { useFormatters } from '@console/hooks/useFormatters';
 import { buildSelectOptions } from '@console/hooks/useOptions';
 import { useTableState } from '@console/hooks/useTableState';
 import { DeliveryDialog } from './DeliveryDialog';
-import { DeliveryStatusTag, describeAttempt, LIST_REFRESH_INTERVAL_MS } from './DeliveryParts';
+import { DeliveryStatusTag } from './DeliveryStatusTag';
+import { describeAttempt } from './describeAttempt';
 
 export function DeliveriesTab(): ReactNode {
   const { t } = useTranslation();
@@ -31,7 +33,7 @@ export function DeliveriesTab(): ReactNode {
   const query = useQuery({
     ...listDeliveriesOptions({ query: { ...state.query, ...filter } }),
     placeholderData: keepPreviousData,
-    refetchInterval: LIST_REFRESH_INTERVAL_MS,
+    ...LIVE_REFRESH,
   });
 
   const columns: Column<Delivery, 'createdAt'>[] = [

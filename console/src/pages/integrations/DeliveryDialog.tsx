@@ -5,12 +5,14 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { Check, RotateCw, X } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Caption } from '@console/components/Caption';
 import { Dialog } from '@console/components/Dialog';
 import { QueryView } from '@console/components/QueryView';
 import { useFormatters } from '@console/hooks/useFormatters';
-import { Caption, joinParts } from '../supervision/RecordParts';
+import { joinParts } from '@console/utils/joinParts';
 import { CodeBlock } from './CodeBlock';
-import { DeliveryStatusTag, describeAttempt } from './DeliveryParts';
+import { DeliveryStatusTag } from './DeliveryStatusTag';
+import { describeAttempt } from './describeAttempt';
 
 const PENDING_REFRESH_INTERVAL_MS = 1000;
 

@@ -82,7 +82,7 @@ export function WebhookDialog({ webhook, onClose }: WebhookDialogProps): ReactNo
         label={t('integrations.webhooks.events')}
         {...form.getInputProps('eventTypes')}
       >
-        <SimpleGrid cols={2} verticalSpacing="xs" my={6}>
+        <SimpleGrid cols={{ base: 1, xs: 2 }} verticalSpacing="xs" my={6}>
           {WEBHOOK_EVENT_TYPES.map(type => (
             <Checkbox key={type} value={type} label={t(`integrations.eventTypes.${type}`)} />
           ))}

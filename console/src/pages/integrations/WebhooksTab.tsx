@@ -3,9 +3,12 @@ import type { Webhook } from '@rondel/api-client';
 import { listWebhooksOptions } from '@rondel/api-client/queries';
 import { WEBHOOK_EVENT_TYPES } from '@rondel/domain';
 import { useQuery } from '@tanstack/react-query';
-import { Pause, TriangleAlert, Webhook as WebhookIcon } from 'lucide-react';
+import { Check, Pause, TriangleAlert, Webhook as WebhookIcon } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LIVE_REFRESH } from '@console/api/liveRefresh';
+import { buildMenuColumn } from '@console/components/buildMenuColumn';
+import { Caption } from '@console/components/Caption';
 import { type Column, DataTable } from '@console/components/DataTable';
 import { EmptyState } from '@console/components/EmptyState';
 import { Panel } from '@console/components/Panel';
@@ -13,8 +16,6 @@ import { QueryView } from '@console/components/QueryView';
 import { RowButton } from '@console/components/RowButton';
 import { Tag } from '@console/components/Tag';
 import { useFormatters } from '@console/hooks/useFormatters';
-import { Caption } from '../supervision/RecordParts';
-import { LIST_REFRESH_INTERVAL_MS } from './DeliveryParts';
 import { WebhookDialog } from './WebhookDialog';
 import { WebhookMenu } from './WebhookMenu';
 
@@ -28,7 +29,9 @@ function StateTag({ webhook }: { webhook: Webhook }): ReactNode {
       {t('integrations.webhooks.states.failing')}
     </Tag>
   ) : (
-    <Tag tone="success">{t('integrations.webhooks.states.active')}</Tag>
+    <Tag tone="success" icon={Check}>
+      {t('integrations.webhooks.states.active')}
+    </Tag>
   );
 }
 
@@ -50,7 +53,7 @@ export function WebhooksTab(): ReactNode {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const [editedWebhook, setEditedWebhook] = useState<Webhook | null>(null);
-  const query = useQuery({ ...listWebhooksOptions(), refetchInterval: LIST_REFRESH_INTERVAL_MS });
+  const query = useQuery({ ...listWebhooksOptions(), ...LIVE_REFRESH });
 
   const columns: Column<Webhook>[] = [
     {
@@ -79,14 +82,9 @@ export function WebhooksTab(): ReactNode {
         ),
     },
     { header: t('common.status'), renderCell: webhook => <StateTag webhook={webhook} /> },
-    {
-      header: t('common.options'),
-      isHeaderHidden: true,
-      width: 40,
-      renderCell: webhook => (
-        <WebhookMenu webhook={webhook} onEdit={() => setEditedWebhook(webhook)} />
-      ),
-    },
+    buildMenuColumn(webhook => (
+      <WebhookMenu webhook={webhook} onEdit={() => setEditedWebhook(webhook)} />
+    )),
   ];
 
   return (

@@ -90,7 +90,7 @@ export function ApplyPlanDialog({ plan, projectId, onClose }: ApplyPlanDialogPro
           {...form.getInputProps('projectId')}
         />
       )}
-      <SimpleGrid cols={2} spacing="sm">
+      <SimpleGrid cols={{ base: 1, xs: 2 }} spacing="sm">
         <TextInput type="date" label={t('plans.startDate')} {...form.getInputProps('startDate')} />
         <TextInput type="time" label={t('plans.dueTime')} {...form.getInputProps('dueTime')} />
       </SimpleGrid>

@@ -15,6 +15,7 @@ import { Panel } from '@console/components/Panel';
 import { RowActionsMenu } from '@console/components/RowActionsMenu';
 import { RowLink } from '@console/components/RowLink';
 import { SearchFilter } from '@console/components/TableFilters';
+import { Toolbar } from '@console/components/Toolbar';
 import { useFormatters } from '@console/hooks/useFormatters';
 import { useTableState } from '@console/hooks/useTableState';
 import { ApplyPlanDialog } from './ApplyPlanDialog';
@@ -106,7 +107,9 @@ export function PlansPage(): ReactNode {
       }
     >
       <Panel>
-        <SearchFilter state={state} label={t('plans.search')} />
+        <Toolbar>
+          <SearchFilter state={state} label={t('plans.search')} />
+        </Toolbar>
         <PagedTable
           label={t('common.navigation.plans')}
           columns={columns}

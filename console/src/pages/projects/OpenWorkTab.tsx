@@ -3,7 +3,7 @@ import type { OpenWorkItem } from '@rondel/api-client';
 import { listOpenWorkOptions } from '@rondel/api-client/queries';
 import { formatReference, NO_VALUE } from '@rondel/domain';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { ArrowRightLeft, CheckCheck, FileText, ListChecks, TriangleAlert } from 'lucide-react';
+import { ArrowRightLeft, CheckCheck, FileText, ListChecks } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Column } from '@console/components/DataTable';
@@ -11,6 +11,7 @@ import { EmptyState } from '@console/components/EmptyState';
 import { PagedTable } from '@console/components/PagedTable';
 import { Panel } from '@console/components/Panel';
 import { RowLink } from '@console/components/RowLink';
+import { OverdueTag } from '@console/components/StatusTags';
 import { SearchFilter, SelectFilter } from '@console/components/TableFilters';
 import { Tag } from '@console/components/Tag';
 import { Toolbar } from '@console/components/Toolbar';
@@ -32,11 +33,7 @@ function DueCell({ dueAt, now }: { dueAt: string; now: number }): ReactNode {
   return (
     <Group gap={8}>
       {formatDateTime(dueAt, project.timeZone)}
-      {Date.parse(dueAt) <= now && (
-        <Tag tone="danger" icon={TriangleAlert}>
-          {t('projects.work.overdue')}
-        </Tag>
-      )}
+      {Date.parse(dueAt) <= now && <OverdueTag />}
     </Group>
   );
 }

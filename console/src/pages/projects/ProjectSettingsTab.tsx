@@ -4,6 +4,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showFormErrors, showSuccessToast } from '@console/api/apiErrors';
+import { Caption } from '@console/components/Caption';
 import { Panel } from '@console/components/Panel';
 import { Tag } from '@console/components/Tag';
 import { UnsavedChangesGuard } from '@console/components/UnsavedChangesGuard';
@@ -43,9 +44,7 @@ export function ProjectSettingsTab(): ReactNode {
       </Grid.Col>
       <Grid.Col span={{ base: 12, md: 5 }}>
         <Panel title={t('users.members')}>
-          <Text fz={13} c="dimmed">
-            {t('projects.membersHint', { count: members.length })}
-          </Text>
+          <Caption>{t('projects.membersHint', { count: members.length })}</Caption>
           {members.map(({ id, displayName, role }) => (
             <Group key={id} gap="sm" wrap="nowrap">
               <Avatar aria-hidden name={displayName} color="info" size={32} />

@@ -1,4 +1,3 @@
-import { Text } from '@mantine/core';
 import { isNotEmpty, useForm } from '@mantine/form';
 import {
   createSchedule,
@@ -10,6 +9,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showFormErrors } from '@console/api/apiErrors';
+import { Caption } from '@console/components/Caption';
 import { FormDialog } from '@console/components/FormDialog';
 import { AssignmentFields } from '../projects/AssignmentFields';
 import { useProjectContext } from '../projects/useProjectContext';
@@ -58,11 +58,7 @@ export function ScheduleDialog({
         equipmentLabel={schedule?.equipmentTag}
       />
       <RecurrenceFields form={form} />
-      {schedule && (
-        <Text fz={13} c="dimmed">
-          {t('schedules.editHint')}
-        </Text>
-      )}
+      {schedule && <Caption>{t('schedules.editHint')}</Caption>}
     </FormDialog>
   );
 }

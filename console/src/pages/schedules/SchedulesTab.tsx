@@ -20,6 +20,7 @@ import {
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { askConfirmation } from '@console/components/askConfirmation';
+import { buildMenuColumn } from '@console/components/buildMenuColumn';
 import { type Column, DataTable } from '@console/components/DataTable';
 import { EmptyState } from '@console/components/EmptyState';
 import { Panel } from '@console/components/Panel';
@@ -111,14 +112,9 @@ export function SchedulesTab(): ReactNode {
         <Tag {...STATE_STYLES[state]}>{t(`schedules.states.${state}`)}</Tag>
       ),
     },
-    {
-      header: t('common.options'),
-      isHeaderHidden: true,
-      width: 40,
-      renderCell: schedule => (
-        <ScheduleMenu schedule={schedule} onEdit={() => setEditor({ schedule })} />
-      ),
-    },
+    buildMenuColumn(schedule => (
+      <ScheduleMenu schedule={schedule} onEdit={() => setEditor({ schedule })} />
+    )),
   ];
 
   return (

@@ -1,4 +1,4 @@
-import { Button, ColorInput, Grid, Group, Stack, Text, TextInput } from '@mantine/core';
+import { Button, ColorInput, Grid, Group, Stack, TextInput } from '@mantine/core';
 import { isNotEmpty, matches, useForm } from '@mantine/form';
 import type { StudioSettings } from '@rondel/api-client';
 import { getStudioSettingsOptions, updateStudioSettingsMutation } from '@rondel/api-client/queries';
@@ -7,6 +7,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showFormErrors, showSuccessToast } from '@console/api/apiErrors';
+import { Caption } from '@console/components/Caption';
 import { Page } from '@console/components/Page';
 import { Panel } from '@console/components/Panel';
 import { QueryView } from '@console/components/QueryView';
@@ -81,9 +82,7 @@ function StudioEditor({ settings }: { settings: StudioSettings }): ReactNode {
               </Panel>
               <Panel title={t('studio.homeTiles')}>
                 <HomeTilesField form={form} />
-                <Text fz={13} c="dimmed">
-                  {t('studio.tilesHint')}
-                </Text>
+                <Caption>{t('studio.tilesHint')}</Caption>
               </Panel>
               <Panel title={t('studio.reports')}>
                 <TextInput

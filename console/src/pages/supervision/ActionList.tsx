@@ -1,11 +1,11 @@
 import type { ActionRow } from '@rondel/api-client';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DividedList, ListRow } from '@console/components/DividedList';
 import { RowLink } from '@console/components/RowLink';
-import { ActionStatusTag } from '@console/components/StatusTags';
+import { ActionStatusTag, OverdueTag } from '@console/components/StatusTags';
 import { useFormatters } from '@console/hooks/useFormatters';
-import { OverdueTag } from './RecordCells';
-import { DividedList, joinParts, ListRow } from './RecordParts';
+import { joinParts } from '@console/utils/joinParts';
 
 interface ActionListProps {
   actions: Pick<

@@ -6,20 +6,21 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useParams } from 'react-router';
+import { LIVE_REFRESH } from '@console/api/liveRefresh';
+import { DividedList, ListRow } from '@console/components/DividedList';
 import { Page } from '@console/components/Page';
 import { Panel } from '@console/components/Panel';
 import { QueryView } from '@console/components/QueryView';
-import { ActionStatusTag } from '@console/components/StatusTags';
+import { ActionStatusTag, OverdueTag } from '@console/components/StatusTags';
+import { TwoColumnLayout } from '@console/components/TwoColumnLayout';
 import { useFormatters } from '@console/hooks/useFormatters';
 import { useOptions } from '@console/hooks/useOptions';
+import { joinParts } from '@console/utils/joinParts';
 import { AnswerValue } from './AnswerValue';
 import { DetailsPanel } from './DetailsPanel';
 import { FormLink } from './FormLink';
 import { HistoryPanel } from './HistoryPanel';
-import { LIVE_REFRESH } from './liveRefresh';
 import { MessagesPanel } from './MessagesPanel';
-import { OverdueTag } from './RecordCells';
-import { DividedList, joinParts, ListRow, TwoColumnLayout } from './RecordParts';
 
 function SourceAnswerPanel({ action }: { action: ActionItem }): ReactNode {
   const { t } = useTranslation();

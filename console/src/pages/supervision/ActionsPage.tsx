@@ -6,6 +6,7 @@ import type { TFunction } from 'i18next';
 import { ListChecks } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Caption } from '@console/components/Caption';
 import type { Column } from '@console/components/DataTable';
 import { EmptyState } from '@console/components/EmptyState';
 import { Page } from '@console/components/Page';
@@ -17,7 +18,6 @@ import { useTableState } from '@console/hooks/useTableState';
 import { ExportMenu } from './ExportMenu';
 import { DateCell, EquipmentCell } from './RecordCells';
 import { RecordFilters } from './RecordFilters';
-import { Caption } from './RecordParts';
 
 const SORTS = ['createdAt', 'title', 'status', 'dueAt'] as const;
 

@@ -4,13 +4,14 @@ import { formatAuditEvent, type Project } from '@rondel/domain';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Caption } from '@console/components/Caption';
 import { type Column, DataTable } from '@console/components/DataTable';
 import { Panel } from '@console/components/Panel';
 import { QueryView } from '@console/components/QueryView';
 import { RowLink } from '@console/components/RowLink';
 import { useFormatters } from '@console/hooks/useFormatters';
+import { joinParts } from '@console/utils/joinParts';
 import { buildActionsPath, buildFormsPath } from './listPaths';
-import { Caption, joinParts } from './RecordParts';
 import classes from './Records.module.css';
 
 interface ActivityProps {

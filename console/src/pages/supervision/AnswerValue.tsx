@@ -10,10 +10,10 @@ import {
 import { Check, X } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Caption } from '@console/components/Caption';
 import { Tag } from '@console/components/Tag';
 import { useFormatters } from '@console/hooks/useFormatters';
 import { PhotoGallery } from './PhotoGallery';
-import { Caption } from './RecordParts';
 import classes from './Records.module.css';
 import { SignatureImage } from './SignatureList';
 

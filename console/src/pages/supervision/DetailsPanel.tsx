@@ -2,11 +2,12 @@ import type { Equipment, Project, Submission } from '@rondel/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Panel } from '@console/components/Panel';
+import { PropertyList } from '@console/components/PropertyList';
 import { RowLink } from '@console/components/RowLink';
 import { useFormatters } from '@console/hooks/useFormatters';
 import { useOptions } from '@console/hooks/useOptions';
+import { joinParts } from '@console/utils/joinParts';
 import { buildFormsPath } from './listPaths';
-import { joinParts, PropertyList } from './RecordParts';
 
 interface DetailsPanelProps {
   record: Pick<Submission, 'equipmentId' | 'assigneeId' | 'createdAt' | 'dueAt'>;

@@ -5,8 +5,8 @@ import { Download, FileArchive, FileSpreadsheet, FileText } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { downloadFile } from '@console/api/downloadFile';
+import { Caption } from '@console/components/Caption';
 import { useFormatters } from '@console/hooks/useFormatters';
-import { Caption } from './RecordParts';
 
 const FORMAT_ICONS = { xlsx: FileSpreadsheet, csv: FileText, zip: FileArchive };
 

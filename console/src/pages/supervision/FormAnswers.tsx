@@ -8,12 +8,13 @@ import {
 import { X } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Caption } from '@console/components/Caption';
+import { DividedList, ListRow } from '@console/components/DividedList';
 import { Panel } from '@console/components/Panel';
 import { FormStatusTag } from '@console/components/StatusTags';
 import { Tag } from '@console/components/Tag';
 import { AnswerValue } from './AnswerValue';
 import { FormLink } from './FormLink';
-import { Caption, DividedList, ListRow } from './RecordParts';
 import { SignatureList } from './SignatureList';
 
 interface FormProps {

@@ -7,10 +7,11 @@ import {
 } from '@rondel/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Caption } from '@console/components/Caption';
+import { DividedList, ListRow } from '@console/components/DividedList';
 import { Panel } from '@console/components/Panel';
 import { useFormatters } from '@console/hooks/useFormatters';
 import { AnswerValue } from './AnswerValue';
-import { Caption, DividedList, ListRow } from './RecordParts';
 
 function Figure({
   label,

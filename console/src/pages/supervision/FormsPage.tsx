@@ -14,6 +14,7 @@ import type { TFunction } from 'i18next';
 import { FileText } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Caption } from '@console/components/Caption';
 import type { Column } from '@console/components/DataTable';
 import { EmptyState } from '@console/components/EmptyState';
 import { Page } from '@console/components/Page';
@@ -25,10 +26,10 @@ import { SelectFilter } from '@console/components/TableFilters';
 import { useFormatters } from '@console/hooks/useFormatters';
 import { buildSelectOptions, useOptions } from '@console/hooks/useOptions';
 import { useTableState } from '@console/hooks/useTableState';
+import { joinParts } from '@console/utils/joinParts';
 import { ExportMenu } from './ExportMenu';
 import { DateCell, EquipmentCell } from './RecordCells';
 import { RecordFilters } from './RecordFilters';
-import { Caption, joinParts } from './RecordParts';
 
 const SORTS = ['updatedAt', 'name', 'status', 'dueAt', 'signedAt', 'score'] as const;
 

@@ -7,11 +7,12 @@ import {
 } from '@rondel/domain';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Caption } from '@console/components/Caption';
 import { Panel } from '@console/components/Panel';
 import { Tag } from '@console/components/Tag';
 import { useFormatters } from '@console/hooks/useFormatters';
 import { useOptions } from '@console/hooks/useOptions';
-import { Caption, joinParts } from './RecordParts';
+import { joinParts } from '@console/utils/joinParts';
 import classes from './Records.module.css';
 
 const INITIAL_ENTRY_COUNT = 8;

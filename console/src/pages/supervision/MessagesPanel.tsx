@@ -2,11 +2,12 @@ import { Avatar, Box, Group, Text } from '@mantine/core';
 import type { Message } from '@rondel/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Caption } from '@console/components/Caption';
 import { Panel } from '@console/components/Panel';
 import { useFormatters } from '@console/hooks/useFormatters';
 import { useOptions } from '@console/hooks/useOptions';
+import { joinParts } from '@console/utils/joinParts';
 import { PhotoGallery } from './PhotoGallery';
-import { Caption, joinParts } from './RecordParts';
 import classes from './Records.module.css';
 
 interface MessagesPanelProps {

@@ -5,14 +5,15 @@ import { useQuery } from '@tanstack/react-query';
 import { Radio, WifiOff } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LIVE_REFRESH } from '@console/api/liveRefresh';
+import { Caption } from '@console/components/Caption';
 import { QueryView } from '@console/components/QueryView';
 import { Tag } from '@console/components/Tag';
+import { TwoColumnLayout } from '@console/components/TwoColumnLayout';
 import { FigureTiles } from '@console/pages/dashboard/FigureTiles';
 import { useProjectContext } from '@console/pages/projects/useProjectContext';
 import { RecentEventsPanel, TeamPanel } from './ActivityPanels';
-import { LIVE_REFRESH } from './liveRefresh';
 import { OpenActionsPanel, OpenFormsPanel } from './OpenWorkPanels';
-import { Caption, TwoColumnLayout } from './RecordParts';
 import { ReportButton } from './ReportButton';
 import { VerificationPanel } from './VerificationPanel';
 

@@ -1,22 +1,11 @@
 import { Anchor, Text } from '@mantine/core';
 import { type Equipment, type Instant, NO_VALUE } from '@rondel/domain';
-import { TriangleAlert } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
-import { Tag } from '@console/components/Tag';
+import { Caption } from '@console/components/Caption';
 import { useFormatters } from '@console/hooks/useFormatters';
-import { Caption } from './RecordParts';
 import classes from './Records.module.css';
-
-export function OverdueTag(): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <Tag tone="danger" icon={TriangleAlert}>
-      {t('records.overdue')}
-    </Tag>
-  );
-}
 
 interface DateCellProps {
   instant: Instant | null;

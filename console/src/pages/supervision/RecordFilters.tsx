@@ -3,6 +3,7 @@ import { X } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SearchFilter, SelectFilter } from '@console/components/TableFilters';
+import { Toolbar } from '@console/components/Toolbar';
 import { useFormatters } from '@console/hooks/useFormatters';
 import { buildSelectOptions, type SelectOption, useOptions } from '@console/hooks/useOptions';
 import type { FilterState } from '@console/hooks/useTableState';
@@ -72,7 +73,7 @@ export function RecordFilters({
   const { projects, users } = useOptions();
   return (
     <>
-      <div className={classes.filters}>
+      <Toolbar>
         <SearchFilter state={state} label={searchLabel} />
         <SelectFilter state={state} name="view" label={t('records.view')} options={views} />
         <SelectFilter
@@ -89,7 +90,7 @@ export function RecordFilters({
           label={t('records.assignee')}
           options={buildSelectOptions(users)}
         />
-      </div>
+      </Toolbar>
       <Group gap={8} className={classes.chips}>
         <FilterChips state={state} equipmentTag={equipmentTag} />
       </Group>

@@ -2,9 +2,10 @@ import { Group, Text } from '@mantine/core';
 import type { Signature } from '@rondel/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Caption } from '@console/components/Caption';
 import { useFormatters } from '@console/hooks/useFormatters';
+import { joinParts } from '@console/utils/joinParts';
 import { MediaImage } from './MediaImage';
-import { Caption, joinParts } from './RecordParts';
 
 export function SignatureImage({ mediaId, name }: { mediaId: string; name: string }): ReactNode {
   const { t } = useTranslation();

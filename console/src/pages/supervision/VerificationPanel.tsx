@@ -10,10 +10,11 @@ import { useMutation } from '@tanstack/react-query';
 import { ShieldAlert, ShieldCheck } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Caption } from '@console/components/Caption';
 import { Panel } from '@console/components/Panel';
+import { PropertyList } from '@console/components/PropertyList';
 import { useFormatters } from '@console/hooks/useFormatters';
 import { FormLink } from './FormLink';
-import { Caption, PropertyList } from './RecordParts';
 import classes from './Records.module.css';
 
 const COUNT_NAMES = ['formCount', 'signatureCount', 'mediaCount', 'eventCount'] as const;

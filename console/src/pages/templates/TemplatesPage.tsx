@@ -7,6 +7,7 @@ import { FileUp, Layers, LayoutTemplate, Plus } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
+import { buildMenuColumn } from '@console/components/buildMenuColumn';
 import type { Column } from '@console/components/DataTable';
 import { EmptyState } from '@console/components/EmptyState';
 import { Page } from '@console/components/Page';
@@ -15,6 +16,7 @@ import { Panel } from '@console/components/Panel';
 import { RowLink } from '@console/components/RowLink';
 import { SearchFilter, SelectFilter } from '@console/components/TableFilters';
 import { Tag } from '@console/components/Tag';
+import { Toolbar } from '@console/components/Toolbar';
 import { useFormatters } from '@console/hooks/useFormatters';
 import { useTableState } from '@console/hooks/useTableState';
 import { NewTemplateDialog } from './NewTemplateDialog';
@@ -74,12 +76,7 @@ function useColumns(): Column<TemplateSummary, (typeof SORTS)[number]>[] {
         </>
       ),
     },
-    {
-      header: t('common.options'),
-      isHeaderHidden: true,
-      width: 40,
-      renderCell: template => <TemplateMenu template={template} />,
-    },
+    buildMenuColumn(template => <TemplateMenu template={template} />),
   ];
 }
 
@@ -115,7 +112,7 @@ export function TemplatesPage(): ReactNode {
       }
     >
       <Panel>
-        <Group gap={8}>
+        <Toolbar>
           <SearchFilter state={state} label={t('templates.search')} />
           <SelectFilter
             state={state}
@@ -123,7 +120,7 @@ export function TemplatesPage(): ReactNode {
             label={t('common.status')}
             options={STATUSES.map(value => ({ value, label: t(`templates.statuses.${value}`) }))}
           />
-        </Group>
+        </Toolbar>
         <PagedTable
           label={title}
           columns={columns}

@@ -7,6 +7,7 @@ import { History } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showSuccessToast } from '@console/api/apiErrors';
+import { Caption } from '@console/components/Caption';
 import { EmptyState } from '@console/components/EmptyState';
 import { QueryView } from '@console/components/QueryView';
 import { Tag } from '@console/components/Tag';
@@ -34,9 +35,7 @@ function VersionDetails({
         </Text>
         {isLatest && <Tag tone="success">{t('templates.versions.current')}</Tag>}
       </Group>
-      <Text fz={13} c="dimmed">
-        {details.filter(Boolean).join(' · ')}
-      </Text>
+      <Caption>{details.filter(Boolean).join(' · ')}</Caption>
       <Text
         size="sm"
         mt={4}

@@ -6,6 +6,7 @@ import { Monitor, Smartphone } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { askConfirmation } from '@console/components/askConfirmation';
+import { Caption } from '@console/components/Caption';
 import { Dialog } from '@console/components/Dialog';
 import { EmptyState } from '@console/components/EmptyState';
 import { QueryView } from '@console/components/QueryView';
@@ -34,11 +35,11 @@ function DeviceRow({ userId, device }: { userId: string; device: UserDevice }): 
         <Text size="sm" fw={600}>
           {name}
         </Text>
-        <Text fz={13} c="dimmed">
+        <Caption>
           {device.lastSyncAt
             ? t('users.syncedAt', { time: formatDateTime(device.lastSyncAt) })
             : t('users.signedInAt', { time: formatDateTime(device.createdAt) })}
-        </Text>
+        </Caption>
       </Stack>
       {device.isCurrent ? (
         <Tag tone="info">{t('users.thisBrowser')}</Tag>

@@ -5,6 +5,7 @@ import { Pencil, Trash2, Users } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { askConfirmation } from '@console/components/askConfirmation';
+import { buildMenuColumn } from '@console/components/buildMenuColumn';
 import type { Column } from '@console/components/DataTable';
 import { EmptyState } from '@console/components/EmptyState';
 import { NameTags } from '@console/components/NameTags';
@@ -13,6 +14,7 @@ import { Panel } from '@console/components/Panel';
 import { RowActionsMenu } from '@console/components/RowActionsMenu';
 import { RowButton } from '@console/components/RowButton';
 import { SearchFilter } from '@console/components/TableFilters';
+import { Toolbar } from '@console/components/Toolbar';
 import { useOptions } from '@console/hooks/useOptions';
 import { useTableState } from '@console/hooks/useTableState';
 import { GroupDialog } from './GroupDialog';
@@ -56,30 +58,27 @@ export function GroupsTab(): ReactNode {
       header: t('common.navigation.projects'),
       renderCell: group => <NameTags ids={group.projectIds} emptyText={t('users.noProject')} />,
     },
-    {
-      header: t('common.options'),
-      isHeaderHidden: true,
-      width: 40,
-      renderCell: group => (
-        <RowActionsMenu
-          name={group.name}
-          actions={[
-            { label: t('common.edit'), icon: Pencil, onSelect: () => setEditedGroup(group) },
-            {
-              label: t('common.delete'),
-              icon: Trash2,
-              isDestructive: true,
-              onSelect: () => confirmDeletion(group),
-            },
-          ]}
-        />
-      ),
-    },
+    buildMenuColumn(group => (
+      <RowActionsMenu
+        name={group.name}
+        actions={[
+          { label: t('common.edit'), icon: Pencil, onSelect: () => setEditedGroup(group) },
+          {
+            label: t('common.delete'),
+            icon: Trash2,
+            isDestructive: true,
+            onSelect: () => confirmDeletion(group),
+          },
+        ]}
+      />
+    )),
   ];
 
   return (
     <Panel>
-      <SearchFilter state={state} label={t('users.searchGroups')} />
+      <Toolbar>
+        <SearchFilter state={state} label={t('users.searchGroups')} />
+      </Toolbar>
       <PagedTable
         label={t('users.groups')}
         columns={columns}

@@ -6,6 +6,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { Check, Mail, UserMinus } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { buildMenuColumn } from '@console/components/buildMenuColumn';
 import type { Column } from '@console/components/DataTable';
 import { NameTags } from '@console/components/NameTags';
 import { PagedTable } from '@console/components/PagedTable';
@@ -86,18 +87,13 @@ export function PeopleTab(): ReactNode {
         <Tag {...STATUS_STYLES[status]}>{t(`users.statuses.${status}`)}</Tag>
       ),
     },
-    {
-      header: t('common.options'),
-      isHeaderHidden: true,
-      width: 40,
-      renderCell: user => (
-        <UserMenu
-          user={user}
-          onEdit={() => setEditedUser(user)}
-          onShowDevices={() => setDeviceOwner(user)}
-        />
-      ),
-    },
+    buildMenuColumn(user => (
+      <UserMenu
+        user={user}
+        onEdit={() => setEditedUser(user)}
+        onShowDevices={() => setDeviceOwner(user)}
+      />
+    )),
   ];
 
   return (

@@ -1,7 +1,8 @@
-import { NumberInput, Select, SimpleGrid, Text } from '@mantine/core';
+import { NumberInput, Select, SimpleGrid } from '@mantine/core';
 import { MAX_DUE_DAYS, ROLES, type RuleAssignment } from '@rondel/domain';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Caption } from '@console/components/Caption';
 
 interface AssignmentInputsProps {
   assignment: RuleAssignment;
@@ -20,11 +21,7 @@ export function AssignmentInputs({ assignment, onChange }: AssignmentInputsProps
         clampBehavior="strict"
         allowDecimal={false}
         allowNegative={false}
-        rightSection={
-          <Text fz={13} c="dimmed">
-            {t('builder.rules.days', { count: assignment.dueDays })}
-          </Text>
-        }
+        rightSection={<Caption>{t('builder.rules.days', { count: assignment.dueDays })}</Caption>}
         rightSectionWidth={48}
         rightSectionPointerEvents="none"
         value={isEmptied ? '' : assignment.dueDays}

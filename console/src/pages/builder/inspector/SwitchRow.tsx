@@ -19,7 +19,6 @@ export function SwitchRow({ onChange, ...switchProps }: SwitchRowProps): ReactNo
     <Switch
       size="md"
       labelPosition="left"
-      withThumbIndicator={false}
       styles={STYLES}
       onChange={({ target }) => onChange(target.checked)}
       {...switchProps}

@@ -1,4 +1,4 @@
-import { Divider, Text, Title } from '@mantine/core';
+import { Divider, Title } from '@mantine/core';
 import {
   buildDefaultCondition,
   type Condition,
@@ -7,6 +7,7 @@ import {
 } from '@rondel/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Caption } from '@console/components/Caption';
 import { AddButton } from '../AddButton';
 import { FieldSelect } from '../FieldSelect';
 import { ConditionInputs } from './ConditionInputs';
@@ -76,11 +77,7 @@ export function VisibilityEditor({
           {t('builder.visibility.add')}
         </AddButton>
       )}
-      {!condition && !nearestField && (
-        <Text fz={13} c="dimmed">
-          {t('builder.visibility.noEarlierField')}
-        </Text>
-      )}
+      {!condition && !nearestField && <Caption>{t('builder.visibility.noEarlierField')}</Caption>}
     </>
   );
 }
