@@ -29,7 +29,21 @@ describe('a CSV from French Excel', () => {
   });
 });
 
+describe('a section column', () => {
+  it('ignores punctuation after a repeated title', async () => {
+    const { outline } = await importCsv('Section,Item', 'Cab,Horn works', 'Cab.,Seat is secure');
+
+    expect(outline).toEqual([['Cab', 'Horn works', 'Seat is secure']]);
+  });
+});
+
 describe('tolerances', () => {
+  it('reads scientific notation without asking for the decimal separator', async () => {
+    const { rules } = await importCsv('Item,Max', 'Speed,1.450E+03');
+
+    expect(rules).toMatchObject([{ value: '1450' }]);
+  });
+
   it('leaves a field with a tolerance without input bounds', async () => {
     const { fields } = await importCsv('Item,Min,Max', 'Pressure,2,6');
 

@@ -75,7 +75,7 @@ function addLines(
     const { row } = line;
     const sectionTitle = collapseWhitespace(getSetting(line, 'section'));
     if (sectionTitle) {
-      const key = normalizeSearchText(sectionTitle);
+      const key = normalizeSearchText(sectionTitle.normalize('NFKC')).replace(/ ?[.:]$/, '');
       heading = headingsByTitle.get(key) ?? { row, title: sectionTitle };
       headingsByTitle.set(key, heading);
     } else if (isHeadingLine(line)) {

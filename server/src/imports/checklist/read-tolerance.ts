@@ -147,8 +147,10 @@ class ToleranceReader {
     text: string,
     decimalSeparator = this.context.options.decimalSeparator,
   ): number {
-    const [, digits = '', exponent = '0', unit] = QUANTITY_PATTERN.exec(text.trim()) ?? [];
-    const value = (parseNumber(digits, decimalSeparator) ?? Infinity) * 10 ** Number(exponent);
+    const [, digits = '', exponent, unit] = QUANTITY_PATTERN.exec(text.trim()) ?? [];
+    // A mantissa has no thousands separator, so `1.450E+03` is not ambiguous.
+    const mantissa = exponent ? parseDecimal(digits) : parseNumber(digits, decimalSeparator);
+    const value = (mantissa ?? Infinity) * 10 ** Number(exponent ?? 0);
     this.unit ??= unit;
     const hasOtherUnit = unit !== undefined && unit.toLowerCase() !== this.unit?.toLowerCase();
     if (!Number.isSafeInteger(Math.trunc(value)) || hasOtherUnit) {
