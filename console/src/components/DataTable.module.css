@@ -8,9 +8,6 @@
   font-weight: 600;
   white-space: nowrap;
 }
-.table td[data-single-line] {
-  white-space: nowrap;
-}
 .sortButton {
   display: inline-flex;
   align-items: center;
@@ -22,6 +19,9 @@
   color: var(--mantine-color-text);
 }
 @media (width >= 36em) {
+  .table td[data-single-line] {
+    white-space: nowrap;
+  }
   .table :is(th, td):first-child {
     padding-left: 2px;
   }
@@ -50,7 +50,7 @@
     display: contents;
   }
   .table :is(thead, th):not(:has(.sortButton)),
-  .table td:has(> :empty) {
+  .table tr > td:has(> :empty) {
     display: none;
   }
   .table td {
@@ -73,6 +73,5 @@
     padding-top: 2px;
     color: var(--mantine-color-dimmed);
     font-size: 12px;
-    white-space: normal;
   }
 }

@@ -1,6 +1,7 @@
-import { Button, Group } from '@mantine/core';
+import { Button } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ButtonRow } from './ButtonRow';
 
 interface FormActionsProps {
   submitLabel?: string;
@@ -11,13 +12,13 @@ interface FormActionsProps {
 export function FormActions({ submitLabel, isSubmitting, onCancel }: FormActionsProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <Group justify="flex-end" gap={8} mt="xs">
+    <ButtonRow justify="flex-end" mt="xs">
       <Button variant="default" onClick={onCancel}>
         {t('common.cancel')}
       </Button>
       <Button type="submit" loading={isSubmitting}>
         {submitLabel ?? t('common.save')}
       </Button>
-    </Group>
+    </ButtonRow>
   );
 }

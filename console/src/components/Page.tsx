@@ -2,6 +2,7 @@ import { Anchor, Group, Stack, Text, Title } from '@mantine/core';
 import { useDocumentTitle } from '@mantine/hooks';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
+import { ButtonRow } from './ButtonRow';
 
 interface PageProps {
   title: string;
@@ -32,19 +33,19 @@ export function Page({
               {parent.label}
             </Anchor>
           )}
-          <Group gap="sm" maw="100%">
-            <Title order={1} miw={0}>
+          <Group gap="4px 12px" maw="100%">
+            <Title order={1} miw={0} fz={{ base: 20, xs: 24 }}>
               {title}
             </Title>
             {status}
           </Group>
           {description && (
-            <Text size="sm" c="dimmed" w={0} miw="100%">
+            <Text size="sm" c="dimmed" w={{ sm: 0 }} miw="100%">
               {description}
             </Text>
           )}
         </Stack>
-        <Group gap={8}>{actions}</Group>
+        {actions && <ButtonRow ml="auto">{actions}</ButtonRow>}
       </Group>
       {children}
     </Stack>

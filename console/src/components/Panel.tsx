@@ -1,5 +1,6 @@
 import { Group, Paper, type PaperProps, Stack, Title } from '@mantine/core';
 import type { ReactNode } from 'react';
+import { ButtonRow } from './ButtonRow';
 
 interface PanelProps extends PaperProps {
   title?: string;
@@ -20,9 +21,9 @@ export function Panel({ title, actions, children, ...paperProps }: PanelProps): 
     >
       <Stack gap="sm" h="100%">
         {title && (
-          <Group justify="space-between">
+          <Group justify="space-between" gap={8}>
             <Title order={2}>{title}</Title>
-            {actions && <Group gap={8}>{actions}</Group>}
+            {actions && <ButtonRow justify="flex-end">{actions}</ButtonRow>}
           </Group>
         )}
         {children}

@@ -11,7 +11,7 @@ interface RowButtonProps {
 /** The counterpart of `RowLink` for a record that opens in a dialog. */
 export function RowButton({ label, detail, onClick }: RowButtonProps): ReactNode {
   return (
-    <div>
+    <div style={{ overflowWrap: 'anywhere' }}>
       <Anchor component="button" type="button" size="sm" fw={600} ta="left" onClick={onClick}>
         {label}
       </Anchor>

@@ -2,6 +2,7 @@ import { Badge } from '@mantine/core';
 import type { Tone } from '@rondel/domain';
 import type { LucideIcon } from 'lucide-react';
 import type { ReactNode } from 'react';
+import classes from './Tag.module.css';
 
 export interface TagProps {
   tone?: Tone;
@@ -16,9 +17,7 @@ export function Tag({ tone = 'neutral', icon: Icon, children }: TagProps): React
       variant="light"
       color={tone}
       radius="sm"
-      h={24}
-      px={8}
-      miw="max-content"
+      classNames={{ root: classes.tag, label: classes.label }}
       fz={12}
       fw={600}
       tt="none"

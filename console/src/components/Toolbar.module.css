@@ -1,6 +1,6 @@
 .filters {
   display: flex;
-  flex: 1 1 280px;
+  flex: 1 1 420px;
   flex-wrap: wrap;
   gap: 8px;
 }

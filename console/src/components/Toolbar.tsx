@@ -1,5 +1,6 @@
 import { Group } from '@mantine/core';
 import type { ReactNode } from 'react';
+import { ButtonRow } from './ButtonRow';
 import classes from './Toolbar.module.css';
 
 /** The row above a table: its filters on the left and `actions` on the right. */
@@ -13,7 +14,7 @@ export function Toolbar({
   return (
     <Group gap={8}>
       <div className={classes.filters}>{children}</div>
-      {actions && <Group gap={8}>{actions}</Group>}
+      {actions && <ButtonRow>{actions}</ButtonRow>}
     </Group>
   );
 }

@@ -2,7 +2,7 @@
   display: flex;
   align-items: center;
   gap: 10px;
-  padding: 10px 12px 0;
+  padding: 0 12px;
   color: inherit;
   text-decoration: none;
 }

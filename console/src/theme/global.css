@@ -27,6 +27,12 @@ h1 {
 .mantine-Skeleton-root::after {
   background: var(--rondel-strong-border);
 }
+.mantine-MultiSelect-inputField {
+  min-width: 24px;
+}
+.mantine-Switch-input:not(:checked) + .mantine-Switch-track {
+  background: var(--rondel-strong-border);
+}
 input.mantine-Input-input {
   text-overflow: ellipsis;
 }

@@ -89,7 +89,7 @@ export const en = {
 export const fr: typeof en = {
   description:
     'Chaque modification faite dans la console, sur un téléphone ou par l’API. Les entrées ne peuvent être ni modifiées ni supprimées.',
-  search: 'Nom ou référence de formulaire',
+  search: 'Nom ou référence',
   allDates: 'Toutes les dates',
   recorded: 'Enregistré le',
   happenedAt: 'Fait le {{time}}',

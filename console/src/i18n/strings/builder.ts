@@ -223,7 +223,7 @@ export const fr: typeof en = {
   settings: {
     title: 'Réglages',
     requiresCountersign: {
-      label: 'Contre-signature obligatoire',
+      label: 'Contresignature obligatoire',
       description: 'Un chef d’équipe signe après la personne qui a rempli le formulaire.',
     },
     isNestedOnly: {

@@ -2,7 +2,7 @@ export const en = {
   tag: 'Tag',
   tagHint: 'Unique in the project, such as P-101.',
   location: 'Location',
-  search: 'Search by tag, name or location',
+  search: 'Tag, name or location',
   add: 'Add equipment',
   edit: 'Edit equipment',
   showForms: 'Show its forms',

@@ -50,7 +50,7 @@ export const fr: typeof en = {
   dayTooEarly: 'Jour {{day}} au plus tôt.',
   lastStep: 'Dernière étape',
   updated: 'Modifié le',
-  applyPlan: 'Appliquer un plan de contrôle',
+  applyPlan: 'Appliquer un plan',
   applyToProject: 'Appliquer à un projet',
   apply: 'Appliquer',
   applyHint:

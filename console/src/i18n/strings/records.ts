@@ -124,7 +124,7 @@ export const fr: typeof en = {
   timeZone: 'Fuseau horaire',
   details: 'Détails',
   removeFilter: 'Retirer le filtre {{label}}',
-  searchForms: 'Nom, référence ou repère',
+  searchForms: 'Nom, réf. ou repère',
   searchActions: 'Intitulé ou équipement',
   formViews: {
     active: 'Non archivés',

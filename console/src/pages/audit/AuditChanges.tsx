@@ -48,6 +48,9 @@ export function AuditChanges({
     getEquipmentName: id => equipment.find(item => item.id === id)?.tag ?? '',
   });
   const hiddenCount = changes.length - COLLAPSED_CHANGE_COUNT;
+  if (changes.length === 0 && !entry.note) {
+    return null;
+  }
   return (
     <Stack gap={0} align="flex-start" style={{ overflowWrap: 'anywhere' }}>
       {changes

@@ -85,7 +85,9 @@ export function AuditTable({
       width: '14%',
       renderCell: ({ userId, apiKeyId, actorName, isAfterAccessLoss }) => (
         <>
-          <Text size="sm">{userId || apiKeyId ? actorName : t('common.automation')}</Text>
+          <Text size="sm" lineClamp={3}>
+            {userId || apiKeyId ? actorName : t('common.automation')}
+          </Text>
           {apiKeyId && <Tag icon={KeyRound}>{t('audit.entityTypes.api_key')}</Tag>}
           {isAfterAccessLoss && (
             <Tag tone="warning" icon={TriangleAlert}>
@@ -99,11 +101,7 @@ export function AuditTable({
     {
       header: t('projects.project'),
       width: '16%',
-      renderCell: entry => (
-        <Text size="sm" lineClamp={2}>
-          {getName(entry.projectId)}
-        </Text>
-      ),
+      renderCell: entry => getName(entry.projectId),
     },
     {
       header: t('audit.details'),

@@ -51,7 +51,7 @@ export function BuilderToolbar({
         fz={13}
         c={status === 'failed' ? 'danger.8' : 'dimmed'}
         miw={90}
-        ta="right"
+        ta={{ xs: 'right' }}
       >
         {t(`builder.saveStatuses.${status}`)}
       </Text>

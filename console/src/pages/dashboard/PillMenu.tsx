@@ -15,7 +15,7 @@ export function PillMenu({ icon: Icon, value, options, onChange }: PillMenuProps
   return (
     <Menu position="bottom-end" shadow="md">
       <Menu.Target>
-        <Button variant="default" leftSection={<Icon size={16} />} maw={280}>
+        <Button variant="default" leftSection={<Icon size={16} />} maw={{ base: '100%', xs: 280 }}>
           {selectedOption?.label}
         </Button>
       </Menu.Target>

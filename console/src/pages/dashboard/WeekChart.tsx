@@ -1,4 +1,4 @@
-import { Box } from '@mantine/core';
+import { Box, useMatches } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
@@ -7,16 +7,18 @@ import { buildFormsPath } from '@console/pages/supervision/listPaths';
 import classes from './Dashboard.module.css';
 import type { FigureProps } from './figureProps';
 
-const MAX_LABEL_COUNT = 12;
+const MAX_LABEL_COUNTS = { base: 6, xs: 12 };
+/** With more bars, a count appears only on hover or focus. */
+const MAX_COUNTED_WEEKS = 12;
 
 /** Each bar is a link, so that the chart works by keyboard and with a screen reader. */
 export function WeekChart({ dashboard: { weeks }, projectId }: FigureProps): ReactNode {
   const { t } = useTranslation();
   const maxCount = Math.max(1, ...weeks.map(week => week.signedCount));
-  const labelStep = Math.ceil(weeks.length / MAX_LABEL_COUNT);
+  const labelStep = Math.ceil(weeks.length / useMatches(MAX_LABEL_COUNTS));
   return (
     <Panel title={t('dashboard.signedPerWeek')} h="100%">
-      <Box className={classes.weeks} mod={{ dense: labelStep > 1 }}>
+      <Box className={classes.weeks} mod={{ dense: weeks.length > MAX_COUNTED_WEEKS }}>
         {weeks.map(({ weekNumber, start, end, signedCount }, index) => (
           <Link
             key={start}

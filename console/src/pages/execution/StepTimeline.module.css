@@ -55,3 +55,16 @@
   top: 11px;
   translate: -50%;
 }
+/* The track moves under its step's title and delay. */
+@media (width < 36em) {
+  .row {
+    grid-template-columns: minmax(0, 1fr) auto;
+    gap: 0 8px;
+  }
+  .track,
+  .axis {
+    grid-column: 1 / -1;
+    order: 1;
+    margin-inline: 12px;
+  }
+}

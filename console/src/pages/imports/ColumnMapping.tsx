@@ -43,7 +43,7 @@ export function ColumnMapping({ tables, mapping, onChange }: ColumnMappingProps)
         const name = heading || t('imports.column', { position: index + 1 });
         return (
           (heading || sample) && (
-            <SimpleGrid key={index} cols={2} spacing={8}>
+            <SimpleGrid key={index} cols={{ base: 1, xs: 2 }} spacing={8}>
               <Stack gap={0} justify="center">
                 <Text size="sm" fw={500} truncate>
                   {name}

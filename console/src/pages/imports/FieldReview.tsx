@@ -42,7 +42,15 @@ export function FieldReview({ templates, onChange }: FieldReviewProps): ReactNod
   }
   return (
     <Stack>
-      <Paper withBorder radius="lg" px="md" py="xs" pos="sticky" top={8} style={{ zIndex: 2 }}>
+      <Paper
+        withBorder
+        radius="lg"
+        px="md"
+        py="xs"
+        pos={{ xs: 'sticky' }}
+        top={8}
+        style={{ zIndex: 2 }}
+      >
         <Group justify="space-between" gap={8}>
           <RowsCheckbox
             rows={rows}

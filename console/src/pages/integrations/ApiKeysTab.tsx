@@ -64,10 +64,12 @@ export function ApiKeysTab(): ReactNode {
     },
     {
       header: t('integrations.keys.created'),
+      isSingleLine: true,
       renderCell: ({ createdAt }) => formatDate(createdAt),
     },
     {
       header: t('integrations.keys.lastUsed'),
+      isSingleLine: true,
       renderCell: ({ lastUsedAt }) =>
         lastUsedAt ? (
           formatDateTime(lastUsedAt)

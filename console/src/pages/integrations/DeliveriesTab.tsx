@@ -66,6 +66,7 @@ export function DeliveriesTab(): ReactNode {
     {
       header: t('integrations.deliveries.time'),
       sort: 'createdAt',
+      isSingleLine: true,
       renderCell: ({ createdAt }) => formatDateTime(createdAt),
     },
   ];

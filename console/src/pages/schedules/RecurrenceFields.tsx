@@ -7,6 +7,7 @@ import {
   SegmentedControl,
   Select,
   TextInput,
+  useMatches,
 } from '@mantine/core';
 import type { UseFormReturnType } from '@mantine/form';
 import { range } from '@mantine/hooks';
@@ -114,12 +115,17 @@ function TimesField({ form }: FieldsProps): ReactNode {
 
 export function RecurrenceFields({ form }: FieldsProps): ReactNode {
   const { t } = useTranslation();
+  const orientation = useMatches({ base: 'vertical', xs: 'horizontal' } as const, {
+    getInitialValueInEffect: false,
+  });
   return (
     <>
       <SegmentedControl
         aria-label={t('schedules.repeats')}
         color="primary"
-        radius="xl"
+        fullWidth
+        orientation={orientation}
+        radius={18}
         mt={8}
         data={FREQUENCIES.map(value => ({ value, label: t(`schedules.frequencies.${value}`) }))}
         {...form.getInputProps('frequency')}

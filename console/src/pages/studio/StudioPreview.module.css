@@ -2,7 +2,7 @@
   display: flex;
   flex: none;
   flex-direction: column;
-  width: 300px;
+  width: min(300px, 100%);
   height: 600px;
   overflow: hidden;
   border: 6px solid var(--rondel-primary);

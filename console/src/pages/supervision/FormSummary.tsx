@@ -24,7 +24,7 @@ function Figure({
 }): ReactNode {
   return (
     <div role="group" aria-label={label}>
-      <Text fz={24} fw={700} lh={1.25} c={color}>
+      <Text fz={{ base: 18, xs: 24 }} fw={700} lh={1.25} c={color}>
         {value}
       </Text>
       <Caption>{label}</Caption>

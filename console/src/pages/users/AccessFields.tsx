@@ -1,4 +1,4 @@
-import { Group, MultiSelect, Select } from '@mantine/core';
+import { MultiSelect, Select, SimpleGrid } from '@mantine/core';
 import type { GetInputPropsReturnType } from '@mantine/form';
 import { LOCALES, ROLES } from '@rondel/domain';
 import type { ReactNode } from 'react';
@@ -15,7 +15,7 @@ export function AccessFields({ getInputProps, hasLocale }: AccessFieldsProps): R
   const { groups } = useOptions();
   return (
     <>
-      <Group grow align="flex-start">
+      <SimpleGrid cols={{ base: 1, xs: hasLocale ? 2 : 1 }} spacing="sm">
         <Select
           label={t('users.role')}
           allowDeselect={false}
@@ -30,7 +30,7 @@ export function AccessFields({ getInputProps, hasLocale }: AccessFieldsProps): R
             {...getInputProps('locale')}
           />
         )}
-      </Group>
+      </SimpleGrid>
       <MultiSelect
         label={t('users.groups')}
         description={t('users.groupsHint')}
