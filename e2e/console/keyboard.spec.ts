@@ -8,7 +8,7 @@ import { expect, test } from '../support/fixtures';
 import {
   activateByKeyboard,
   selectFirstMenuItem,
-  tabTo,
+  focusByKeyboard,
   typeByKeyboard,
 } from '../support/keyboardNavigation';
 import { generateEmail } from '../support/TestOrganisation';
@@ -63,7 +63,7 @@ test('adds a field and moves it by keyboard', async ({ organisation, consolePage
   await selectFirstMenuItem(builder.getButton('Add field'));
   await expect(builder.inspector.getByLabel('Label')).toBeFocused();
   await page.keyboard.type('Work order');
-  await tabTo(builder.getButton('Move Work order'));
+  await focusByKeyboard(builder.getButton('Move Work order'));
   await page.keyboard.press('ArrowUp');
 
   await expect(builder.outline.getByRole('listitem')).toHaveText([

@@ -3,7 +3,7 @@ import type { Locator } from '@playwright/test';
 const MAX_TAB_COUNT = 80;
 
 /** Presses Tab until `target` has the focus. */
-export async function tabTo(target: Locator) {
+export async function focusByKeyboard(target: Locator) {
   for (let tabCount = 0; tabCount < MAX_TAB_COUNT; tabCount += 1) {
     if (await target.evaluate(element => element === document.activeElement)) {
       return;
@@ -14,13 +14,13 @@ export async function tabTo(target: Locator) {
 }
 
 export async function activateByKeyboard(target: Locator) {
-  await tabTo(target);
+  await focusByKeyboard(target);
   await target.page().keyboard.press('Enter');
 }
 
 /** A line break in `text` presses Enter. */
 export async function typeByKeyboard(target: Locator, text: string) {
-  await tabTo(target);
+  await focusByKeyboard(target);
   await target.page().keyboard.type(text);
 }
 

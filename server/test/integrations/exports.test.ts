@@ -102,8 +102,12 @@ describe("users' text", async () => {
     expect((await downloadExport(project, { format: 'csv' })).toString('hex', 0, 3)).toBe('efbbbf');
   });
 
-  it('escapes control characters, and text that looks like such an escape, in XLSX', () => {
-    expect(escapeXml('a\u001Db _x0041_')).toBe('a_x001D_b _x005F_x0041_');
+  it('escapes a control character in XLSX', () => {
+    expect(escapeXml('a\u001Db')).toBe('a_x001D_b');
+  });
+
+  it('escapes text that looks like an XLSX escape', () => {
+    expect(escapeXml('_x0041_')).toBe('_x005F_x0041_');
   });
 });
 

@@ -2,6 +2,14 @@ export const en = {
   description:
     'Every change made in the console, on a phone or through the API. Entries cannot be edited or deleted.',
   search: 'Name or form reference',
+  calendar: {
+    previousMonth: 'Previous month',
+    nextMonth: 'Next month',
+    previousYear: 'Previous year',
+    nextYear: 'Next year',
+    previousDecade: 'Previous decade',
+    nextDecade: 'Next decade',
+  },
   allDates: 'Any date',
   recorded: 'Recorded',
   happenedAt: 'Done {{time}}',
@@ -90,6 +98,14 @@ export const fr: typeof en = {
   description:
     'Chaque modification faite dans la console, sur un téléphone ou par l’API. Les entrées ne peuvent être ni modifiées ni supprimées.',
   search: 'Nom ou référence',
+  calendar: {
+    previousMonth: 'Mois précédent',
+    nextMonth: 'Mois suivant',
+    previousYear: 'Année précédente',
+    nextYear: 'Année suivante',
+    previousDecade: 'Décennie précédente',
+    nextDecade: 'Décennie suivante',
+  },
   allDates: 'Toutes les dates',
   recorded: 'Enregistré le',
   happenedAt: 'Fait le {{time}}',

@@ -20,6 +20,8 @@ export function PeriodFilter({ firstDay, lastDay, onChange }: PeriodFilterProps)
       allowSingleDateInRange
       clearable
       locale={i18n.language}
+      weekendDays={[]}
+      ariaLabels={t('audit.calendar', { returnObjects: true })}
       aria-label={t('audit.allDates')}
       placeholder={t('audit.allDates')}
       valueFormat="D MMM YYYY"

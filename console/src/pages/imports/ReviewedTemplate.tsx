@@ -1,12 +1,13 @@
 import { Group, Table, TextInput } from '@mantine/core';
 import type { ImportedTemplate } from '@rondel/api-client';
 import { type Condition, findField, MAX_NAME_LENGTH } from '@rondel/domain';
-import { Flag, GitBranch } from 'lucide-react';
+import { Flag } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Panel } from '@console/components/Panel';
 import { Tag } from '@console/components/Tag';
 import { useFormatters } from '@console/hooks/useFormatters';
+import { ConditionTag } from '@console/pages/builder/ConditionTag';
 import { describeCondition } from '@console/pages/builder/describeCondition';
 import { FIELD_TYPE_ICONS } from '@console/pages/builder/fieldTypeIcons';
 import classes from './ReviewedTemplate.module.css';
@@ -20,17 +21,12 @@ function VisibilityTag({
   template: ImportedTemplate;
   condition?: Condition;
 }): ReactNode {
-  const { t } = useTranslation();
   const { locale } = useFormatters();
   const sourceField = condition && findField(template, condition.fieldId);
   return (
     condition &&
     sourceField && (
-      <Tag tone="info" icon={GitBranch}>
-        {t('builder.tags.condition', {
-          conditionText: describeCondition(condition, sourceField, locale),
-        })}
-      </Tag>
+      <ConditionTag conditionText={describeCondition(condition, sourceField, locale)} />
     )
   );
 }

@@ -27,7 +27,6 @@ const WORK_TYPES = ['submission', 'action'] as const;
 const LIST_PAGES = { submission: 'forms', action: 'actions' } as const;
 
 function DueCell({ dueAt, now }: { dueAt: string; now: number }): ReactNode {
-  const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const { project } = useProjectContext();
   return (

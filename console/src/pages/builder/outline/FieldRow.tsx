@@ -1,14 +1,16 @@
 import { useDraggable } from '@dnd-kit/core';
 import { ActionIcon, UnstyledButton } from '@mantine/core';
 import type { Field } from '@rondel/domain';
-import { Flag, GitBranch, GripVertical, Repeat, TriangleAlert } from 'lucide-react';
+import { Flag, GripVertical, Repeat } from 'lucide-react';
 import { type KeyboardEvent, memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Tag } from '@console/components/Tag';
 import type { Selection } from '../BuilderContext';
+import { ConditionTag } from '../ConditionTag';
 import { FIELD_TYPE_ICONS } from '../fieldTypeIcons';
 import { isKeyboardClick } from '../isKeyboardClick';
 import classes from './Outline.module.css';
+import { ProblemTag } from './ProblemTag';
 
 export type ShiftField = (field: Field, offset: -1 | 1) => void;
 
@@ -40,16 +42,8 @@ function FieldTags({
   const { t } = useTranslation();
   return (
     <span className={classes.tags}>
-      {hasProblem && (
-        <Tag tone="warning" icon={TriangleAlert}>
-          {t('builder.tags.problem')}
-        </Tag>
-      )}
-      {conditionText && (
-        <Tag tone="info" icon={GitBranch}>
-          {t('builder.tags.condition', { conditionText })}
-        </Tag>
-      )}
+      {hasProblem && <ProblemTag />}
+      {conditionText && <ConditionTag conditionText={conditionText} />}
       {ruleCount > 0 && (
         <Tag tone="danger" icon={Flag}>
           {t('builder.tags.ruleCount', { count: ruleCount })}

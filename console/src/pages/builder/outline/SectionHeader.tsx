@@ -1,8 +1,7 @@
 import { Group, Title, UnstyledButton } from '@mantine/core';
-import { GitBranch, TriangleAlert } from 'lucide-react';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Tag } from '@console/components/Tag';
+import { ConditionTag } from '../ConditionTag';
+import { ProblemTag } from './ProblemTag';
 import { SectionMenu, type SectionMenuProps } from './SectionMenu';
 
 interface SectionHeaderProps extends SectionMenuProps {
@@ -15,7 +14,6 @@ export const SectionHeader = memo(function SectionHeader({
   hasProblem,
   ...menuProps
 }: SectionHeaderProps): ReactNode {
-  const { t } = useTranslation();
   const { section, title, setSelection } = menuProps;
   return (
     <Group justify="space-between" wrap="nowrap" gap={8} pt="sm">
@@ -29,16 +27,8 @@ export const SectionHeader = memo(function SectionHeader({
             {title}
           </UnstyledButton>
         </Title>
-        {hasProblem && (
-          <Tag tone="warning" icon={TriangleAlert}>
-            {t('builder.tags.problem')}
-          </Tag>
-        )}
-        {conditionText && (
-          <Tag tone="info" icon={GitBranch}>
-            {t('builder.tags.condition', { conditionText })}
-          </Tag>
-        )}
+        {hasProblem && <ProblemTag />}
+        {conditionText && <ConditionTag conditionText={conditionText} />}
       </Group>
       <SectionMenu {...menuProps} />
     </Group>
