@@ -1,7 +1,10 @@
+import { buildSubmission } from '@rondel/domain/testing';
 import { MemorySqlite } from '../../test/support/MemorySqlite';
 import { localReminders, textDrafts } from './deviceTables';
 import { LocalDatabase } from './LocalDatabase';
 import { migrateDatabase } from './migrate';
+import migrations from './migrations/statements.json';
+import { listRecords } from './queries/records';
 import { recordTables } from './recordTables';
 import { outbox, serverCopies, syncMetadata, uploads } from './syncTables';
 
@@ -33,6 +36,27 @@ describe('migrateDatabase', () => {
 });
 
 describe("the app's migrations", () => {
+  it('keep the records and the outbox of the first schema', async () => {
+    const sqlite = new MemorySqlite();
+    const connection = await sqlite.openDatabase('test');
+    const form = buildSubmission({ answers: { seal: 'no' } });
+    await migrateDatabase(connection, migrations.slice(0, 1));
+    await connection.executeQuery("insert into submissions (id, data) values ('form', ?)", [
+      JSON.stringify(form),
+    ]);
+    await connection.executeQuery(
+      "insert into outbox (state, client_id, change) values ('unsent', 'change', '{}')",
+      [],
+    );
+
+    const database = await LocalDatabase.open(sqlite, 'test');
+
+    expect(await database.runRead(db => listRecords(db, 'submissions'))).toEqual([form]);
+    expect(await database.runRead(db => db.select().from(outbox))).toMatchObject([
+      { state: 'unsent', clientId: 'change' },
+    ]);
+  });
+
   it('create every table and column of the schema', async () => {
     const database = await LocalDatabase.open(new MemorySqlite(), 'test');
     const localTables = [outbox, serverCopies, syncMetadata, uploads, textDrafts, localReminders];

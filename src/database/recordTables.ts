@@ -75,7 +75,22 @@ export const submissions = sqliteTable(
   },
   table => [
     index('submissions_root_index').on(table.rootSubmissionId),
-    index('submissions_status_index').on(table.status, table.projectId, table.updatedAt),
+    // These two cover a project's lists and search, which would otherwise read a page for each form.
+    index('submissions_status_index').on(
+      table.status,
+      table.projectId,
+      table.parentSubmissionId,
+      table.updatedAt,
+      table.id,
+      table.supersededById,
+    ),
+    index('submissions_search_index').on(
+      table.updatedAt,
+      table.id,
+      table.templateId,
+      table.templateVersion,
+      table.equipmentId,
+    ),
     index('submissions_due_index')
       .on(table.dueAt)
       .where(sql`due_at is not null`),
@@ -111,7 +126,13 @@ export const actions = sqliteTable(
   table => [
     index('actions_status_index').on(table.status, table.projectId, table.assigneeId, table.dueAt),
     index('actions_source_index').on(table.sourceSubmissionId),
-    index('actions_due_index').on(table.dueAt),
+    index('actions_due_index').on(
+      table.status,
+      table.dueAt,
+      table.id,
+      table.assigneeId,
+      table.projectId,
+    ),
     index('actions_equipment_index')
       .on(table.equipmentId, table.status)
       .where(sql`equipment_id is not null`),
@@ -143,7 +164,10 @@ export const notifications = sqliteTable(
     createdAt: deriveText('createdAt').notNull(),
     ...buildProjectRecordColumns<'notifications'>(),
   },
-  table => [index('notifications_created_index').on(table.createdAt, table.id)],
+  table => [
+    index('notifications_created_index').on(table.createdAt, table.id),
+    index('notifications_read_index').on(table.read),
+  ],
 );
 
 export const auditEvents = sqliteTable(

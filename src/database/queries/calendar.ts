@@ -1,5 +1,5 @@
-import type { Instant } from '@rondel/domain';
-import { and, between, ne } from 'drizzle-orm';
+import { ACTION_STATUSES, type Instant } from '@rondel/domain';
+import { and, between, inArray, ne } from 'drizzle-orm';
 import type { Executor } from '../LocalDatabase';
 import { actions, submissions } from '../recordTables';
 import { IS_OPEN_ACTION, IS_TOP_LEVEL_DRAFT } from './conditions';
@@ -34,7 +34,11 @@ export async function listCalendarItems(db: Executor, range: TimeRange): Promise
     between(submissions.dueAt, ...range),
     ne(submissions.status, 'archived'),
   );
-  const actionCondition = between(actions.dueAt, ...range);
+  // The index on the deadline starts with the status.
+  const actionCondition = and(
+    inArray(actions.status, ACTION_STATUSES),
+    between(actions.dueAt, ...range),
+  );
   const items = [
     ...(await listWorkItems(
       db,

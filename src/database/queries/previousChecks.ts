@@ -24,6 +24,7 @@ async function findLastForm(
   db: Executor,
   { equipmentId, templateId, rootSubmissionId, parentFieldId }: CheckedEquipment,
 ): Promise<PreviousChecks['lastForm']> {
+  // `cross join` fixes the join order. SQLite would otherwise start from every signed form.
   const [form] = await listRecords(
     db,
     'submissions',
@@ -36,7 +37,7 @@ async function findLastForm(
         where child.parent_submission_id = parent.id and child.equipment_id is null
       )
       select form.id from equipment_forms
-      join ${submissions} form on form.id = equipment_forms.id
+      cross join ${submissions} form on form.id = equipment_forms.id
       join ${submissions} root on root.id = equipment_forms.root_id
       where form.template_id = ${templateId} and form.status in ('submitted', 'signed')
         and root.id != ${rootSubmissionId} and root.status != 'archived' and root.superseded_by_id is null

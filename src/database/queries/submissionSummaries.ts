@@ -31,7 +31,7 @@ export function listSubmissionSummaries(
     .select({ id: submissions.id })
     .from(submissions)
     .where(condition)
-    .orderBy(...order, submissions.id)
+    .orderBy(...order, desc(submissions.id))
     .limit(limit);
   const { id, rootSubmissionId, progress, dueAt, signedBy, signedAt, updatedAt } = submissions;
   return db
@@ -67,5 +67,5 @@ export function listSubmissionSummaries(
     )
     .leftJoin(equipment, eq(equipment.id, submissions.equipmentId))
     .where(inArray(submissions.id, selectedIds))
-    .orderBy(...order, submissions.id);
+    .orderBy(...order, desc(submissions.id));
 }
