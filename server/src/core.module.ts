@@ -12,12 +12,6 @@ import { StreamWriter } from './streams/stream-writer.js';
 
 const providers = [Database, JobQueue, Mailer, RateLimiter, StreamNotifier, StreamWriter];
 
-/** Request logs hold no header, query string or body, since those carry tokens and users' text. */
-const serializers = {
-  req: ({ method, url }: { method: string; url: string }) => ({ method, path: url.split('?')[0] }),
-  res: ({ statusCode }: { statusCode: number }) => ({ statusCode }),
-};
-
 /** The infrastructure that every feature module can inject. */
 @Global()
 @Module({
@@ -26,7 +20,9 @@ const serializers = {
     LoggerModule.forRootAsync({
       inject: [serverConfig.KEY],
       useFactory: (config: ServerConfig) => ({
-        pinoHttp: { level: config.LOG_LEVEL, serializers },
+        pinoHttp: { level: config.LOG_LEVEL },
+        // `logResponse` replaces the middleware, whose AsyncLocalStorage slows down every promise.
+        forRoutes: [],
       }),
     }),
   ],

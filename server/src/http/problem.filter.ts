@@ -8,6 +8,7 @@ import {
 import type { FastifyReply } from 'fastify';
 import { ApiError, type ErrorCode } from './api-error.js';
 import { formatErrorForLog } from './error-logging.js';
+import { describeRequest } from './request-logging.js';
 
 const CODES_BY_STATUS: Record<number, ErrorCode> = {
   404: 'not_found',
@@ -45,10 +46,10 @@ export class ProblemFilter implements ExceptionFilter {
   catch(error: unknown, host: ArgumentsHost): void {
     const apiError = convertToApiError(error);
     const problem = apiError.toProblem();
-    if (problem.status >= 500) {
-      this.logger.error(formatErrorForLog(error));
-    }
     const reply = host.switchToHttp().getResponse<FastifyReply>();
+    if (problem.status >= 500) {
+      this.logger.error({ req: describeRequest(reply.request), msg: formatErrorForLog(error) });
+    }
     if (apiError.details.retryAfterSeconds !== undefined) {
       reply.header('Retry-After', apiError.details.retryAfterSeconds);
     }

@@ -1,10 +1,11 @@
 import { Injectable, Logger } from '@nestjs/common';
-import { EventEmitter, once } from 'node:events';
+import { once } from 'node:events';
 import { setTimeout as delay } from 'node:timers/promises';
 import { Database } from '../database/database.js';
 import { formatErrorForLog } from '../http/error-logging.js';
 
 const CHANNEL = 'stream_changed';
+/** The key under which every listener is registered. */
 const ALL_STREAMS = 'all';
 const BATCH_DELAY_MS = 20;
 const RECONNECT_DELAY_MS = 1000;
@@ -13,7 +14,8 @@ const RECONNECT_DELAY_MS = 1000;
 @Injectable()
 export class StreamNotifier {
   private readonly logger = new Logger(StreamNotifier.name);
-  private readonly emitter = new EventEmitter().setMaxListeners(0);
+  /** Sets, because an `EventEmitter` searches all of an organisation's listeners to remove one. */
+  private readonly listenersByStreamId = new Map<string, Set<() => void>>();
   private readonly unsentStreamIds = new Set<string>();
   private readonly shutdown = new AbortController();
   private listenLoop: Promise<void> | null = null;
@@ -40,17 +42,24 @@ export class StreamNotifier {
     if (this.shutdown.signal.aborted) {
       listener();
     }
-    const eventNames = [...streamIds, ALL_STREAMS];
-    eventNames.forEach(eventName => this.emitter.on(eventName, listener));
-    return () => eventNames.forEach(eventName => this.emitter.off(eventName, listener));
+    const listenerSets = [...streamIds, ALL_STREAMS].map(streamId => {
+      const listeners = this.listenersByStreamId.get(streamId) ?? new Set();
+      this.listenersByStreamId.set(streamId, listeners);
+      return listeners.add(listener);
+    });
+    return () => listenerSets.forEach(listeners => listeners.delete(listener));
   }
 
   /** Wakes every current and later subscriber, so that no long poll delays a shutdown. */
   async stopListening(): Promise<void> {
     this.sendNotifications();
     this.shutdown.abort();
-    this.emitter.emit(ALL_STREAMS);
+    this.callListeners(ALL_STREAMS);
     await this.listenLoop;
+  }
+
+  private callListeners(streamId: string): void {
+    this.listenersByStreamId.get(streamId)?.forEach(listener => listener());
   }
 
   private sendNotifications(): void {
@@ -81,9 +90,9 @@ export class StreamNotifier {
   private async listenUntilDisconnected(signal: AbortSignal): Promise<void> {
     const client = await this.database.pool.connect();
     try {
-      client.on('notification', ({ payload }) => this.emitter.emit(payload ?? ALL_STREAMS));
+      client.on('notification', ({ payload }) => this.callListeners(payload ?? ALL_STREAMS));
       await client.query(`listen ${CHANNEL}`);
-      this.emitter.emit(ALL_STREAMS);
+      this.callListeners(ALL_STREAMS);
       await once(client, 'end', { signal });
     } finally {
       client.release(true);
