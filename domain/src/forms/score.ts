@@ -48,6 +48,10 @@ export function summarizeChecks(form: FormContent): CheckSummary {
   return summary;
 }
 
+export function countFailedChecks({ checkCount, passedCheckCount }: CheckCounts): number {
+  return checkCount - passedCheckCount;
+}
+
 /** Returns 0-100, rounded down, or null when no check was answered. */
 export function calculateComplianceScore(counts: CheckCounts): number | null {
   return counts.checkCount === 0

@@ -16,6 +16,8 @@ export interface SourceAnswer {
   authorId: string | null;
   /** True when the form was signed or archived without this answer. */
   differsFromForm: boolean;
+  /** Absent for a rule's action, whose answer always fails. */
+  isFailing?: boolean;
 }
 
 /** An action's comments and photos are its messages. */

@@ -14,6 +14,7 @@ const sourceAnswerSchema = z
     value: answerValueSchema.nullable(),
     authorId: idSchema.nullable(),
     differsFromForm: z.boolean(),
+    isFailing: z.boolean().optional(),
   })
   .meta({ id: 'SourceAnswer' }) satisfies z.ZodType<SourceAnswer>;
 

@@ -31,8 +31,9 @@ function SourceAnswerSection({ sourceAnswer }: { sourceAnswer: SourceAnswer }): 
   const isLargeText = useIsLargeText();
   const { fieldLabel, fieldType, unit, value, authorId, differsFromForm } = sourceAnswer;
   const answer = formatAnswer({ type: fieldType, unit: unit ?? undefined }, value);
-  const isShownAsTag =
-    typeof value === 'number' || (fieldType === 'ternary' && (value === 'yes' || value === 'no'));
+  const { isFailing = true } = sourceAnswer;
+  const isYesOrNo = fieldType === 'ternary' && (value === 'yes' || value === 'no');
+  const isShownAsTag = isFailing && (isYesOrNo || typeof value === 'number');
   return (
     <View style={styles.answer}>
       <AppText role="heading" variant="overline" color="mutedText">

@@ -1,4 +1,4 @@
-import { calculateComplianceScore, formatReference } from '@rondel/domain';
+import { calculateComplianceScore, countFailedChecks, formatReference } from '@rondel/domain';
 import FileText from 'lucide-react-native/icons/file-text';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
@@ -30,7 +30,7 @@ function ComplianceFigures({ details: { submission } }: SummaryProps): ReactNode
   const { t } = useTranslation();
   const { formatPercentage } = useFormatters();
   const score = calculateComplianceScore(submission);
-  const failedCount = submission.checkCount - submission.passedCheckCount;
+  const failedCount = countFailedChecks(submission);
   return (
     score !== null && (
       <FigureStrip

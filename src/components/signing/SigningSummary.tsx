@@ -1,5 +1,6 @@
 import {
   type ActionItem,
+  countFailedChecks,
   getCheckResult,
   listFields,
   summarizeChecks,
@@ -69,7 +70,7 @@ function ItemList({ subject: { template, forms } }: SubjectProps): ReactNode {
       <Card style={styles.listCard}>
         {forms.map(({ submission, itemNumber, equipmentTag, children, content }) => {
           const checks = summarizeChecks({ template, answers: content.answers, children });
-          const failedCount = checks.checkCount - checks.passedCheckCount;
+          const failedCount = countFailedChecks(checks);
           const title = t('forms.items.title', { number: itemNumber });
           return (
             <ListRow

@@ -43,7 +43,7 @@ export function insertAction(context: HandlerContext, input: ActionInput): Actio
 export function buildSourceAnswer(
   template: TemplateVersion,
   field: Field,
-  answer: Pick<SourceAnswer, 'value' | 'authorId' | 'differsFromForm'>,
+  answer: Pick<SourceAnswer, 'value' | 'authorId' | 'differsFromForm' | 'isFailing'>,
 ): SourceAnswer {
   return {
     templateId: template.templateId,

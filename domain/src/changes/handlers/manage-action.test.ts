@@ -45,6 +45,21 @@ describe('action.create', () => {
     ]);
   });
 
+  it.each([
+    ['no', true],
+    ['yes', false],
+  ])('records whether the source answer %s fails', (seal, isFailing) => {
+    const project = new TestProject();
+    project.saveAnswers(OPERATOR, { seal });
+
+    project.applyChanges(
+      OPERATOR,
+      buildCreation({ sourceSubmissionId: 'form', sourceFieldId: 'seal' }),
+    );
+
+    expect(project.listRecords('actions')).toMatchObject([{ sourceAnswer: { isFailing } }]);
+  });
+
   it('leaves an existing action unchanged', () => {
     const project = new TestProject({ actions: [buildAction({ status: 'done' })] });
 

@@ -1,5 +1,6 @@
 import { selectAssignee } from '../../actions/assignment.ts';
 import { isBlank } from '../../forms/answers.ts';
+import { getCheckResult } from '../../forms/score.ts';
 import type { SourceAnswer } from '../../records/action.ts';
 import { hasLeadRights } from '../../records/people.ts';
 import type { Submission } from '../../records/submission.ts';
@@ -44,8 +45,10 @@ function copySourceAnswer(
   if (!field) {
     throw new ChangeRejection('invalid_change');
   }
+  const value = submission.answers[fieldId] ?? null;
   return buildSourceAnswer(template, field, {
-    value: submission.answers[fieldId] ?? null,
+    value,
+    isFailing: getCheckResult(template, field, value) === 'failed',
     authorId: submission.editStamps[fieldId]?.authorId ?? submission.signedBy,
     differsFromForm: false,
   });
