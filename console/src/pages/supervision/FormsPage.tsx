@@ -3,6 +3,7 @@ import { exportForms, type FormRow } from '@rondel/api-client';
 import { listFormRowsOptions } from '@rondel/api-client/queries';
 import {
   calculateComplianceScore,
+  countFailedChecks,
   FORM_VIEWS,
   formatReference,
   getFormState,
@@ -42,7 +43,7 @@ function ResultCell({ form }: { form: FormRow }): ReactNode {
     );
   }
   const score = calculateComplianceScore(form);
-  const failedCount = form.checkCount - form.passedCheckCount;
+  const failedCount = countFailedChecks(form);
   return score === null ? (
     <Caption>{NO_VALUE}</Caption>
   ) : (

@@ -2,6 +2,7 @@ import {
   buildFormOutline,
   calculateComplianceScore,
   type CheckCounts,
+  countFailedChecks,
   type FailedCheck,
   FORM_STATE_TONES,
   formatAnswer,
@@ -72,7 +73,7 @@ function buildSummary(
 ): Content {
   const { strings, formatPercentage } = context;
   const state = getFormState(submission);
-  const failedCount = checks.checkCount - checks.passedCheckCount;
+  const failedCount = countFailedChecks(checks);
   return buildFigures([
     { label: strings.status, value: strings.formStatuses[state], tone: FORM_STATE_TONES[state] },
     submission.signedAt

@@ -1,4 +1,5 @@
 import {
+  countFailedChecks,
   countProgress,
   type FormContent,
   listVisibleFields,
@@ -30,10 +31,6 @@ interface NestedFormRowProps {
   onPress: () => void;
 }
 
-function countFailedChecks(item: Submission | null): number {
-  return item ? item.checkCount - item.passedCheckCount : 0;
-}
-
 function useStatusText({ item, content }: NestedFormRowProps): string {
   const { t } = useTranslation();
   const getUserName = useUserNames();
@@ -57,7 +54,7 @@ export function NestedFormRow(props: NestedFormRowProps): ReactNode {
   const { title, item, onPress } = props;
   const equipment = useEquipment(item?.equipmentId ?? null).data;
   const statusText = useStatusText(props);
-  const tone = countFailedChecks(item) > 0 ? 'danger' : undefined;
+  const tone = item && countFailedChecks(item) > 0 ? 'danger' : undefined;
 
   return (
     <Touchable testID="nested-form" onPress={onPress} style={styles.row}>
