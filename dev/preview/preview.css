@@ -105,3 +105,12 @@ body {
   display: grid;
   text-align: left;
 }
+
+/*
+ * A covered screen keeps its layout on a phone. With `display: none`, its lists would measure every
+ * row as empty and draw them all.
+ */
+.phone [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
