@@ -48,7 +48,7 @@ export class ProblemFilter implements ExceptionFilter {
     const problem = apiError.toProblem();
     const reply = host.switchToHttp().getResponse<FastifyReply>();
     if (problem.status >= 500) {
-      this.logger.error({ req: describeRequest(reply.request), msg: formatErrorForLog(error) });
+      this.logger.error({ request: describeRequest(reply.request), msg: formatErrorForLog(error) });
     }
     if (apiError.details.retryAfterSeconds !== undefined) {
       reply.header('Retry-After', apiError.details.retryAfterSeconds);

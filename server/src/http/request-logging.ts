@@ -10,8 +10,8 @@ export function describeRequest({ method, url }: FastifyRequest): object {
 
 export async function logResponse(request: FastifyRequest, reply: FastifyReply): Promise<void> {
   logger.log({
-    req: describeRequest(request),
-    res: { statusCode: reply.statusCode },
+    request: describeRequest(request),
+    statusCode: reply.statusCode,
     responseTime: Math.round(reply.elapsedTime),
     msg: 'request completed',
   });
