@@ -15,7 +15,7 @@ import {
   TECHNICAL_COLUMNS,
 } from './context-columns.js';
 import type { Sheet } from './formats/sheet.js';
-import { BATCH_SIZE, type FixedColumn, readRowBatches } from './row-batches.js';
+import { type FixedColumn, matchBatch, readRowBatches } from './row-batches.js';
 import { EXPORT_LABELS } from './strings.js';
 
 type ActionRow = ActionItem & ContextRow;
@@ -49,9 +49,8 @@ function readActionRows(db: Executor, condition: SQL | undefined): Promise<Actio
     .innerJoin(projects, eq(projects.id, actions.projectId))
     .leftJoin(users, eq(users.id, actions.assigneeId))
     .leftJoin(equipment, eq(equipment.id, actions.equipmentId))
-    .where(condition)
-    .orderBy(actions.createdAt, actions.id)
-    .limit(BATCH_SIZE);
+    .where(matchBatch(actions, condition))
+    .orderBy(actions.createdAt, actions.id);
 }
 
 export async function createActionSheet(

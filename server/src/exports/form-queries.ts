@@ -12,7 +12,7 @@ import { templates, templateVersions } from '../database/schema/templates.js';
 import { selectExternalId } from '../integration-api/common/external-ids.js';
 import { recordColumns } from '../records/record-columns.js';
 import { type ContextRow, contextSelection } from './context-columns.js';
-import { BATCH_SIZE } from './row-batches.js';
+import { matchBatch } from './row-batches.js';
 
 const countersignatures = alias(signatures, 'countersignatures');
 
@@ -101,13 +101,6 @@ export function readPublishedVersions(
 }
 
 export function readFormRows(db: Executor, condition: SQL | undefined): Promise<FormRow[]> {
-  // Selecting the batch's ids first limits the joins to its rows.
-  const batchIds = db
-    .select({ id: submissions.id })
-    .from(submissions)
-    .where(condition)
-    .orderBy(submissions.createdAt, submissions.id)
-    .limit(BATCH_SIZE);
   return db
     .select({
       ...formSelection,
@@ -133,6 +126,6 @@ export function readFormRows(db: Executor, condition: SQL | undefined): Promise<
         eq(countersignatures.role, 'countersigner'),
       ),
     )
-    .where(sql`${submissions.id} = any(array${batchIds})`)
+    .where(matchBatch(submissions, condition))
     .orderBy(submissions.createdAt, submissions.id);
 }

@@ -5,7 +5,7 @@ import { setImmediate } from 'node:timers/promises';
 import type { Cell } from './formats/sheet.js';
 import type { ExportLabel } from './strings.js';
 
-export const BATCH_SIZE = 500;
+const BATCH_SIZE = 500;
 
 /** A column that every sheet of its kind has. */
 export type FixedColumn<Row> = [label: ExportLabel, getCell: (row: Row, locale: Locale) => Cell];
@@ -13,8 +13,14 @@ export type FixedColumn<Row> = [label: ExportLabel, getCell: (row: Row, locale: 
 type OrderedTable = { id: Column; createdAt: Column };
 type OrderedRow = { id: string; createdAt: Instant };
 
-/** Must sort by `createdAt` and `id`, and return at most `BATCH_SIZE` rows. */
+/** Must select its rows with `matchBatch`, and sort them by `createdAt` and `id`. */
 type BatchReader<Row> = (isUnread: SQL | undefined) => Promise<Row[]>;
+
+/** Matches the first rows that satisfy `condition`. Selecting their ids first limits any join to them. */
+export function matchBatch({ id, createdAt }: OrderedTable, condition: SQL = sql`true`): SQL {
+  return sql`${id} = any(array(
+    select ${id} from ${id.table} where ${condition} order by ${createdAt}, ${id} limit ${BATCH_SIZE}))`;
+}
 
 async function* queryBatches<Row extends OrderedRow>(
   table: OrderedTable,
