@@ -4,6 +4,7 @@ import { getProblem } from '@console/api/apiErrors';
 import { readDraftBackup, removeDraftBackup, writeDraftBackup } from './draftBackup';
 
 const SAVE_DEBOUNCE_MS = 600;
+const BACKUP_INTERVAL_MS = 1000;
 const RETRY_DELAY_MS = 3000;
 const REQUEST_TIMEOUT_MS = 30_000;
 
@@ -31,6 +32,7 @@ export class DraftSaver {
   private unconfirmedDraft: TemplateContent | null = null;
   private pendingFlush: Promise<boolean> | null = null;
   private timer: number | undefined;
+  private lastBackupMs = 0;
   private listener: (() => void) | null = null;
 
   constructor(template: Template) {
@@ -62,6 +64,9 @@ export class DraftSaver {
     if (this.state.status === 'saved') {
       this.setState({ status: 'saving' });
     }
+    if (performance.now() - this.lastBackupMs >= BACKUP_INTERVAL_MS) {
+      this.writeBackup();
+    }
   }
 
   /** Saves now. Resolves to whether the server holds the latest edit. */
@@ -74,9 +79,10 @@ export class DraftSaver {
     return this.pendingFlush;
   }
 
-  /** Serialises the whole draft, so it runs for each save and on leaving, not for each edit. */
+  /** Serialises the whole draft, so typing triggers it only once in `BACKUP_INTERVAL_MS`. */
   writeBackup(): void {
     if (this.state.status !== 'saved') {
+      this.lastBackupMs = performance.now();
       writeDraftBackup(this.state.template.id, { revision: this.revision, draft: this.draft });
     }
   }

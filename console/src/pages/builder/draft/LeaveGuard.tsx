@@ -15,9 +15,9 @@ export function LeaveGuard({ saver, status }: LeaveGuardProps): ReactNode {
   const { t } = useTranslation();
   const blocker = useBlocker(() => saver.getState().status !== 'saved');
 
+  useWindowEvent('pagehide', () => saver.writeBackup());
   useWindowEvent('beforeunload', event => {
     if (saver.getState().status !== 'saved') {
-      saver.writeBackup();
       event.preventDefault();
     }
   });
