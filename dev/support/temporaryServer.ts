@@ -12,7 +12,11 @@ import { createDatabase, dropDatabase, getDatabaseUrl } from './postgres';
 
 const HOST = '127.0.0.1';
 /** As in the server's `start` script. */
-const SERVER_ARGUMENTS = ['--heap-growing-percent=30', 'server/dist/main.js'];
+const SERVER_ARGUMENTS = [
+  '--heap-growing-percent=30',
+  '--max-semi-space-size=8',
+  'server/dist/main.js',
+];
 const START_TIMEOUT_MS = 90_000;
 
 export interface TemporaryServer extends ServiceUrls {
