@@ -12,7 +12,7 @@ import { loadServerConfig, type ServerConfig } from './config/server-config.js';
 import { migrateDatabase } from './database/migrate.js';
 import { bodyLimitsPipe } from './http/body-limits.pipe.js';
 import { ProblemFilter } from './http/problem.filter.js';
-import { logResponse } from './http/request-logging.js';
+import { logRequest } from './http/request-logging.js';
 import { validationPipe } from './http/validation.pipe.js';
 import { serveApiReference } from './integration-api/api-reference.js';
 import { JobQueue } from './jobs/job-queue.js';
@@ -65,12 +65,12 @@ export async function startApplication(): Promise<NestFastifyApplication> {
   app.useGlobalPipes(bodyLimitsPipe, validationPipe);
   app.useGlobalFilters(new ProblemFilter());
   app.useGlobalInterceptors(new StandardSchemaSerializerInterceptor(app.get(Reflector)));
+  const fastify = app.getHttpAdapter().getInstance();
+  fastify.addHook('onRequest', logRequest);
   await registerPlugins(app, config);
   serveApiReference(app);
 
   const notifier = app.get(StreamNotifier);
-  const fastify = app.getHttpAdapter().getInstance();
-  fastify.addHook('onResponse', logResponse);
   // New requests are already refused at `preClose`, so a woken phone cannot start another long poll.
   fastify.addHook('preClose', () => notifier.stopListening());
 

@@ -21,7 +21,7 @@ const providers = [Database, JobQueue, Mailer, RateLimiter, StreamNotifier, Stre
       inject: [serverConfig.KEY],
       useFactory: (config: ServerConfig) => ({
         pinoHttp: { level: config.LOG_LEVEL },
-        // `logResponse` replaces the middleware, whose AsyncLocalStorage slows down every promise.
+        // `logRequest` replaces the middleware, whose AsyncLocalStorage slows down every promise.
         forRoutes: [],
       }),
     }),

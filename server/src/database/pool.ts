@@ -5,6 +5,8 @@ import pg from 'pg';
 const CONNECTION_TIMEOUT_MS = 10_000;
 /** Frees a project's lock when its holder's host is lost without closing the connection. */
 const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
+/** Fails a query whose database host is lost. The pushes queued behind it would otherwise never run. */
+const KEEP_ALIVE_DELAY_MS = 10_000;
 
 export function createPool(databaseUrl: string, size: number): pg.Pool {
   // Matches libpq: `pg` reads only $USER, which services and containers often lack.
@@ -13,6 +15,8 @@ export function createPool(databaseUrl: string, size: number): pg.Pool {
     connectionString: databaseUrl,
     max: size,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     // Other zones give an old instant an offset with seconds, which `Date` cannot parse.
     // On large tables, JIT compilation takes longer than these short queries run.

@@ -8,11 +8,15 @@ export function describeRequest({ method, url }: FastifyRequest): object {
   return { method, path: url.split('?')[0] };
 }
 
-export async function logResponse(request: FastifyRequest, reply: FastifyReply): Promise<void> {
-  logger.log({
-    request: describeRequest(request),
-    statusCode: reply.statusCode,
-    responseTime: Math.round(reply.elapsedTime),
-    msg: 'request completed',
-  });
+/** An `onRequest` hook, because `onResponse` does not run when the client disconnects first. */
+export async function logRequest(request: FastifyRequest, reply: FastifyReply): Promise<void> {
+  const startMs = performance.now();
+  reply.raw.once('close', () =>
+    logger.log({
+      request: describeRequest(request),
+      statusCode: reply.raw.headersSent ? reply.statusCode : null,
+      responseTime: Math.round(performance.now() - startMs),
+      msg: reply.raw.writableEnded ? 'request completed' : 'request aborted',
+    }),
+  );
 }

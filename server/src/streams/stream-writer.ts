@@ -32,7 +32,7 @@ export class StreamWriter {
   }
 
   /** Runs `work` in a transaction that has locked those of `projectIds` that were unlocked. */
-  writeUnlockedProjects<Result>(
+  writeProjectsSkippingLocked<Result>(
     orgId: string,
     projectIds: string[],
     work: (scope: TransactionScope, streams: Stream[]) => Promise<Result>,

@@ -28,7 +28,7 @@ export class OutcomeLog {
     this.claimedClientIds = new Set(outcomes.keys());
   }
 
-  /** The transaction `db` must already hold the locks of `changes`. */
+  /** The transaction `db` must already hold the stream locks of `changes`. */
   static async load(db: Executor, changes: Change[]): Promise<OutcomeLog> {
     const clientIds = changes.map(change => change.clientId);
     const rows = await getOutcomesQuery(db).execute({ clientIds });

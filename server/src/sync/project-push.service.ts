@@ -65,12 +65,12 @@ export class ProjectPushService {
 
   /**
    * Leaves out a push whose project another transaction holds, and every push after an error. Those
-   * run alone afterwards, so that no push is delayed or failed by another.
+   * run alone afterwards, so that a held lock or a failing push blocks no other.
    */
   private async applyGroup(orgId: string, pushes: ProjectPush[]): Promise<GroupResults> {
     const projectIds = pushes.map(push => push.projectId);
     try {
-      return await this.streams.writeUnlockedProjects(orgId, projectIds, (scope, streams) => {
+      return await this.streams.writeProjectsSkippingLocked(orgId, projectIds, (scope, streams) => {
         const lockedIds = new Set(streams.map(stream => stream.id));
         const lockedPushes = pushes.filter(push => lockedIds.has(push.projectId));
         return this.applyPushes(scope, streams, lockedPushes);

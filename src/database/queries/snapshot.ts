@@ -59,7 +59,7 @@ export async function readSnapshot(
   }
   const records = await loadStoredRecords(createRecordReader(db, projectId), changes);
   if (areAllDraftAnswers(changes, records.submissions)) {
-    // These assign nothing, and the phone keeps only the notifications of its own user.
+    // Draft answers select no assignee, and the phone keeps only the notifications of its own user.
     return { project, members: [user], openActionCounts: new Map(), ...records };
   }
   const users = await listRecords(db, 'users');

@@ -1,4 +1,4 @@
-import { v4 as generateId } from 'uuid';
+import { v4 as generateRandomId } from 'uuid';
 import type { Executor } from '../LocalDatabase';
 import { type SyncMetadata, syncMetadata } from '../syncTables';
 
@@ -13,7 +13,7 @@ export async function readSyncMetadata(db: Executor): Promise<SyncMetadata> {
 /** Inserts the row unless it exists, and returns it. */
 export async function initializeSyncMetadata(db: Executor): Promise<SyncMetadata> {
   if ((await db.$count(syncMetadata)) === 0) {
-    await db.insert(syncMetadata).values({ databaseId: generateId() });
+    await db.insert(syncMetadata).values({ databaseId: generateRandomId() });
   }
   return readSyncMetadata(db);
 }

@@ -1,5 +1,5 @@
 import * as fs from '@dr.pogodin/react-native-fs';
-import { v4 as generateId } from 'uuid';
+import { v4 as generateRandomId } from 'uuid';
 import type { DownloadRequest, FileStore } from '../fileStore';
 
 declare global {
@@ -62,7 +62,7 @@ export const nativeFileStore: FileStore = {
 
   async downloadFile(request) {
     // Android writes the body as it arrives, so a partial file must not be at the final path.
-    const temporaryPath = `${fs.CachesDirectoryPath}/${generateId()}.download`;
+    const temporaryPath = `${fs.CachesDirectoryPath}/${generateRandomId()}.download`;
     try {
       const status = await runDownload(request, temporaryPath);
       if (status === 200) {

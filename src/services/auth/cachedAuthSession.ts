@@ -1,5 +1,5 @@
 import type { Instant, User } from '@rondel/domain';
-import { v4 as generateId } from 'uuid';
+import { v4 as generateRandomId } from 'uuid';
 import type { KeyValueStore } from '@/platform/keyValueStore';
 import type { AccessLossReason } from '@/stores/authStore';
 
@@ -36,7 +36,7 @@ export async function loadDeviceId(store: KeyValueStore): Promise<string> {
   if (storedId) {
     return storedId;
   }
-  const deviceId = generateId();
+  const deviceId = generateRandomId();
   await store.setItem(DEVICE_ID_KEY, deviceId);
   return deviceId;
 }

@@ -10,7 +10,7 @@ import {
   type TemplateVersion,
 } from '@rondel/domain';
 import { eq } from 'drizzle-orm';
-import { NIL as NIL_ID, v4 as generateId } from 'uuid';
+import { NIL as NIL_ID, v4 as generateRandomId } from 'uuid';
 import type { Executor } from '@/database/LocalDatabase';
 import {
   findRecord,
@@ -109,7 +109,7 @@ async function listPlannedActions(
 ): Promise<ActionItem[]> {
   const drawing = { mediaId: NIL_ID, deviceId };
   const changes = forms.map(form =>
-    buildChange(buildSignatureInput('sign', form, drawing), generateId(), clock.getNow()),
+    buildChange(buildSignatureInput('sign', form, drawing), generateRandomId(), clock.getNow()),
   );
   return (await evaluateChanges(db, user, changes)).records.actions ?? [];
 }

@@ -24,9 +24,9 @@ export function createSubmission(
   }
   const submission = buildDraft(
     {
+      ...payload,
       id: entityId,
       projectId: context.projectId,
-      ...payload,
       assigneeId: resolveInitialAssignee(context, payload.assigneeId),
       equipmentId: resolveEquipmentId(context, payload.equipmentId),
     },

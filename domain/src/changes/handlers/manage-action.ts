@@ -68,8 +68,11 @@ export function createAction(
     ? context.records.getSubmission(payload.sourceSubmissionId)
     : null;
   const action = insertAction(context, {
-    ...payload,
     id: entityId,
+    title: payload.title,
+    dueAt: payload.dueAt,
+    sourceSubmissionId: payload.sourceSubmissionId,
+    sourceFieldId: payload.sourceFieldId,
     assigneeId: resolveAssignee(context, payload.assigneeId),
     sourceAnswer:
       source && payload.sourceFieldId
