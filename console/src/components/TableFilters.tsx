@@ -7,6 +7,8 @@ import type { FilterState } from '@console/hooks/useTableState';
 import classes from './Toolbar.module.css';
 
 const SEARCH_DEBOUNCE_MS = 250;
+/** The part of a select's width that its padding and chevron take. */
+const SELECT_INSET_PX = 48;
 
 export function SearchFilter({ state, label }: { state: FilterState; label: string }): ReactNode {
   // While the input has focus, its text runs ahead of the URL.
@@ -55,6 +57,7 @@ export function SelectFilter({ state, name, label, options }: SelectFilterProps)
       clearable
       searchable={options.length > 8}
       className={classes.selectFilter}
+      miw={`calc(${label.length}ch + ${SELECT_INSET_PX}px)`}
       comboboxProps={{ width: 240, position: 'bottom-start' }}
     />
   );
