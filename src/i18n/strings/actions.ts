@@ -65,7 +65,7 @@ export const en = {
 
   newAction: 'New action',
   titleLabel: 'What needs to be done?',
-  titlePlaceholder: 'E.g. refit the guard',
+  titlePlaceholder: 'E.g. fix the leak',
   anyLead: 'A team lead',
   raise: 'Raise action',
   raised: 'Action raised',
@@ -138,7 +138,7 @@ export const fr: typeof en = {
 
   newAction: 'Nouvelle action',
   titleLabel: 'Que faut-il faire\u00A0?',
-  titlePlaceholder: 'Ex.\u00A0: reposer le carter',
+  titlePlaceholder: 'Ex.\u00A0: graisser',
   anyLead: 'Un chef d’équipe',
   raise: 'Créer l’action',
   raised: 'Action créée',
