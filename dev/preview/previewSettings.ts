@@ -6,6 +6,7 @@ const PAUSE_POLL_INTERVAL_MS = 100;
 
 export interface PreviewSettings extends NetworkConditions {
   isCameraDenied: boolean;
+  isCameraBroken: boolean;
   isGalleryDenied: boolean;
   areNotificationsDenied: boolean;
   isPlanLapsed: boolean;
@@ -20,6 +21,7 @@ export const previewSettings = createStore<PreviewSettings>()(
     (): PreviewSettings => ({
       ...NORMAL_CONDITIONS,
       isCameraDenied: false,
+      isCameraBroken: false,
       isGalleryDenied: false,
       areNotificationsDenied: false,
       isPlanLapsed: false,

@@ -43,6 +43,25 @@ test('creates one action for No, Yes, No and two signatures', async ({
   expect(await listServerActions(project.id)).toHaveLength(1);
 });
 
+test('keeps the signature pad on screen with ten planned actions', async ({
+  organisation,
+  openPhone,
+}) => {
+  const rules = Array.from({ length: 10 }, (_, index) =>
+    buildRule({ id: `rule${index}`, actionTitle: `Repair ${index + 1}` }),
+  );
+  const { operator } = await organisation.createTeam(buildTemplateContent({ rules }));
+  const phone = await startDraft(await openPhone(operator));
+  await chooseAnswer(phone, SEAL, 'No');
+
+  await phone.getButton('Submit').click();
+
+  await expect(phone.getText('10 actions will be created')).toBeVisible();
+  await expect(phone.screen.getByRole('img', { name: 'Signature pad' })).toBeInViewport({
+    ratio: 1,
+  });
+});
+
 test('returns from the third level by the breadcrumb', async ({ organisation, openPhone }) => {
   const buildParent = (name: string, label: string, nestedTemplateId: string) =>
     buildTemplateContent({

@@ -55,6 +55,19 @@ test('offers Settings and the gallery when camera access is denied', async ({ ph
   await expect(getThumbnails(phone)).toHaveCount(1);
 });
 
+test('takes a photo on a retry after the camera failed to start', async ({ phone }) => {
+  await phone.setSwitch('Broken camera', true);
+  await phone.getButton('Take photo').click();
+  await expect(phone.getText('The camera did not start')).toBeVisible();
+  await phone.setSwitch('Broken camera', false);
+
+  await phone.getButton('Try again').click();
+  await phone.getButton('Shutter').click();
+  await phone.getButton('Use photo').click();
+
+  await expect(getThumbnails(phone)).toHaveCount(1);
+});
+
 test('holds ten photos, and accepts another after a removal', async ({ phone }) => {
   await pickFromGallery(phone, Array(11).fill(await buildJpeg()));
   await expect(getThumbnails(phone)).toHaveCount(10);

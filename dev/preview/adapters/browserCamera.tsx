@@ -1,5 +1,5 @@
 import { MAX_PHOTO_BYTES, MAX_PHOTO_EDGE_PX } from '@rondel/domain';
-import { type ReactNode, useImperativeHandle } from 'react';
+import { type ReactNode, useEffect, useImperativeHandle } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import type { Camera, CapturedPhoto, GalleryResult, ViewfinderProps } from '@/platform/camera';
 import { prepareGalleryPhotos } from '@/platform/prepareGalleryPhotos';
@@ -31,7 +31,12 @@ async function compressImage(uri: string): Promise<CapturedPhoto> {
 }
 
 /** Shows and captures a drawn scene in place of a camera feed. */
-function Viewfinder({ ref, isTorchOn, style }: ViewfinderProps): ReactNode {
+function Viewfinder({ ref, isTorchOn, style, onError }: ViewfinderProps): ReactNode {
+  useEffect(() => {
+    if (previewSettings.getState().isCameraBroken) {
+      onError(new Error('Simulated camera failure'));
+    }
+  }, [onError]);
   useImperativeHandle(ref, () => ({ capturePhoto: () => compressImage(SCENE_URI) }));
   return (
     <View style={style}>

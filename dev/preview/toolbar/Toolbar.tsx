@@ -8,6 +8,7 @@ import { TestLogins } from './TestLogins';
 const SWITCHES = [
   { key: 'isOffline', label: 'Offline' },
   { key: 'isCameraDenied', label: 'Deny camera' },
+  { key: 'isCameraBroken', label: 'Broken camera' },
   { key: 'isGalleryDenied', label: 'Deny gallery' },
   { key: 'areNotificationsDenied', label: 'Deny notifications' },
   { key: 'isPlanLapsed', label: 'Lapsed plan' },

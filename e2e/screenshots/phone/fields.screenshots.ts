@@ -94,7 +94,12 @@ test('camera, mark-up and photo limits', async ({ organisation, openPhone }) => 
 
   await phone.setSwitch('Deny gallery', false);
   await phone.setSwitch('Deny camera', false);
+  await phone.setSwitch('Broken camera', true);
   await phone.getButton('Take photo').click();
+  await capturePhone(phone, 'photo-camera-failed', 'The camera did not start');
+
+  await phone.setSwitch('Broken camera', false);
+  await phone.getButton('Try again').click();
   await capturePhone(phone, 'photo-camera', 'Torch');
   await phone.getButton('Shutter').click();
   await capturePhone(phone, 'photo-review', 'Use photo');

@@ -55,7 +55,11 @@ test('the loading and error states that every screen shares', async ({
   await phone.selectSetting('Database reads', 'Failing');
   await capturePhone(phone, 'screen-error', 'This could not be shown');
 
+  await phone.selectSetting('Database reads', 'Paused');
   await phone.restartApp();
+  await capturePhone(phone, 'launch', phone.screen.getByTestId('launch-screen'));
+
+  await phone.selectSetting('Database reads', 'Failing');
   await capturePhone(phone, 'launch-error', 'This could not be shown');
 });
 

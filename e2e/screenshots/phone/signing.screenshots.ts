@@ -76,6 +76,19 @@ test('signing, countersigning, correcting and archiving', async ({ organisation,
   await capturePhone(leadPhone, 'signed-archived', 'This form is archived');
 });
 
+test('more planned actions than fit above the pad', async ({ organisation, openPhone }) => {
+  const rules = ['Isolate the pump', 'Replace the seal', 'Clean the spill', 'Order a spare'].map(
+    (actionTitle, index) => buildRule({ id: `rule${index}`, actionTitle }),
+  );
+  const team = await organisation.createTeam(buildTemplateContent({ rules }));
+  const phone = await openPhone(team.operator);
+  await openProject(phone);
+  await startForm(phone);
+  await chooseAnswer(phone, 'Is the seal tight?', 'No');
+  await phone.getButton('Submit').click();
+  await capturePhone(phone, 'signature-many-actions', '4 actions will be created');
+});
+
 test('a form shared by two phones', async ({ organisation, openPhone }) => {
   const fields = [
     buildField({ id: 'pressure', label: 'Pressure', type: 'number', unit: 'bar', min: 0, max: 12 }),

@@ -7,7 +7,7 @@ import { createStyles } from '@/theme/createStyles';
 export function LaunchScreen(): ReactNode {
   const styles = useStyles();
   return (
-    <View style={styles.screen}>
+    <View testID="launch-screen" style={styles.screen}>
       <Logo size={96} />
     </View>
   );
