@@ -1,4 +1,4 @@
-import { buildCreateInput, buildSignedFormInputs } from '@rondel/domain/testing';
+import { buildSignedFormInputs } from '@rondel/domain/testing';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { ChangeService } from '../../src/changes/change.service.js';
